@@ -1,0 +1,3 @@
+import type { EndpointGroup } from '../common/endpoint';
+
+export const activityEndpoints = {} as const satisfies EndpointGroup;

@@ -1,0 +1,3 @@
+import type { EndpointGroup } from '../common/endpoint';
+
+export const calendarEndpoints = {} as const satisfies EndpointGroup;

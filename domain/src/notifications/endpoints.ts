@@ -1,0 +1,3 @@
+import type { EndpointGroup } from '../common/endpoint';
+
+export const notificationEndpoints = {} as const satisfies EndpointGroup;

@@ -1,0 +1,5 @@
+import type { ActivityEvent } from '@yonkoma/domain/activity/schemas';
+
+export interface ActivityTables {
+  activity_events: ActivityEvent;
+}

@@ -1,0 +1,3 @@
+export interface BrandTables {
+  brands: { id: string; workspaceId: string; name: string };
+}

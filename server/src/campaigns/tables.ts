@@ -1,0 +1,5 @@
+import type { CampaignRecord } from '@yonkoma/domain/campaigns/schemas';
+
+export interface CampaignTables {
+  campaigns: CampaignRecord;
+}

@@ -1,0 +1,120 @@
+import type { Endpoint } from '@yonkoma/domain/common/endpoint';
+import { DomainError } from '@yonkoma/domain/common/errors';
+import { type Actor, type Permission, requirePermission } from '@yonkoma/domain/common/permissions';
+import { idInputSchema } from '@yonkoma/domain/common/schemas';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
+
+import type { Dependencies } from '../dependencies';
+import { hashToken } from '../security/tokens';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Endpoint['access'];
+  }
+  interface FastifyRequest {
+    /** Set unless the route's `access` is `public`. */
+    session: { userId: string; tokenHash: string };
+    /** Set when the route's `access` is a permission. */
+    actor: Actor;
+  }
+}
+
+type AccessDependencies = Pick<Dependencies, 'database' | 'clock'>;
+
+/** The table behind a path's first segment. Each has `id` and `workspaceId` columns. */
+const TABLE_BY_RESOURCE: Record<string, string> = {
+  campaigns: 'campaigns',
+  versions: 'versions',
+  comments: 'comments',
+  connections: 'connections',
+  jobs: 'publish_jobs',
+  activity: 'activity_events',
+  assets: 'assets',
+  brands: 'brands',
+  products: 'products',
+  invites: 'invites',
+  'guest-reviews': 'guest_reviews',
+};
+
+/** SQL for the workspace of the path's `:id` or, on a path without one, `?workspaceId=`. */
+function selectWorkspaceId(request: FastifyRequest) {
+  const { id } = request.params as { id?: string };
+  const { workspaceId } = request.query as { workspaceId?: unknown };
+  const validId = idInputSchema.safeParse(id ?? workspaceId).data ?? null;
+  const table = id && TABLE_BY_RESOURCE[request.routeOptions.url?.split('/')[1] ?? ''];
+  return table
+    ? sql<string>`(select "workspaceId" from ${sql.table(table)} where id = ${validId})`
+    : sql<string>`${validId}::uuid`;
+}
+
+function getTokenHash(request: FastifyRequest): string {
+  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token)
+    throw new DomainError('unauthenticated', 'authorization header must hold a bearer token');
+  return hashToken(token);
+}
+
+function selectSession({ database, clock }: AccessDependencies, tokenHash: string) {
+  return database
+    .selectFrom('sessions')
+    .select('sessions.userId')
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', clock.now());
+}
+
+function createSessionError(): DomainError {
+  return new DomainError('unauthenticated', 'session token is unknown or expired');
+}
+
+async function authenticate(
+  dependencies: AccessDependencies,
+  request: FastifyRequest,
+): Promise<void> {
+  const tokenHash = getTokenHash(request);
+  const session = await selectSession(dependencies, tokenHash).executeTakeFirstOrThrow(
+    createSessionError,
+  );
+  request.session = { userId: session.userId, tokenHash };
+}
+
+async function authorize(
+  dependencies: AccessDependencies,
+  request: FastifyRequest,
+  permission: Permission,
+): Promise<void> {
+  const tokenHash = getTokenHash(request);
+  const { userId, workspaceId, role } = await selectSession(dependencies, tokenHash)
+    .leftJoin('memberships', (join) =>
+      join
+        .onRef('memberships.userId', '=', 'sessions.userId')
+        .on('memberships.workspaceId', '=', selectWorkspaceId(request)),
+    )
+    .select(['memberships.workspaceId', 'memberships.role'])
+    .executeTakeFirstOrThrow(createSessionError);
+  if (!workspaceId || !role) {
+    throw new DomainError('not_found', "resource does not exist in any of the caller's workspaces");
+  }
+  requirePermission(role, permission);
+  request.session = { userId, tokenHash };
+  request.actor = { userId, workspaceId, role };
+}
+
+/**
+ * Checks each request against its route's `config.access` before the body is read. A route that
+ * declares no access stops the server from starting.
+ */
+export function enforceAccess(app: FastifyInstance, dependencies: AccessDependencies): void {
+  app.decorateRequest('session');
+  app.decorateRequest('actor');
+  app.addHook('onRoute', ({ config, url, method }) => {
+    if (!config?.access && method !== 'OPTIONS')
+      throw new Error(`route must declare config.access (url=${url})`);
+  });
+  app.addHook('onRequest', async (request) => {
+    const { access } = request.routeOptions.config;
+    if (access === undefined || access === 'public') return;
+    if (access === 'account') return authenticate(dependencies, request);
+    return authorize(dependencies, request, access);
+  });
+}

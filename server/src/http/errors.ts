@@ -1,0 +1,38 @@
+import { DomainError, type ErrorCode, errorStatuses } from '@yonkoma/domain/common/errors';
+import { MAX_JSON_BODY_BYTES } from '@yonkoma/domain/common/limits';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+const CODE_BY_FRAMEWORK_STATUS: Record<number, ErrorCode> = {
+  404: 'not_found',
+  413: 'payload_too_large',
+  415: 'unsupported_media_type',
+  429: 'rate_limited',
+};
+
+function toDomainError(error: FastifyError | DomainError): DomainError {
+  if (error instanceof DomainError) return error;
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return new DomainError(
+      'payload_too_large',
+      `body must be at most ${MAX_JSON_BODY_BYTES} bytes`,
+      { limit: MAX_JSON_BODY_BYTES },
+    );
+  }
+  const status = error.statusCode ?? 500;
+  if (status >= 500)
+    return new DomainError('internal_error', 'the server failed to handle the request');
+  return new DomainError(CODE_BY_FRAMEWORK_STATUS[status] ?? 'invalid_request', error.message);
+}
+
+export function sendError(
+  error: FastifyError | DomainError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { code, message, details } = toDomainError(error);
+  const status = errorStatuses[code];
+  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  // Closing the connection stops the client from sending the rest of an oversized body.
+  if (status === 413) reply.header('connection', 'close');
+  reply.code(status).type('application/json').send({ code, message, details });
+}

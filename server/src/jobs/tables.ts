@@ -1,0 +1,5 @@
+import type { PublishJob } from '@yonkoma/domain/jobs/schemas';
+
+export interface JobTables {
+  publish_jobs: PublishJob;
+}

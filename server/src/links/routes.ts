@@ -1,0 +1,5 @@
+import type { FastifyInstance } from 'fastify';
+
+import type { Dependencies } from '../dependencies';
+
+export function registerLinkRoutes(_app: FastifyInstance, _dependencies: Dependencies): void {}

@@ -1,0 +1,3 @@
+import type { TaskGroup } from '../worker/tasks';
+
+export const resultTasks: TaskGroup = {};

@@ -1,0 +1,6 @@
+import type { MediaStorage } from './media-storage';
+
+// SKELETON
+export function createDirectoryStorage(_directory: string): MediaStorage {
+  return {};
+}
