@@ -1,1 +1,16 @@
-export const assetErrorStatuses = {} as const;
+export const assetErrorStatuses = {
+  asset_in_use: 409,
+  asset_expired: 410,
+  image_too_large: 413,
+  video_too_large: 413,
+  image_too_many_pixels: 413,
+  media_type_unsupported: 415,
+  svg_unsupported: 415,
+  range_not_satisfiable: 416,
+  media_corrupt: 422,
+  link_unreachable: 422,
+  logo_not_image: 422,
+  brand_limit_reached: 422,
+  product_limit_reached: 422,
+  storage_full: 507,
+} as const;

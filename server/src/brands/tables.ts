@@ -1,3 +1,7 @@
+import type { Brand, HashtagGroup, Product } from '@yonkoma/domain/brands/schemas';
+import type { JSONColumnType } from 'kysely';
+
 export interface BrandTables {
-  brands: { id: string; workspaceId: string; name: string };
+  brands: Omit<Brand, 'hashtagGroups'> & { hashtagGroups: JSONColumnType<HashtagGroup[]> };
+  products: Product;
 }

@@ -1,0 +1,123 @@
+import type { Asset, AssetListQuery } from '@yonkoma/domain/assets/schemas';
+import { createPage } from '@yonkoma/domain/common/cursor';
+import { DomainError, requireFound } from '@yonkoma/domain/common/errors';
+import type { Page } from '@yonkoma/domain/common/schemas';
+
+import type { Database } from '../database/database';
+import { createContainsPattern } from '../database/like-pattern';
+import { paginate } from '../database/paginate';
+import type { AssetRow } from './tables';
+
+/**
+ * Returns those of `ids` that exist in the workspace, in the order of `ids`. In a transaction, the
+ * assets cannot be deleted until it ends.
+ */
+export async function findAssets(
+  database: Database,
+  workspaceId: string,
+  ids: string[],
+): Promise<AssetRow[]> {
+  if (ids.length === 0) return [];
+  const rows = await database
+    .selectFrom('assets')
+    .selectAll()
+    .where('workspaceId', '=', workspaceId)
+    .where('id', 'in', ids)
+    .$if(database.isTransaction, (query) => query.forKeyShare())
+    .execute();
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  return ids.flatMap((id) => rowsById.get(id) ?? []);
+}
+
+export async function getAsset(
+  database: Database,
+  workspaceId: string,
+  id: string,
+): Promise<AssetRow> {
+  const [asset] = await findAssets(database, workspaceId, [id]);
+  return requireFound(asset, 'asset');
+}
+
+/**
+ * Resolves the ids that a client attaches. An asset that this workspace has deleted is left out, so
+ * that an edit from an open editor or an outbox still saves; any other unknown id is `not_found`.
+ */
+export async function findAttachableAssets(
+  database: Database,
+  workspaceId: string,
+  ids: string[],
+): Promise<AssetRow[]> {
+  const assets = await findAssets(database, workspaceId, ids);
+  const missingIds = ids.filter((id) => !assets.some((asset) => asset.id === id));
+  if (missingIds.length === 0) return assets;
+  const deletedAssets = await database
+    .selectFrom('deleted_assets')
+    .select('id')
+    .where('workspaceId', '=', workspaceId)
+    .where('id', 'in', missingIds)
+    .execute();
+  const unknownId = missingIds.find((id) => !deletedAssets.some((asset) => asset.id === id));
+  if (unknownId) throw new DomainError('not_found', `asset does not exist (assetId=${unknownId})`);
+  return assets;
+}
+
+export async function findAssetByPublicToken(
+  database: Database,
+  publicToken: string,
+): Promise<AssetRow | undefined> {
+  return database
+    .selectFrom('assets')
+    .selectAll()
+    .where('publicToken', '=', publicToken)
+    .executeTakeFirst();
+}
+
+export async function findAssetPage(
+  database: Database,
+  workspaceId: string,
+  query: AssetListQuery,
+): Promise<Page<Asset>> {
+  const { brandId, kind, search } = query;
+  let selection = database.selectFrom('assets').selectAll().where('workspaceId', '=', workspaceId);
+  if (brandId) selection = selection.where('brandId', '=', brandId);
+  if (kind) selection = selection.where('kind', '=', kind);
+  if (search) {
+    const pattern = createContainsPattern(search);
+    selection = selection.where((eb) =>
+      eb('name', 'ilike', pattern)
+        .or('altText', 'ilike', pattern)
+        .or('sourceUrl', 'ilike', pattern),
+    );
+  }
+  const order = { instantColumn: 'createdAt', idColumn: 'id', direction: 'desc' } as const;
+  const rows = await paginate(selection, order, query).execute();
+  return createPage(rows, query.limit, ({ id, createdAt }) => ({ id, instant: createdAt }));
+}
+
+/** Returns undefined when the id is taken. */
+export async function insertAsset(
+  database: Database,
+  asset: Asset,
+  storageKey: string | null,
+): Promise<AssetRow | undefined> {
+  return database
+    .insertInto('assets')
+    .values({ ...asset, storageKey })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export async function updateAssetRow(
+  database: Database,
+  id: string,
+  changes: Partial<Asset>,
+): Promise<AssetRow> {
+  const asset = await database
+    .updateTable('assets')
+    .set({ ...changes, id })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+  return requireFound(asset, 'asset');
+}
