@@ -1,2 +1,5 @@
-// SKELETON
-export type SlotTables = object;
+import type { Slot } from '@yonkoma/domain/slots/schemas';
+
+export interface SlotTables {
+  posting_slots: Slot & { connectionId: string };
+}
