@@ -1,1 +1,15 @@
-export const connectionErrorStatuses = {} as const;
+export const connectionErrorStatuses = {
+  address_not_allowed: 422,
+  server_unreachable: 422,
+  server_not_recognized: 422,
+  server_refused: 422,
+  credentials_rejected: 422,
+  credentials_required: 400,
+  two_factor_required: 422,
+  two_factor_invalid: 422,
+  channel_not_found: 422,
+  webhook_unreachable: 422,
+  network_not_configured: 422,
+  authorization_expired: 422,
+  account_mismatch: 409,
+} as const;

@@ -71,3 +71,14 @@ export function getDestination({
 }: Pick<Connection, 'network' | 'preset'>): Destination {
   return network === 'manual' ? (preset ?? 'custom') : network;
 }
+
+/** An authorization that has begun: the owner opens `url` or, for PeerTube, picks a channel. */
+export const authorizationSchema = z.object({
+  state: z.string(),
+  url: z.string().nullable(),
+  channels: z.array(z.object({ id: z.string(), displayName: z.string() })),
+});
+export type Authorization = z.infer<typeof authorizationSchema>;
+
+/** Where the browser returns to the app, with `state` and either `code` or `error`. */
+export const AUTHORIZATION_RETURN_URL = 'yonkoma://connections/authorized';

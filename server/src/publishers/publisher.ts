@@ -1,0 +1,100 @@
+import type { Readable } from 'node:stream';
+
+import type { Instant } from '@yonkoma/domain/common/instants';
+import type { Connection } from '@yonkoma/domain/connections/schemas';
+import type { Metrics, Version } from '@yonkoma/domain/versions/schemas';
+
+import type { CredentialStore } from '../connections/credential-store';
+
+export interface Publisher {
+  /**
+   * Makes one attempt. After an unknown outcome it first looks for the post, or repeats the request
+   * under the same idempotency key, or fails with `outcome_unknown`; it never sends blindly.
+   * Network failures are `PublishError`s. Errors from `attempt` pass through unchanged.
+   */
+  publish(version: Version, connection: Connection, attempt: Attempt): Promise<PublishResult>;
+}
+
+export interface PublishResult {
+  url: string | null;
+  /** What the network's `MetricsReader` identifies the post by. */
+  externalId: string | null;
+}
+
+/** A publisher's own notes, such as an upload's id. Empty before the first attempt. */
+export type Checkpoint = Record<string, string | number>;
+
+export interface Attempt {
+  /** A UUID that is the same for every attempt at one revision of one version. */
+  idempotencyKey: string;
+  /** When the earliest send with an unknown outcome began, as earlier attempts left it. */
+  unsettledSince: Instant | null;
+  /** What earlier attempts saved. */
+  checkpoint: Checkpoint;
+  credentials: CredentialStore;
+  /** The version's images and videos, in order. */
+  media: PublishMedia[];
+  /** Aborted when the attempt must stop waiting, as when the worker shuts down. */
+  signal: AbortSignal;
+  /** Replaces the stored checkpoint. */
+  saveCheckpoint(checkpoint: Checkpoint): Promise<void>;
+  /**
+   * Awaited immediately before each request that can make something live. It stores that a send
+   * began, and throws when nothing may be sent. It is called again if a refused request is repeated.
+   */
+  beginSend(): Promise<void>;
+  /** A look-up showed that no earlier send made a post, which clears `unsettledSince`. */
+  recordAbsent(): Promise<void>;
+  /** Part of the post is live and more remains. Settles the last send and stores the checkpoint. */
+  recordPartSent(checkpoint: Checkpoint): Promise<void>;
+  /** `percent` is the progress of the whole attempt, from 0 to 100. */
+  reportProgress(state: 'uploading' | 'posting', percent: number): void;
+}
+
+/** An image outside these limits is converted and resized to fit. A video is sent as it is. */
+export interface ImageLimits {
+  mimeTypes: string[];
+  maxBytes: number;
+  maxPixels?: number;
+}
+
+export interface MediaFile {
+  fileName: string;
+  mimeType: string;
+  sizeBytes: number;
+  /** The caller reads the stream to its end or destroys it. */
+  stream: Readable;
+}
+
+/** The URLs are the same on every call, since LINE requires a repeated request to be identical. */
+export interface PublicMedia {
+  /** Ends in `.jpeg`, `.png` or `.mp4`. */
+  url: string;
+  /** A JPEG of at most 100 KB whose URL ends in `.jpeg`. */
+  previewUrl: string;
+  sizeBytes: number;
+  durationSeconds: number | null;
+}
+
+export interface PublishMedia {
+  assetId: string;
+  kind: 'image' | 'video';
+  /** For networks that take an upload. Each call opens a new stream. */
+  openFile(limits: ImageLimits): Promise<MediaFile>;
+  /** For networks that fetch the media themselves. */
+  getPublicMedia(limits: ImageLimits): Promise<PublicMedia>;
+}
+
+export interface PublishedPost {
+  externalId: string;
+  publishedAt: Instant;
+}
+
+export interface MetricsReader {
+  /** Returns null when the post no longer exists. Network failures are `PublishError`s. */
+  readMetrics(
+    post: PublishedPost,
+    connection: Connection,
+    credentials: CredentialStore,
+  ): Promise<Metrics | null>;
+}
