@@ -1,12 +1,13 @@
 import helmet from '@fastify/helmet';
 import { DomainError } from '@yonkoma/domain/common/errors';
 import { MAX_JSON_BODY_BYTES } from '@yonkoma/domain/common/limits';
-import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 
 import type { Dependencies } from './dependencies';
 import { enforceAccess } from './http/access';
 import { sendError } from './http/errors';
 import { registerHealthRoute } from './http/health';
+import { acceptEmptyJsonBody } from './http/json-body';
 import { registerOpenApi } from './http/openapi';
 import { registerRateLimit } from './http/rate-limit';
 import { registerRoutes } from './routes';
@@ -18,7 +19,7 @@ export function createServer(dependencies: Dependencies): FastifyInstance {
   const logger: FastifyBaseLogger = dependencies.logger;
   const app = fastify({
     loggerInstance: logger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BODY_BYTES,
     trustProxy: (_address, hopIndex) => hopIndex < dependencies.config.proxyCount,
     routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
@@ -37,6 +38,7 @@ export function createServer(dependencies: Dependencies): FastifyInstance {
   app.setNotFoundHandler((request) => {
     throw new DomainError('not_found', `no route matches the request (method=${request.method})`);
   });
+  acceptEmptyJsonBody(app);
   app.register(helmet);
   app.register(async (api) => {
     enforceAccess(api, dependencies);

@@ -31,9 +31,10 @@ export function parseRequest<E extends Endpoint>(
 ): ParsedRequest<E> {
   const params = pathParametersSchema.safeParse({ ...(request.params as object) });
   if (!params.success) throw new DomainError('not_found', 'path parameters must be UUIDs');
-  return {
+  const parsedRequest: RawRequest = {
     params: params.data,
     query: endpoint.query && parseInput(endpoint.query, request.query ?? {}),
     body: endpoint.body && parseInput(endpoint.body, request.body ?? {}),
-  } as ParsedRequest<E>;
+  };
+  return parsedRequest as ParsedRequest<E>;
 }

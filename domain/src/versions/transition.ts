@@ -1,6 +1,8 @@
 import type { ActivityType, NewActivityEvent } from '../activity/schemas';
+import type { Asset } from '../assets/schemas';
 import { DomainError } from '../common/errors';
 import type { Instant } from '../common/instants';
+import type { Connection } from '../connections/schemas';
 import type { PublishJob } from '../jobs/schemas';
 import type { Approval, Snapshot, Version } from './schemas';
 
@@ -8,6 +10,12 @@ import type { Approval, Snapshot, Version } from './schemas';
 export interface VersionState {
   version: Version;
   job: PublishJob | null;
+}
+
+/** What `validateVersion` needs besides the content: the connection and the assets that exist. */
+export interface ValidationContext {
+  connection: Connection;
+  assets: Asset[];
 }
 
 export type NewSnapshot = Omit<Snapshot, 'id' | 'authorName'>;

@@ -5,7 +5,7 @@ import type {
   ParsedRequest,
 } from '@yonkoma/domain/common/endpoint';
 import { parseRequest } from '@yonkoma/domain/common/parse-request';
-import type { FastifyContextConfig, FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyContextConfig, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import { toJsonSchema } from './openapi';
 
@@ -26,7 +26,7 @@ export function addRoute<E extends Endpoint>(
     url: endpoint.path,
     config: { ...config, access: endpoint.access, endpoint },
     schema: endpoint.response && { response: { 200: toJsonSchema(endpoint.response, 'output') } },
-    async handler(request, reply) {
+    async handler(request, reply: FastifyReply) {
       const caller = { actor: request.actor, userId: request.session?.userId } as Caller<E>;
       const response = await handler({ ...parseRequest(endpoint, request), ...caller }, request);
       return endpoint.response ? reply.send(response) : reply.code(204).send();

@@ -1,0 +1,93 @@
+import { createPage } from '@yonkoma/domain/common/cursor';
+import { MAX_PAGE_SIZE } from '@yonkoma/domain/common/limits';
+import type { Page, PageQuery } from '@yonkoma/domain/common/schemas';
+import type { VersionListQuery } from '@yonkoma/domain/versions/inputs';
+import {
+  EXCERPT_LENGTH,
+  type VersionStatus,
+  type VersionSummary,
+} from '@yonkoma/domain/versions/schemas';
+import { sql } from 'kysely';
+
+import type { Database } from '../database/database';
+import { paginate } from '../database/paginate';
+
+/** Selects `VersionSummary` rows from `versions`, joined to `campaigns`. */
+export function selectVersionSummaries(database: Database) {
+  return database
+    .selectFrom('versions')
+    .innerJoin('campaigns', 'campaigns.id', 'versions.campaignId')
+    .leftJoin('users as authors', 'authors.id', 'versions.authorId')
+    .select([
+      'versions.id',
+      'versions.campaignId',
+      'versions.connectionId',
+      'versions.status',
+      'versions.revision',
+      'versions.authorId',
+      'versions.lastEditorId',
+      'versions.submitterId',
+      'versions.submittedAt',
+      'versions.scheduledAt',
+      'versions.publishedAt',
+      'versions.publishedUrl',
+      'versions.metrics',
+      'versions.updatedAt',
+      'campaigns.name as campaignName',
+      'campaigns.brandId',
+      'authors.displayName as authorName',
+      sql<string>`left(versions.text, ${sql.lit(EXCERPT_LENGTH)})`.as('excerpt'),
+      sql<string | null>`versions."assetIds"[1]`.as('coverAssetId'),
+      sql<number>`(select count(*) from comments where comments."versionId" = versions.id)`.as(
+        'commentCount',
+      ),
+    ]);
+}
+
+export async function listVersionsByStatus(
+  database: Database,
+  workspaceId: string,
+  query: VersionListQuery,
+): Promise<Page<VersionSummary>> {
+  let selection = selectVersionSummaries(database)
+    .where('versions.workspaceId', '=', workspaceId)
+    .where('versions.status', '=', query.status);
+  if (query.connectionId)
+    selection = selection.where('versions.connectionId', '=', query.connectionId);
+  if (query.brandId) selection = selection.where('campaigns.brandId', '=', query.brandId);
+  const rows = await paginate(
+    selection,
+    { instantColumn: 'versions.updatedAt', idColumn: 'versions.id', direction: 'desc' },
+    query,
+  ).execute();
+  return createPage(rows, query.limit, ({ updatedAt, id }) => ({ instant: updatedAt, id }));
+}
+
+export async function listVersionsByCampaign(
+  database: Database,
+  campaignId: string,
+  query: PageQuery,
+): Promise<Page<VersionSummary>> {
+  const selection = selectVersionSummaries(database)
+    .select('versions.createdAt')
+    .where('versions.campaignId', '=', campaignId);
+  const rows = await paginate(
+    selection,
+    { instantColumn: 'versions.createdAt', idColumn: 'versions.id', direction: 'asc' },
+    query,
+  ).execute();
+  return createPage(rows, query.limit, ({ createdAt, id }) => ({ instant: createdAt, id }));
+}
+
+export function countVersionsInReview(database: Database, workspaceId: string) {
+  const countUpToLimit = (status: VersionStatus) => sql<number>`(
+    select count(*) from (
+      select 1 from versions where "workspaceId" = ${workspaceId} and status = ${status} limit ${sql.lit(MAX_PAGE_SIZE)}
+    ) as counted)`;
+  return database
+    .selectNoFrom([
+      countUpToLimit('in_review').as('inReviewCount'),
+      countUpToLimit('changes_requested').as('changesRequestedCount'),
+    ])
+    .executeTakeFirstOrThrow();
+}
