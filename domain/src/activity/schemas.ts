@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema } from '../common/schemas';
+import { booleanQuerySchema, idSchema, instantSchema, pageQuerySchema } from '../common/schemas';
+import { failedAttemptSchema, publishJobSchema } from '../jobs/schemas';
 
 export const activityTypeSchema = z.enum([
   'workspace_created',
@@ -71,11 +72,16 @@ export const activityEventSchema = z.object({
   actorId: idSchema.nullable(),
   /**
    * Values that the event's text shows, copied so that they outlive the target. `targetName` is
-   * the target's name; for a version, the store that records the event adds its campaign's name.
+   * the target's name. For a version, the store that records the event adds its campaign's name as
+   * `targetName`, and its connection's `connectionName` and `destination`.
    */
   details: z.record(z.string(), z.string()),
   isFailure: z.boolean(),
+  /** Empty unless the event is a failure. */
+  failedAttempts: z.array(failedAttemptSchema),
   handled: z.boolean(),
+  /** Null when a later attempt handled the failure by publishing the version. */
+  handlerId: idSchema.nullable(),
   flaggedAt: instantSchema.nullable(),
   deleteAfter: instantSchema.nullable(),
   createdAt: instantSchema,
@@ -86,4 +92,23 @@ export type ActivityEvent = z.infer<typeof activityEventSchema>;
 export type NewActivityEvent = Pick<
   ActivityEvent,
   'workspaceId' | 'type' | 'targetType' | 'targetId' | 'actorId' | 'details' | 'createdAt'
->;
+> &
+  Partial<Pick<ActivityEvent, 'failedAttempts'>>;
+
+/** An event as Activity shows it. */
+export const activityItemSchema = activityEventSchema.extend({
+  actorName: z.string().nullable(),
+  handlerName: z.string().nullable(),
+  /** For a failure, the current job of its version. */
+  job: publishJobSchema
+    .pick({ id: true, connectionId: true, state: true, error: true, mayBeLive: true })
+    .nullable(),
+});
+export type ActivityItem = z.infer<typeof activityItemSchema>;
+
+export const activityListQuerySchema = pageQuerySchema.extend({
+  failuresOnly: booleanQuerySchema.default(false),
+  /** Keeps the failures that are handled, or those that are not. */
+  handled: booleanQuerySchema.optional(),
+});
+export type ActivityListQuery = z.output<typeof activityListQuerySchema>;

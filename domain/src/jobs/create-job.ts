@@ -13,6 +13,11 @@ export function createJob(id: string, version: Version, runAt: Instant): Publish
     attempts: 0,
     runAt,
     error: null,
+    failedAttempts: [],
+    unsettledSince: null,
+    isPartLive: false,
+    hasUnsentParts: false,
     mayBeLive: false,
+    externalId: null,
   };
 }

@@ -1,23 +1,51 @@
 import { randomUUID } from 'node:crypto';
 
+import { createEvent, getHandledFields } from '@yonkoma/domain/activity/lifecycle';
 import type { NewActivityEvent } from '@yonkoma/domain/activity/schemas';
+import { sql } from 'kysely';
 
 import type { Transaction } from '../database/database';
+import { isNotifiedEventType, NOTIFY_TASK_NAME } from '../notifications/topics';
+import { enqueueTask } from '../worker/tasks';
 
-// SKELETON: add the target's name for versions, isFailure, and the notifications that the event causes.
+function selectDetails({ targetType, targetId, details }: NewActivityEvent) {
+  if (targetType !== 'version') return details;
+  return sql<NewActivityEvent['details']>`coalesce((
+    select jsonb_build_object(
+      'targetName', campaigns.name,
+      'connectionName', connections."displayName",
+      'destination', coalesce(connections.preset, connections.network)
+    )
+    from versions
+    join campaigns on campaigns.id = versions."campaignId"
+    join connections on connections.id = versions."connectionId"
+    where versions.id = ${targetId}
+  ), '{}') || ${details}::jsonb`;
+}
+
+/**
+ * Stores the event and enqueues the notifications that it causes. An event about a version takes
+ * its names from that version, so record a deletion before the delete.
+ */
 export async function recordEvent(
   transaction: Transaction,
-  event: NewActivityEvent,
+  newEvent: NewActivityEvent,
 ): Promise<void> {
+  const event = createEvent(randomUUID(), newEvent);
   await transaction
     .insertInto('activity_events')
-    .values({
-      ...event,
-      id: randomUUID(),
-      isFailure: false,
-      handled: false,
-      flaggedAt: null,
-      deleteAfter: null,
-    })
+    .values({ ...event, details: selectDetails(event) })
     .execute();
+  if (event.type === 'version_published') {
+    await transaction
+      .updateTable('activity_events')
+      .set(getHandledFields(event.actorId))
+      .where('targetId', '=', event.targetId)
+      .where(sql<boolean>`"isFailure" and not handled`)
+      .execute();
+  }
+  if (isNotifiedEventType(event.type)) {
+    const runAt = event.createdAt;
+    await enqueueTask(transaction, NOTIFY_TASK_NAME, { eventId: event.id }, { runAt });
+  }
 }

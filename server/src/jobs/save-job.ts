@@ -1,28 +1,59 @@
-import type { PublishJob } from '@yonkoma/domain/jobs/schemas';
+import type { Instant } from '@yonkoma/domain/common/instants';
+import { isRunning } from '@yonkoma/domain/jobs/attempts';
+import { type PublishJob, publishJobSchema } from '@yonkoma/domain/jobs/schemas';
 
 import type { Database, Transaction } from '../database/database';
+import { enqueueTask } from '../worker/tasks';
 
-// SKELETON
+export const PUBLISH_TASK_NAME = 'publish_due_jobs';
+
+export const JOB_COLUMNS = publishJobSchema.keyof().options;
+
 export async function findJobByVersion(
   database: Database,
   versionId: string,
 ): Promise<PublishJob | null> {
-  return (
-    (await database
-      .selectFrom('publish_jobs')
-      .selectAll()
-      .where('versionId', '=', versionId)
-      .executeTakeFirst()) ?? null
-  );
+  const job = await database
+    .selectFrom('publish_jobs')
+    .select(JOB_COLUMNS)
+    .where('versionId', '=', versionId)
+    .executeTakeFirst();
+  return job ?? null;
 }
 
-// SKELETON: also enqueue, move or cancel the worker's task.
+/**
+ * A queue entry only wakes the worker for a connection; the jobs table says what is due. Jobs of one
+ * connection and instant therefore share an entry, and an entry that outlives its job is harmless.
+ */
+export function enqueuePublishing(
+  database: Database,
+  { workspaceId, connectionId }: Pick<PublishJob, 'workspaceId' | 'connectionId'>,
+  runAt: Instant,
+): Promise<void> {
+  const key = `${PUBLISH_TASK_NAME}:${connectionId}:${runAt}`;
+  return enqueueTask(database, PUBLISH_TASK_NAME, { workspaceId, connectionId }, { runAt, key });
+}
+
+/** Replaces a version's job. The caller holds the lock on the version. */
 export async function saveJob(
   transaction: Transaction,
   previousJob: PublishJob | null,
   job: PublishJob | null,
 ): Promise<void> {
-  if (previousJob)
+  if (job === previousJob) return;
+  if (previousJob && previousJob.id !== job?.id) {
     await transaction.deleteFrom('publish_jobs').where('id', '=', previousJob.id).execute();
-  if (job) await transaction.insertInto('publish_jobs').values(job).execute();
+  }
+  if (!job) return;
+  if (previousJob?.id === job.id) {
+    const releasedClaim = isRunning(job) ? {} : { claimId: null, workerId: null };
+    await transaction
+      .updateTable('publish_jobs')
+      .set({ ...job, ...releasedClaim })
+      .where('id', '=', job.id)
+      .execute();
+  } else {
+    await transaction.insertInto('publish_jobs').values(job).execute();
+  }
+  if (job.state === 'queued') await enqueuePublishing(transaction, job, job.runAt);
 }

@@ -9,6 +9,30 @@ export const publishingMigration = `
     attempts integer not null,
     "runAt" timestamptz not null,
     error text,
-    "mayBeLive" boolean not null
+    "failedAttempts" jsonb[] not null,
+    "unsettledSince" timestamptz,
+    "isPartLive" boolean not null,
+    "hasUnsentParts" boolean not null,
+    "mayBeLive" boolean not null,
+    "externalId" text,
+    "claimId" uuid,
+    "workerId" uuid,
+    "lastSendAt" timestamptz,
+    checkpoint jsonb,
+    "pendingCheckpoint" jsonb,
+    receipt jsonb,
+    "remindedAt" timestamptz
+  );
+  create index on publish_jobs ("workspaceId", "runAt", id);
+  create index on publish_jobs ("workspaceId", "runAt", id) where state in ('failed', 'awaiting_manual');
+  create index on publish_jobs ("workspaceId", "runAt", id) where state in ('queued', 'uploading', 'posting');
+  create index on publish_jobs ("connectionId", "runAt", id) where state = 'queued';
+  create index on publish_jobs ("runAt") where state = 'queued';
+  create index on publish_jobs ("workerId") where "workerId" is not null;
+
+  create table workers (
+    id uuid primary key,
+    "poolIds" text[] not null,
+    "seenAt" timestamptz not null
   );
 `;

@@ -1,0 +1,161 @@
+import { addMilliseconds, type Instant, SECOND_MS } from '../common/instants';
+import {
+  createStatusError,
+  createVersionEvent,
+  type Transition,
+  type VersionState,
+} from '../versions/transition';
+import { getRetryTime, MAX_RETRY_COUNT } from './retry-schedule';
+import type { FailedAttempt, JobState, PublishJob } from './schemas';
+
+/** How long a request that a dead worker sent is given to arrive before it is looked up. */
+const IN_FLIGHT_GRACE_MS = 30 * SECOND_MS;
+
+const MAX_LOGGED_ATTEMPT_COUNT = 20;
+
+const RUNNING_STATES: JobState[] = ['uploading', 'posting'];
+
+export type Failure = Omit<FailedAttempt, 'at'> & {
+  /** The time before which the network asked not to be called again. */
+  retryAt: Instant | null;
+};
+
+export interface Receipt {
+  url: string | null;
+  externalId: string | null;
+}
+
+export function isRunning(job: Pick<PublishJob, 'state'>): boolean {
+  return RUNNING_STATES.includes(job.state);
+}
+
+export function isDue(job: PublishJob, now: Instant): boolean {
+  return job.state === 'queued' && job.runAt <= now;
+}
+
+export function requireJobIn(
+  states: JobState[],
+  action: string,
+  { version, job }: VersionState,
+): PublishJob {
+  if (!job || !states.includes(job.state)) throw createStatusError(action, version);
+  return job;
+}
+
+function requireDueJob(action: string, { version, job }: VersionState, now: Instant): PublishJob {
+  const isScheduled = version.status === 'scheduled' || version.status === 'publishing';
+  if (!job || !isScheduled || !isDue(job, now)) throw createStatusError(action, version);
+  return job;
+}
+
+/** The only way to change `unsettledSince` or `isPartLive`, which together decide `mayBeLive`. */
+export function setLiveness(
+  job: PublishJob,
+  changes: Partial<Pick<PublishJob, 'unsettledSince' | 'isPartLive'>>,
+): PublishJob {
+  const nextJob = { ...job, ...changes };
+  return { ...nextJob, mayBeLive: nextJob.unsettledSince !== null || nextJob.isPartLive };
+}
+
+export function startAttempt(state: VersionState, now: Instant): Transition {
+  const job = requireDueJob('startAttempt', state, now);
+  const hasMedia = state.version.assetIds.length > 0;
+  return {
+    version: { ...state.version, status: 'publishing' },
+    job: {
+      ...job,
+      state: hasMedia ? 'uploading' : 'posting',
+      progress: 0,
+      attempts: job.attempts + 1,
+    },
+  };
+}
+
+export function awaitManualPost(state: VersionState, now: Instant): Transition {
+  const job = requireDueJob('awaitManualPost', state, now);
+  return {
+    version: { ...state.version, status: 'publishing' },
+    job: { ...job, state: 'awaiting_manual' },
+    event: createVersionEvent('manual_post_due', state.version, null, now),
+  };
+}
+
+export function markPublished(
+  { version, job }: VersionState & { job: PublishJob },
+  { url, externalId }: Receipt,
+  actorId: string | null,
+  now: Instant,
+): Transition {
+  return {
+    version: { ...version, status: 'published', publishedAt: now, publishedUrl: url },
+    job: {
+      ...setLiveness(job, { unsettledSince: null, isPartLive: false }),
+      state: 'done',
+      progress: 100,
+      runAt: now,
+      error: null,
+      externalId,
+    },
+    event: createVersionEvent('version_published', version, actorId, now),
+  };
+}
+
+export function succeedAttempt(state: VersionState, receipt: Receipt, now: Instant): Transition {
+  const job = requireJobIn(RUNNING_STATES, 'succeedAttempt', state);
+  return markPublished({ ...state, job }, receipt, null, now);
+}
+
+/** Queues the job for `retryTime`, or fails it when that is null. */
+function endAttempt(
+  { version, job }: VersionState & { job: PublishJob },
+  attempt: FailedAttempt,
+  retryTime: Instant | null,
+): Transition {
+  const failedAttempts = [...job.failedAttempts, attempt].slice(-MAX_LOGGED_ATTEMPT_COUNT);
+  const endedJob = { ...job, progress: 0, error: attempt.code, failedAttempts };
+  if (retryTime !== null) {
+    return { version, job: { ...endedJob, state: 'queued', runAt: retryTime } };
+  }
+  return {
+    version: { ...version, status: 'failed' },
+    job: { ...endedJob, state: 'failed', runAt: attempt.at },
+    event: { ...createVersionEvent('publish_failed', version, null, attempt.at), failedAttempts },
+  };
+}
+
+export function failAttempt(state: VersionState, failure: Failure, now: Instant): Transition {
+  const job = requireJobIn(RUNNING_STATES, 'failAttempt', state);
+  const { code, networkMessage, retryAt } = failure;
+  const needsUser = code === 'reconnect_required' || code === 'outcome_unknown';
+  const retryTime = needsUser ? null : getRetryTime(job.attempts, now, retryAt);
+  return endAttempt({ ...state, job }, { at: now, code, networkMessage }, retryTime);
+}
+
+/**
+ * Ends the attempt of a worker that died. The network is not at fault, so there is no backoff. The
+ * attempt still counts, so that a post that crashes every worker does not do so forever.
+ */
+export function interruptAttempt(
+  state: VersionState,
+  lastSendAt: Instant | null,
+  now: Instant,
+): Transition {
+  const job = requireJobIn(RUNNING_STATES, 'interruptAttempt', state);
+  const retryTime = lastSendAt === null ? now : addMilliseconds(lastSendAt, IN_FLIGHT_GRACE_MS);
+  return endAttempt(
+    { ...state, job },
+    { at: now, code: 'interrupted', networkMessage: null },
+    job.attempts > MAX_RETRY_COUNT ? null : retryTime,
+  );
+}
+
+/** Undoes the start of an attempt that a pause stopped before it sent. */
+export function releaseAttempt(state: VersionState): Transition {
+  const job = requireJobIn(RUNNING_STATES, 'releaseAttempt', state);
+  const attempts = job.attempts - 1;
+  const isUntouched = attempts === 0 && !job.mayBeLive;
+  return {
+    version: { ...state.version, status: isUntouched ? 'scheduled' : 'publishing' },
+    job: { ...job, state: 'queued', progress: 0, attempts },
+  };
+}
