@@ -1,0 +1,93 @@
+import { requireFound } from '@yonkoma/domain/common/errors';
+import type { Instant } from '@yonkoma/domain/common/instants';
+import type { Actor } from '@yonkoma/domain/common/permissions';
+import type { Member } from '@yonkoma/domain/team/schemas';
+
+import type { Database, Transaction } from '../database/database';
+import type { InviteRow } from './tables';
+
+function selectMembers(database: Database, workspaceId: string) {
+  return database
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['userId', 'displayName', 'email', 'role'])
+    .where('workspaceId', '=', workspaceId);
+}
+
+export function listMembers(database: Database, workspaceId: string): Promise<Member[]> {
+  return selectMembers(database, workspaceId)
+    .orderBy('memberships.createdAt')
+    .orderBy('userId')
+    .execute();
+}
+
+export async function getMember(
+  database: Database,
+  workspaceId: string,
+  userId: string,
+): Promise<Member> {
+  const member = await selectMembers(database, workspaceId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return requireFound(member, 'member');
+}
+
+export async function insertMembership(
+  transaction: Transaction,
+  membership: Actor,
+  now: Instant,
+): Promise<void> {
+  await transaction
+    .insertInto('memberships')
+    .values({ ...membership, createdAt: now })
+    .execute();
+}
+
+export async function updateRole(
+  transaction: Transaction,
+  { workspaceId, userId, role }: Actor,
+): Promise<void> {
+  await transaction
+    .updateTable('memberships')
+    .set({ role })
+    .where('workspaceId', '=', workspaceId)
+    .where('userId', '=', userId)
+    .execute();
+}
+
+/** The member's guest links and calendar feed cascade from this row. */
+export async function deleteMembership(
+  transaction: Transaction,
+  workspaceId: string,
+  userId: string,
+): Promise<void> {
+  await transaction
+    .deleteFrom('memberships')
+    .where('workspaceId', '=', workspaceId)
+    .where('userId', '=', userId)
+    .execute();
+}
+
+export function listPendingInvites(database: Database, workspaceId: string): Promise<InviteRow[]> {
+  return database
+    .selectFrom('invites')
+    .selectAll()
+    .where('workspaceId', '=', workspaceId)
+    .where('usedAt', 'is', null)
+    .where('revokedAt', 'is', null)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+}
+
+export function findInvite(database: Database, id: string): Promise<InviteRow | undefined> {
+  return database.selectFrom('invites').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export async function updateInvite(
+  transaction: Transaction,
+  id: string,
+  changes: Partial<InviteRow>,
+): Promise<void> {
+  await transaction.updateTable('invites').set(changes).where('id', '=', id).execute();
+}
