@@ -12,7 +12,6 @@ const MIME_TYPE_BY_EXTENSION = new Map([
   ['mp4', 'video/mp4'],
   ['mov', 'video/quicktime'],
   ['m4v', 'video/x-m4v'],
-  ['webm', 'video/webm'],
 ]);
 
 export function findMimeType(fileName: string): string | null {

@@ -1,3 +1,13 @@
-import type { TaskGroup } from '../worker/tasks';
+import { DAY_MS } from '@yonkoma/domain/common/instants';
 
-export const assetTasks: TaskGroup = {};
+import type { TaskGroup } from '../worker/tasks';
+import { announceExpiringUploads, expireAllUploads } from './expiry';
+import { removeOrphanedFiles } from './orphans';
+
+export const assetTasks: TaskGroup = {
+  periodicTasks: [
+    { name: 'expire_uploads', intervalMs: DAY_MS, run: expireAllUploads },
+    { name: 'announce_expiring_uploads', intervalMs: DAY_MS, run: announceExpiringUploads },
+    { name: 'remove_orphaned_files', intervalMs: DAY_MS, run: removeOrphanedFiles },
+  ],
+};

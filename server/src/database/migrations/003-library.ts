@@ -37,7 +37,7 @@ export const libraryMigration = `
     "storageKey" text unique,
     "publicToken" uuid not null unique default gen_random_uuid(),
     "mimeType" text,
-    "sizeBytes" integer,
+    "sizeBytes" bigint,
     width integer,
     height integer,
     "durationSeconds" double precision,

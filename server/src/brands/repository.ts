@@ -1,0 +1,116 @@
+import type { Brand, BrandDetail, Product } from '@yonkoma/domain/brands/schemas';
+import { requireFound } from '@yonkoma/domain/common/errors';
+
+import type { Database, Transaction } from '../database/database';
+
+/** Throws `not_found` unless the brand is the workspace's, and keeps it from being deleted. */
+export async function requireBrand(
+  transaction: Transaction,
+  workspaceId: string,
+  id: string,
+): Promise<void> {
+  const brand = await transaction
+    .selectFrom('brands')
+    .select('id')
+    .where('id', '=', id)
+    .where('workspaceId', '=', workspaceId)
+    .forKeyShare()
+    .executeTakeFirst();
+  requireFound(brand, 'brand');
+}
+
+export function findBrands(database: Database, workspaceId: string): Promise<Brand[]> {
+  return database
+    .selectFrom('brands')
+    .selectAll()
+    .where('workspaceId', '=', workspaceId)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+}
+
+export function findProducts(database: Database, brandId: string): Promise<Product[]> {
+  return database
+    .selectFrom('products')
+    .selectAll()
+    .where('brandId', '=', brandId)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+}
+
+export async function getBrandDetail(database: Database, id: string): Promise<BrandDetail> {
+  const [brand, products] = await Promise.all([
+    database
+      .selectFrom('brands')
+      .selectAll()
+      .select((builder) =>
+        builder
+          .selectFrom('campaigns')
+          .select(builder.fn.countAll<number>().as('count'))
+          .where('brandId', '=', id)
+          .$asScalar()
+          .$notNull()
+          .as('campaignCount'),
+      )
+      .where('id', '=', id)
+      .executeTakeFirst(),
+    findProducts(database, id),
+  ]);
+  return { ...requireFound(brand, 'brand'), products };
+}
+
+export async function lockBrand(transaction: Transaction, id: string): Promise<Brand> {
+  const brand = await transaction
+    .selectFrom('brands')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return requireFound(brand, 'brand');
+}
+
+export async function lockProduct(transaction: Transaction, id: string): Promise<Product> {
+  const product = await transaction
+    .selectFrom('products')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return requireFound(product, 'product');
+}
+
+/** pg would send an array as a PostgreSQL array, so the JSON column is serialized here. */
+function toBrandRow(brand: Brand) {
+  return { ...brand, hashtagGroups: JSON.stringify(brand.hashtagGroups) };
+}
+
+/** Returns false when the id is taken. */
+export async function insertBrand(transaction: Transaction, brand: Brand): Promise<boolean> {
+  const row = await transaction
+    .insertInto('brands')
+    .values(toBrandRow(brand))
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export async function saveBrand(transaction: Transaction, brand: Brand): Promise<void> {
+  await transaction
+    .updateTable('brands')
+    .set(toBrandRow(brand))
+    .where('id', '=', brand.id)
+    .execute();
+}
+
+/** Returns false when the id is taken. */
+export async function insertProduct(transaction: Transaction, product: Product): Promise<boolean> {
+  const row = await transaction
+    .insertInto('products')
+    .values(product)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return row !== undefined;
+}
