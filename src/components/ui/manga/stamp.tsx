@@ -1,0 +1,48 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { DURATIONS } from '@/theme/tokens';
+
+import { mergeClasses } from '../merge-classes';
+import { COMPACT_FONT_SCALE, Text } from '../text';
+
+interface StampProps {
+  label: string;
+  /** A small stamp is for list rows, and does not animate. */
+  size?: 'small' | 'large';
+  className?: string;
+}
+
+export function Stamp({ label, size = 'large', className }: StampProps) {
+  const isSmall = size === 'small';
+  const scale = useSharedValue(isSmall ? 1 : 1.4);
+  useEffect(() => scale.set(withTiming(1, { duration: DURATIONS.stamp })), [scale]);
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: '-7deg' }, { scale: scale.get() }],
+  }));
+  return (
+    <View className={mergeClasses('shrink', className)}>
+      <Animated.View style={animatedStyle}>
+        <View className="rounded-[4px] border-2 border-accent bg-background p-[1.5px]">
+          <View
+            className={mergeClasses(
+              'rounded-[2px] border border-accent',
+              isSmall ? 'px-1.5' : 'px-2 py-0.5',
+            )}
+          >
+            <Text
+              variant={isSmall ? 'caption' : 'label'}
+              weight="display"
+              color="accentText"
+              align="center"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
+              {label}
+            </Text>
+          </View>
+        </View>
+      </Animated.View>
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import { createContext, type Ref, use } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+
+import { useTheme } from '@/theme/theme';
+import type { ColorName } from '@/theme/tokens';
+import {
+  FONT_FAMILIES,
+  type FontWeight,
+  type TextVariant,
+  type Typography,
+} from '@/theme/typography';
+
+export interface TextProps extends NativeTextProps {
+  /** Defaults to `body`. Nested text inherits the variant, color and weight that it does not set. */
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  align?: 'start' | 'center' | 'end';
+  /** Gives every digit the same width, for times and counts. */
+  isTabular?: boolean;
+  ref?: Ref<NativeText>;
+}
+
+// React Native resolves `left` and `right` against the layout direction, and drops `text-start`.
+const ALIGNMENT_CLASSES = { start: 'text-left', center: 'text-center', end: 'text-right' };
+
+const MAX_FONT_SCALE = 2;
+
+/** The cap for text in bars and tiles whose width cannot grow with it. */
+export const COMPACT_FONT_SCALE = 1.2;
+
+const IsNestedContext = createContext(false);
+
+export function getFontStyle(typography: Typography, variant: TextVariant): TextStyle {
+  const { weight, ...metrics } = typography[variant];
+  return { ...metrics, fontFamily: FONT_FAMILIES[weight] };
+}
+
+export function Text({
+  variant,
+  color,
+  weight,
+  align = 'start',
+  isTabular,
+  className = '',
+  style,
+  children,
+  ...textProps
+}: TextProps) {
+  const { colors, typography } = useTheme();
+  const isNested = use(IsNestedContext);
+  const textStyle: TextStyle = {
+    ...((variant || !isNested) && getFontStyle(typography, variant ?? 'body')),
+    ...((color || !isNested) && { color: colors[color ?? 'text'] }),
+    ...(weight && { fontFamily: FONT_FAMILIES[weight] }),
+    ...(isTabular && { fontVariant: ['tabular-nums'] }),
+  };
+  return (
+    <IsNestedContext value>
+      <NativeText
+        maxFontSizeMultiplier={isNested ? undefined : MAX_FONT_SCALE}
+        className={`${ALIGNMENT_CLASSES[align]} ${className}`}
+        style={[textStyle, style]}
+        {...textProps}
+      >
+        {children}
+      </NativeText>
+    </IsNestedContext>
+  );
+}
