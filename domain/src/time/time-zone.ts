@@ -26,10 +26,16 @@ function createFormatter(timeZone: string): Intl.DateTimeFormat {
 /** Constructing a formatter costs far more than using one. */
 const formatterByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  // Zone names ignore case, so this key bounds the cache by the number of zones.
+  const key = timeZone.toLowerCase();
+  const formatter = formatterByTimeZone.get(key) ?? createFormatter(timeZone);
+  formatterByTimeZone.set(key, formatter);
+  return formatter;
+}
+
 function getOffsetMs(epochMs: number, timeZone: string): number {
-  const formatter = formatterByTimeZone.get(timeZone) ?? createFormatter(timeZone);
-  formatterByTimeZone.set(timeZone, formatter);
-  const parts = formatter.formatToParts(epochMs);
+  const parts = getFormatter(timeZone).formatToParts(epochMs);
   const getPart = (type: Intl.DateTimeFormatPartTypes) =>
     Number(parts.find((part) => part.type === type)?.value);
   // With `hour12: false`, some engines write midnight as hour 24 of the day that it starts.
@@ -94,7 +100,7 @@ const TIME_ZONE_NAME = /^[A-Z][\w+-]*(\/[A-Z][\w+-]*)*$/;
 export function isTimeZone(name: string): boolean {
   if (!TIME_ZONE_NAME.test(name)) return false;
   try {
-    createFormatter(name);
+    getFormatter(name);
     return true;
   } catch {
     return false;

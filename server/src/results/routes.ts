@@ -1,5 +1,33 @@
+import { resultEndpoints } from '@yonkoma/domain/results/endpoints';
+import { summarizeResults } from '@yonkoma/domain/results/summarize';
 import type { FastifyInstance } from 'fastify';
 
 import type { Dependencies } from '../dependencies';
+import { addRoute } from '../http/add-route';
+import { listTopPosts, selectPublishedInCampaign, sumByConnection } from './repository';
+import { getPeriodResults, listPeriodTopPosts, saveTypedMetrics } from './service';
 
-export function registerResultRoutes(_app: FastifyInstance, _dependencies: Dependencies): void {}
+export function registerResultRoutes(
+  app: FastifyInstance,
+  { database, clock }: Dependencies,
+): void {
+  addRoute(app, resultEndpoints.getForWorkspace, ({ params, query }) =>
+    getPeriodResults(database, params.id, query, clock.now()),
+  );
+  addRoute(app, resultEndpoints.listTopPosts, async ({ params, query }) => ({
+    items: await listPeriodTopPosts(database, params.id, query, clock.now()),
+    nextCursor: null,
+  }));
+  addRoute(app, resultEndpoints.getForCampaign, async ({ params }) =>
+    summarizeResults(await sumByConnection(selectPublishedInCampaign(database, params.id))),
+  );
+  addRoute(app, resultEndpoints.listCampaignTopPosts, async ({ params, query }) => ({
+    items: await listTopPosts(selectPublishedInCampaign(database, params.id), query),
+    nextCursor: null,
+  }));
+  addRoute(app, resultEndpoints.setMetrics, ({ params, body, actor }) =>
+    database
+      .transaction()
+      .execute((transaction) => saveTypedMetrics(transaction, params.id, body, actor, clock.now())),
+  );
+}

@@ -1,0 +1,60 @@
+import type { Instant } from '../common/instants';
+import type { Actor } from '../common/permissions';
+import type { Connection } from '../connections/schemas';
+import {
+  type Candidate,
+  createImportRecords,
+  createRowReports,
+  type ExistingVersion,
+  type ImportRecords,
+  listCandidates,
+  selectNewCandidates,
+} from './plan-import';
+import { type CsvPost, readPosts } from './read-posts';
+import type { ImportInput, ImportReport } from './schemas';
+
+export interface PreparedImport {
+  input: ImportInput;
+  posts: CsvPost[];
+  ignoredColumns: string[];
+  candidates: Candidate[];
+}
+
+/** Reads the file. The caller then loads the versions that share an id or a text with a candidate. */
+export function prepareImport(
+  input: ImportInput,
+  connections: Connection[],
+  workspace: { id: string; timeZone: string },
+): PreparedImport {
+  const { posts, ignoredColumns } = readPosts(input.csv, {
+    timeZone: workspace.timeZone,
+    dateOrder: input.dateOrder,
+  });
+  return {
+    input,
+    posts,
+    ignoredColumns,
+    candidates: listCandidates(posts, connections, workspace.id),
+  };
+}
+
+/** Returns the reply and the records to store, which are none for a preview. */
+export function completeImport(
+  { input, posts, ignoredColumns, candidates }: PreparedImport,
+  existingVersions: ExistingVersion[],
+  context: { actor: Actor; now: Instant; createId: () => string },
+): { report: ImportReport; records: ImportRecords } {
+  const newCandidates = selectNewCandidates(candidates, existingVersions);
+  const records = createImportRecords(
+    input.isPreview ? [] : newCandidates,
+    input.campaignName,
+    context,
+  );
+  const report = {
+    rows: createRowReports(posts, newCandidates, context.now),
+    draftCount: newCandidates.length,
+    ignoredColumns,
+    campaignIds: records.campaigns.map(({ id }) => id),
+  };
+  return { report, records };
+}

@@ -1,0 +1,19 @@
+import { addMilliseconds, DAY_MS, HOUR_MS, type Instant, MINUTE_MS } from '../common/instants';
+
+/** The ages of a post at which its metrics are read. Most of the change comes in the first day. */
+const READ_AGES_MS = [
+  15 * MINUTE_MS,
+  ...[1, 3, 6, 12].map((hours) => hours * HOUR_MS),
+  ...[1, 2, 4, 7, 14, 30].map((days) => days * DAY_MS),
+];
+
+export const FIRST_READ_AGE_MS = Math.min(...READ_AGES_MS);
+export const LAST_READ_AGE_MS = Math.max(...READ_AGES_MS);
+
+/** Returns the first read time after `now`, or null when the last one has passed. */
+export function getNextReadAt(publishedAt: Instant, now: Instant): Instant | null {
+  return (
+    READ_AGES_MS.map((age) => addMilliseconds(publishedAt, age)).find((instant) => instant > now) ??
+    null
+  );
+}

@@ -1,0 +1,61 @@
+import type { Asset } from '../assets/schemas';
+import type { Instant } from '../common/instants';
+import type { Connection } from '../connections/schemas';
+import { validateVersion } from '../validation/validate-version';
+import { getExcerpt } from '../calendar/excerpt';
+import { isSchedulableTime } from '../versions/schedule';
+import type { Version } from '../versions/schemas';
+import { findFreeSlots, type SlotSchedule } from './free-slots';
+import type { Assignment } from './schemas';
+
+interface AssignmentContext {
+  schedules: (SlotSchedule & { connection: Connection })[];
+  assets: Asset[];
+  timeZone: string;
+  now: Instant;
+}
+
+function getPlannedTime({ scheduledAt }: Version, now: Instant): Instant | null {
+  return scheduledAt && isSchedulableTime(scheduledAt, now) ? scheduledAt : null;
+}
+
+/**
+ * Gives each approved version its planned time or, if that is absent or past, its connection's
+ * next free slot. A version that would not pass validation at that time gets none.
+ */
+export function assignTimes(
+  versions: Version[],
+  { schedules, assets, timeZone, now }: AssignmentContext,
+): Assignment[] {
+  return schedules.flatMap(({ connection, slots, occupiedInstants }) => {
+    const ownVersions = versions.filter((version) => version.connectionId === connection.id);
+    const plannedTimes = ownVersions.flatMap((version) => getPlannedTime(version, now) ?? []);
+    const schedule = { slots, occupiedInstants: [...occupiedInstants, ...plannedTimes] };
+    const freeSlots = findFreeSlots(schedule, ownVersions.length, timeZone, now);
+
+    return ownVersions.map((version): Assignment => {
+      const row = {
+        id: version.id,
+        connectionId: connection.id,
+        excerpt: getExcerpt(version.text),
+        coverAssetId: version.assetIds[0] ?? null,
+      };
+      const plannedTime = getPlannedTime(version, now);
+      const publishAt = plannedTime ?? freeSlots[0];
+      if (!publishAt) return { ...row, outcome: 'no_slot', scheduledAt: null };
+
+      const attachedAssets = assets.filter((asset) => version.assetIds.includes(asset.id));
+      const findings = validateVersion({
+        content: version,
+        connection,
+        assets: attachedAssets,
+        publishAt,
+      });
+      if (findings.some((finding) => finding.severity === 'error'))
+        return { ...row, outcome: 'invalid', scheduledAt: null };
+
+      if (!plannedTime) freeSlots.shift();
+      return { ...row, outcome: plannedTime ? 'planned_time' : 'slot', scheduledAt: publishAt };
+    });
+  });
+}
