@@ -1,4 +1,5 @@
 import { addMilliseconds, type Instant, SECOND_MS } from '../common/instants';
+import type { Connection } from '../connections/schemas';
 import {
   createStatusError,
   createVersionEvent,
@@ -57,7 +58,7 @@ export function setLiveness(
   return { ...nextJob, mayBeLive: nextJob.unsettledSince !== null || nextJob.isPartLive };
 }
 
-export function startAttempt(state: VersionState, now: Instant): Transition {
+function startAttempt(state: VersionState, now: Instant): Transition {
   const job = requireDueJob('startAttempt', state, now);
   const hasMedia = state.version.assetIds.length > 0;
   return {
@@ -71,7 +72,7 @@ export function startAttempt(state: VersionState, now: Instant): Transition {
   };
 }
 
-export function awaitManualPost(state: VersionState, now: Instant): Transition {
+function awaitManualPost(state: VersionState, now: Instant): Transition {
   const job = requireDueJob('awaitManualPost', state, now);
   return {
     version: { ...state.version, status: 'publishing' },
@@ -129,6 +130,19 @@ export function failAttempt(state: VersionState, failure: Failure, now: Instant)
   const needsUser = code === 'reconnect_required' || code === 'outcome_unknown';
   const retryTime = needsUser ? null : getRetryTime(job.attempts, now, retryAt);
   return endAttempt({ ...state, job }, { at: now, code, networkMessage }, retryTime);
+}
+
+/** Takes up a due job. Only when the returned job is running does a publisher have work to do. */
+export function startJob(
+  state: VersionState,
+  { status, network }: Pick<Connection, 'status' | 'network'>,
+  now: Instant,
+): Transition {
+  if (status !== 'active') {
+    const failure: Failure = { code: 'reconnect_required', networkMessage: null, retryAt: null };
+    return failAttempt(startAttempt(state, now), failure, now);
+  }
+  return network === 'manual' ? awaitManualPost(state, now) : startAttempt(state, now);
 }
 
 /**

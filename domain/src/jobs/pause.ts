@@ -1,8 +1,9 @@
 import type { NewActivityEvent } from '../activity/schemas';
 import type { Instant } from '../common/instants';
 import type { Actor } from '../common/permissions';
+import { unscheduleVersion } from '../versions/schedule';
+import type { Transition, VersionState } from '../versions/transition';
 import { isDue } from './attempts';
-import type { PublishJob } from './schemas';
 
 export function createPauseEvent(
   type: 'publishing_paused' | 'publishing_resumed',
@@ -21,6 +22,7 @@ export function createPauseEvent(
 }
 
 /** A job that may be live stays queued on resume, because only its next attempt can settle it. */
-export function canUnscheduleOnResume(job: PublishJob | null, now: Instant): boolean {
-  return job !== null && isDue(job, now) && !job.mayBeLive;
+export function unscheduleIfOverdue(state: VersionState, actor: Actor, now: Instant): Transition {
+  const { job } = state;
+  return job && isDue(job, now) && !job.mayBeLive ? unscheduleVersion(state, actor, now) : state;
 }

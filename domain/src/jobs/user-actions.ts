@@ -1,11 +1,13 @@
-import { DomainError } from '../common/errors';
+import { DomainError, type ErrorCode } from '../common/errors';
 import type { Instant } from '../common/instants';
 import { type Actor, hasPermission, requirePermission, type Role } from '../common/permissions';
 import type { Connection } from '../connections/schemas';
+import { requireValidVersion } from '../validation/validate-version';
 import {
   createStatusError,
   createVersionEvent,
   type Transition,
+  type ValidationContext,
   type VersionState,
 } from '../versions/transition';
 import { markPublished, requireJobIn, setLiveness } from './attempts';
@@ -13,7 +15,11 @@ import type { PublishJob } from './schemas';
 
 export type JobAction = 'mark_done' | 'retry' | 'reconnect' | 'confirm_posted' | 'post_again';
 
-type JobStatus = Pick<PublishJob, 'state' | 'error' | 'mayBeLive'>;
+export type Requeue = typeof retryJob;
+
+const RETRY_REFUSAL_CODES: ErrorCode[] = ['invalid_status', 'version_invalid', 'not_found'];
+
+export type JobStatus = Pick<PublishJob, 'state' | 'error' | 'mayBeLive'>;
 
 function isOutcomeUnknown({ state, error }: JobStatus): boolean {
   return state === 'failed' && error === 'outcome_unknown';
@@ -53,7 +59,12 @@ function requeueJob(
 }
 
 /** Runs a failed job again at once. An unsettled outcome stays, so the worker looks it up first. */
-export function retryJob(state: VersionState, actor: Actor, now: Instant): Transition {
+export function retryJob(
+  state: VersionState,
+  context: ValidationContext,
+  actor: Actor,
+  now: Instant,
+): Transition {
   requirePermission(actor.role, 'edit');
   const job = requireJobIn(['failed'], 'retryJob', state);
   if (isOutcomeUnknown(job)) {
@@ -62,14 +73,26 @@ export function retryJob(state: VersionState, actor: Actor, now: Instant): Trans
       `the outcome must be confirmed or discarded before a retry (jobId=${job.id})`,
     );
   }
+  requireValidVersion({ ...context, content: state.version, publishAt: now });
   return requeueJob({ ...state, job }, actor, now);
 }
 
+/** True when `retryJob` refused one job, which leaves the others of a batch to be retried. */
+export function isRetryRefusal(error: unknown): boolean {
+  return error instanceof DomainError && RETRY_REFUSAL_CODES.includes(error.code);
+}
+
 /** "Post again": the user found that the request with the unknown outcome posted nothing. */
-export function repostJob(state: VersionState, actor: Actor, now: Instant): Transition {
+export function repostJob(
+  state: VersionState,
+  context: ValidationContext,
+  actor: Actor,
+  now: Instant,
+): Transition {
   requirePermission(actor.role, 'edit');
   const { version, job } = state;
   if (!job || !isOutcomeUnknown(job)) throw createStatusError('repostJob', version);
+  requireValidVersion({ ...context, content: version, publishAt: now });
   return requeueJob({ version, job: setLiveness(job, { unsettledSince: null }) }, actor, now);
 }
 

@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import type { Transaction } from '../database/database';
 import { isNotifiedEventType, NOTIFY_TASK_NAME } from '../notifications/topics';
 import { enqueueTask } from '../worker/tasks';
+import { IS_UNHANDLED_FAILURE } from './repository';
 
 function selectDetails({ targetType, targetId, details }: NewActivityEvent) {
   if (targetType !== 'version') return details;
@@ -41,7 +42,7 @@ export async function recordEvent(
       .updateTable('activity_events')
       .set(getHandledFields(event.actorId))
       .where('targetId', '=', event.targetId)
-      .where(sql<boolean>`"isFailure" and not handled`)
+      .where(IS_UNHANDLED_FAILURE)
       .execute();
   }
   if (isNotifiedEventType(event.type)) {

@@ -1,8 +1,18 @@
+import { notificationEndpoints } from '@yonkoma/domain/notifications/endpoints';
 import type { FastifyInstance } from 'fastify';
 
 import type { Dependencies } from '../dependencies';
+import { addRoute } from '../http/add-route';
+import { getPreferences, saveDevice, updatePreferences } from './repository';
 
-export function registerNotificationRoutes(
-  _app: FastifyInstance,
-  _dependencies: Dependencies,
-): void {}
+export function registerNotificationRoutes(app: FastifyInstance, { database }: Dependencies): void {
+  addRoute(app, notificationEndpoints.registerDevice, ({ body }, request) =>
+    saveDevice(database, request.session.tokenHash, body),
+  );
+  addRoute(app, notificationEndpoints.getPreferences, ({ userId }) =>
+    getPreferences(database, userId),
+  );
+  addRoute(app, notificationEndpoints.updatePreferences, ({ userId, body }) =>
+    updatePreferences(database, userId, body),
+  );
+}

@@ -1,0 +1,8 @@
+import { MAX_BADGE_COUNT } from '@yonkoma/domain/jobs/schemas';
+import { type SelectQueryBuilder, sql } from 'kysely';
+
+export function countUpToLimit<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+) {
+  return sql<number>`(select count(*) from ${query.limit(MAX_BADGE_COUNT)} as counted)`;
+}

@@ -1,0 +1,119 @@
+import { type Instant, SECOND_MS } from '@yonkoma/domain/common/instants';
+import { setLiveness } from '@yonkoma/domain/jobs/attempts';
+import type { PublishJob } from '@yonkoma/domain/jobs/schemas';
+import { sql, type Updateable } from 'kysely';
+
+import type { Dependencies } from '../dependencies';
+import type { Attempt, Checkpoint } from '../publishers/publisher';
+import { type Claim, updateClaimedJob } from './claims';
+import type { JobTables } from './tables';
+
+const PROGRESS_WRITE_INTERVAL_MS = 500;
+
+/** A send follows its record within this time, well inside the grace that recovery allows it. */
+const MAX_SEND_RECORD_AGE_MS = 10 * SECOND_MS;
+
+/** Runs a database operation in the workspace's share of the connection pool. */
+export type LimitDatabaseUse = <Result>(operation: () => Promise<Result>) => Promise<Result>;
+
+export class SendRefusedError extends Error {
+  constructor(jobId: string) {
+    super(`the workspace is paused or the claim has ended (jobId=${jobId})`);
+    this.name = 'SendRefusedError';
+  }
+}
+
+type Callbacks = Pick<
+  Attempt,
+  'saveCheckpoint' | 'beginSend' | 'recordAbsent' | 'recordPartSent' | 'reportProgress'
+>;
+
+export interface AttemptRecorder {
+  callbacks: Callbacks;
+  /** The job's `unsettledSince` once the publisher has thrown. */
+  getUnsettledSince(isLastOutcomeUnknown: boolean): Instant | null;
+  close(): void;
+}
+
+/** Stores what a publisher reports, so that a crash at any point leaves enough to resume safely. */
+export function createAttemptRecorder(
+  { database, clock, logger }: Pick<Dependencies, 'database' | 'clock' | 'logger'>,
+  claim: Claim,
+  limitDatabaseUse: LimitDatabaseUse,
+): AttemptRecorder {
+  /** The job as it stands when the request in flight is left out. */
+  let job = claim.job;
+  let pendingSendAt: Instant | null = null;
+  let progressTimer: NodeJS.Timeout | undefined;
+
+  const getProgress = () => ({ state: job.state, progress: job.progress });
+  const getLiveness = ({ unsettledSince, isPartLive, mayBeLive }: PublishJob) => ({
+    unsettledSince,
+    isPartLive,
+    mayBeLive,
+  });
+
+  async function writeJob(changes: Updateable<JobTables['publish_jobs']>): Promise<void> {
+    await limitDatabaseUse(() => updateClaimedJob(database, claim).set(changes).execute());
+  }
+
+  /** Resolves to null when the process stalled for so long that the claim must be checked again. */
+  async function recordSend(checkpointIfSent: Checkpoint | null): Promise<Instant | null> {
+    const startTime = performance.now();
+    const sendAt = clock.now();
+    const { numUpdatedRows } = await updateClaimedJob(database, claim)
+      .set({
+        ...getProgress(),
+        ...getLiveness(setLiveness(job, { unsettledSince: job.unsettledSince ?? sendAt })),
+        lastSendAt: sendAt,
+        pendingCheckpoint: checkpointIfSent,
+        hasUnsentParts: checkpointIfSent !== null,
+      })
+      .where(
+        sql<boolean>`(select "pausedAt" is null from workspaces where id = ${job.workspaceId})`,
+      )
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows === 0n) throw new SendRefusedError(job.id);
+    return performance.now() - startTime < MAX_SEND_RECORD_AGE_MS ? sendAt : null;
+  }
+
+  function writeProgress(): void {
+    progressTimer = undefined;
+    writeJob(getProgress()).catch((error: unknown) =>
+      logger.warn({ err: error, jobId: job.id }, 'progress could not be stored'),
+    );
+  }
+
+  return {
+    callbacks: {
+      saveCheckpoint: (checkpoint) => writeJob({ checkpoint }),
+
+      async beginSend(checkpointIfSent) {
+        pendingSendAt = null;
+        while (pendingSendAt === null) {
+          pendingSendAt = await limitDatabaseUse(() => recordSend(checkpointIfSent ?? null));
+        }
+      },
+
+      async recordAbsent() {
+        job = setLiveness(job, { unsettledSince: null });
+        await writeJob(getLiveness(job));
+      },
+
+      async recordPartSent(checkpoint) {
+        const settledJob = setLiveness(job, { unsettledSince: null, isPartLive: true });
+        await writeJob({ ...getLiveness(settledJob), checkpoint });
+        job = setLiveness(job, getLiveness(settledJob));
+        pendingSendAt = null;
+      },
+
+      reportProgress(state, percent) {
+        job = { ...job, state, progress: Math.round(percent) };
+        progressTimer ??= setTimeout(writeProgress, PROGRESS_WRITE_INTERVAL_MS);
+      },
+    },
+    getUnsettledSince: (isLastOutcomeUnknown) =>
+      job.unsettledSince ?? (isLastOutcomeUnknown ? pendingSendAt : null),
+    close: () => clearTimeout(progressTimer),
+  };
+}

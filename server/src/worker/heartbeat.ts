@@ -1,0 +1,61 @@
+import { setTimeout } from 'node:timers/promises';
+
+import { SECOND_MS } from '@yonkoma/domain/common/instants';
+import { sql } from 'kysely';
+
+import type { Database } from '../database/database';
+import type { Dependencies } from '../dependencies';
+
+const HEARTBEAT_INTERVAL_MS = 3 * SECOND_MS;
+
+/** A worker that is silent for this long counts as dead. */
+const SILENCE_LIMIT = sql`interval '30 seconds'`;
+
+export interface WorkerIdentity {
+  id: string;
+  /** The ids under which graphile-worker locks this worker's queue entries. */
+  poolIds: string[];
+}
+
+export async function recordHeartbeat(
+  database: Database,
+  { id, poolIds }: WorkerIdentity,
+): Promise<void> {
+  const columns = { poolIds, seenAt: sql<string>`now()` };
+  await database
+    .insertInto('workers')
+    .values({ id, ...columns })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
+    .execute();
+}
+
+/** Without this, graphile-worker keeps a dead worker's queue entries locked for four hours. */
+async function removeSilentWorkers(database: Database): Promise<void> {
+  await sql`
+    with removed as (delete from workers where "seenAt" < now() - ${SILENCE_LIMIT} returning "poolIds")
+    select graphile_worker.force_unlock_workers("poolIds") from removed where "poolIds" <> '{}'
+  `.execute(database);
+}
+
+/** Reports that this worker is alive and recovers after those that are not, until `signal` aborts. */
+export async function runHeartbeat(
+  { database, logger }: Pick<Dependencies, 'database' | 'logger'>,
+  worker: WorkerIdentity,
+  recoverJobs: () => Promise<void>,
+  signal: AbortSignal,
+): Promise<void> {
+  let isAfterOutage = false;
+  while (!signal.aborted) {
+    try {
+      await recordHeartbeat(database, worker);
+      // A database outage silences every worker, so the others get one interval to report again.
+      if (!isAfterOutage) await removeSilentWorkers(database);
+      isAfterOutage = false;
+      await recoverJobs();
+    } catch (error) {
+      isAfterOutage = true;
+      logger.error({ err: error, workerId: worker.id }, 'heartbeat failed');
+    }
+    await setTimeout(HEARTBEAT_INTERVAL_MS, undefined, { signal }).catch(() => {});
+  }
+}
