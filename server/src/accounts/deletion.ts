@@ -1,5 +1,6 @@
 import { DomainError } from '@yonkoma/domain/common/errors';
 
+import { deleteMemberEvents } from '../activity/delete-member-events';
 import type { Database, Transaction } from '../database/database';
 import type { Dependencies } from '../dependencies';
 import { deleteWorkspaceMedia, deleteWorkspaceRows } from '../workspaces/deletion';
@@ -26,7 +27,12 @@ async function deleteUser(transaction: Transaction, { id, email }: UserRow): Pro
       `each owned workspace must be transferred or deleted first (workspaceCount=${workspaceCount})`,
     );
   }
-  await transaction.deleteFrom('invites').where('invitedEmail', '=', email).execute();
+  const invites = await transaction
+    .deleteFrom('invites')
+    .where('invitedEmail', '=', email)
+    .returning('id')
+    .execute();
+  await deleteMemberEvents(transaction, [id, ...invites.map((invite) => invite.id)]);
   await transaction.deleteFrom('users').where('id', '=', id).execute();
 }
 

@@ -5,6 +5,7 @@ import type {
 } from '@yonkoma/domain/accounts/schemas';
 import type { Instant } from '@yonkoma/domain/common/instants';
 
+import { deleteUserFeeds } from '../calendar/feeds';
 import type { Transaction } from '../database/database';
 import { consumeAccountLink } from './account-links';
 import { hashPassword } from './passwords';
@@ -18,6 +19,7 @@ import { type AccountDependencies, toAccount } from './service';
 async function proveAddress(transaction: Transaction, userId: string, now: Instant): Promise<void> {
   await updateUser(transaction, userId, { emailProvedAt: now, passwordHash: null });
   await revokeUserAccess(transaction, userId, now);
+  await deleteUserFeeds(transaction, userId);
 }
 
 export function redeemMagicLink(

@@ -15,7 +15,6 @@ const deleteExpiredTokensTask: PeriodicTask = {
     await database.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
     await database.deleteFrom('rate_limits').where('resetsAt', '<=', now).execute();
     await database.deleteFrom('account_links').where('expiresAt', '<=', linkCutoff).execute();
-    await database.deleteFrom('invites').where('expiresAt', '<=', linkCutoff).execute();
   },
 };
 

@@ -4,6 +4,7 @@ import { requireNotOwner } from '@yonkoma/domain/team/rules';
 import type { AssignableRole, Member } from '@yonkoma/domain/team/schemas';
 
 import type { Transaction } from '../database/database';
+import { revokeMemberGuestLinks } from '../guest-reviews/repository';
 import { lockOwnedWorkspace, lockWorkspace } from '../workspaces/repository';
 import { recordTeamEvent } from './record-team-event';
 import { deleteMembership, getMember, updateRole } from './repository';
@@ -32,6 +33,7 @@ async function endMembership(
 ): Promise<void> {
   const member = await getMember(transaction, actor.workspaceId, userId);
   requireNotOwner(member);
+  await revokeMemberGuestLinks(transaction, actor.workspaceId, userId, now);
   await deleteMembership(transaction, actor.workspaceId, userId);
   const eventType = userId === actor.userId ? 'member_left' : 'member_removed';
   await recordTeamEvent(transaction, eventType, member, actor, now);

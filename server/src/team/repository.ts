@@ -55,7 +55,7 @@ export async function updateRole(
     .execute();
 }
 
-/** The member's guest links and calendar feed cascade from this row. */
+/** The member's calendar feed cascades from this row. */
 export async function deleteMembership(
   transaction: Transaction,
   workspaceId: string,

@@ -1,0 +1,12 @@
+import { msg } from '@lingui/core/macro';
+import type { teamErrorStatuses } from '@yonkoma/domain/team/error-codes';
+
+import type { ErrorMessages } from './common';
+
+export const teamErrorMessages: ErrorMessages<typeof teamErrorStatuses> = {
+  invite_for_other_address: () => msg`This invite is for another e-mail address.`,
+  already_invited: () => msg`This address is already invited.`,
+  already_member: () => msg`This person is already on the team.`,
+  owner_must_transfer: () => msg`The owner has to transfer the workspace first.`,
+  team_full: ({ limit }) => msg`The team has reached its limit of ${limit}.`,
+};
