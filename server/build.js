@@ -15,6 +15,7 @@ await build({
   target: 'node20',
   format: 'esm',
   sourcemap: true,
+  splitting: true,
   external,
   logLevel: 'info',
 });

@@ -3,7 +3,7 @@ import type { Instant } from '../common/instants';
 import type { Actor } from '../common/permissions';
 import { createDraft } from '../versions/create';
 import type { Version } from '../versions/schemas';
-import type { CampaignRecord, CreateCampaignInput } from './schemas';
+import type { CampaignRecord, CreateCampaignInput, UpdateCampaignInput } from './schemas';
 
 export function createCampaignRecord(
   input: CreateCampaignInput & { id: string },
@@ -22,6 +22,20 @@ export function createCampaignRecord(
     createdBy: actor.userId,
     createdAt: now,
   };
+}
+
+export function applyCampaignChanges(
+  campaign: CampaignRecord,
+  changes: UpdateCampaignInput,
+): CampaignRecord {
+  const {
+    name = campaign.name,
+    brandId = campaign.brandId,
+    ideaTitle = campaign.ideaTitle,
+    ideaBody = campaign.ideaBody,
+    ideaAssetIds = campaign.ideaAssetIds,
+  } = changes;
+  return { ...campaign, name, brandId, ideaTitle, ideaBody, ideaAssetIds };
 }
 
 export function createCampaignEvent(

@@ -18,6 +18,8 @@ export interface Endpoint {
   access: 'public' | 'account' | Permission;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** Replaces the default limit on the size of a JSON body. */
+  maxBodyBytes?: number;
   /** Absent when the reply is 204. */
   response?: z.ZodType;
 }

@@ -4,7 +4,6 @@ import { calendarErrorStatuses } from '../calendar/error-codes';
 import { connectionErrorStatuses } from '../connections/error-codes';
 import { csvErrorStatuses } from '../csv/error-codes';
 import { guestReviewErrorStatuses } from '../guest-reviews/error-codes';
-import { jobErrorStatuses } from '../jobs/error-codes';
 import { teamErrorStatuses } from '../team/error-codes';
 import { versionErrorStatuses } from '../versions/error-codes';
 
@@ -28,7 +27,6 @@ export const errorStatuses = {
   ...teamErrorStatuses,
   ...versionErrorStatuses,
   ...connectionErrorStatuses,
-  ...jobErrorStatuses,
   ...assetErrorStatuses,
   ...calendarErrorStatuses,
   ...csvErrorStatuses,

@@ -1,12 +1,17 @@
 import type { Asset } from '../assets/schemas';
 import type { Instant } from '../common/instants';
-import type { Content, Snapshot, Version } from './schemas';
+import { type Content, EXCERPT_LENGTH, type Snapshot, type Version } from './schemas';
 import type { NewSnapshot } from './transition';
 
 export type AssetAltText = Pick<Asset, 'id' | 'altText'>;
 
 export function getContent({ text, title, assetIds, altTexts }: Content): Content {
   return { text, title, assetIds, altTexts };
+}
+
+export function getExcerpt(text: string): string {
+  // A code point takes at most two UTF-16 units.
+  return [...text.slice(0, 2 * EXCERPT_LENGTH)].slice(0, EXCERPT_LENGTH).join('');
 }
 
 export function isSameContent(left: Content, right: Content): boolean {

@@ -44,11 +44,11 @@ export function createDraft(
 
 /** The content that a new version starts with. `assets` are the idea's assets that still exist. */
 export function getIdeaContent(
-  campaign: Pick<CampaignRecord, 'name' | 'ideaTitle' | 'ideaBody' | 'ideaAssetIds'>,
+  campaign: Pick<CampaignRecord, 'name' | 'ideaTitle' | 'ideaBody'>,
   connection: Connection,
   assets: AssetAltText[],
 ): Content {
-  const assetIds = campaign.ideaAssetIds.filter((id) => assets.some((asset) => asset.id === id));
+  const assetIds = assets.map(({ id }) => id);
   const hasTitle = getDestinationRules(connection).title !== undefined;
   return {
     text: campaign.ideaBody,

@@ -20,12 +20,12 @@ export interface EditResult extends Transition {
 export interface EditContext {
   actor: Actor;
   now: Instant;
-  /** The assets that the edit attaches, for their default alt texts. */
+  /** The assets of `edit.assetIds` that still exist, in that order. */
   assets: AssetAltText[];
 }
 
 function mergeContent(version: Version, edit: VersionEdit, assets: AssetAltText[]): Content {
-  const assetIds = edit.assetIds ?? version.assetIds;
+  const assetIds = edit.assetIds ? assets.map(({ id }) => id) : version.assetIds;
   return {
     text: edit.text ?? version.text,
     title: edit.title ?? version.title,

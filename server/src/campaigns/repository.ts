@@ -11,6 +11,7 @@ import type { Instant } from '@yonkoma/domain/common/instants';
 import type { Page } from '@yonkoma/domain/common/schemas';
 import { sql } from 'kysely';
 
+import { splitIntoBatches } from '../database/batches';
 import type { Database, Transaction } from '../database/database';
 import { createContainsPattern } from '../database/like-pattern';
 import { paginate } from '../database/paginate';
@@ -93,16 +94,20 @@ export async function lockCampaign(transaction: Transaction, id: string): Promis
   return requireFound(campaign, 'campaign');
 }
 
-/** Returns false when a campaign with this id exists. */
-export async function insertCampaign(
+/** Skips a campaign whose id exists, and returns the ids of those that it inserted. */
+export async function insertCampaigns(
   transaction: Transaction,
-  campaign: CampaignRecord,
-): Promise<boolean> {
-  const insertedRow = await transaction
-    .insertInto('campaigns')
-    .values(campaign)
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  return insertedRow !== undefined;
+  campaigns: CampaignRecord[],
+): Promise<string[]> {
+  const insertedIds: string[] = [];
+  for (const batch of splitIntoBatches(campaigns)) {
+    const rows = await transaction
+      .insertInto('campaigns')
+      .values(batch)
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id')
+      .execute();
+    insertedIds.push(...rows.map(({ id }) => id));
+  }
+  return insertedIds;
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { ActivityType } from '@yonkoma/domain/activity/schemas';
 import {
+  applyCampaignChanges,
   copyVersionsAsDrafts,
   createCampaignEvent,
   createCampaignRecord,
@@ -13,39 +14,27 @@ import type {
   DuplicateCampaignInput,
   UpdateCampaignInput,
 } from '@yonkoma/domain/campaigns/schemas';
-import { requireFound } from '@yonkoma/domain/common/errors';
 import type { Instant } from '@yonkoma/domain/common/instants';
 import type { Actor } from '@yonkoma/domain/common/permissions';
-import { requireAttachableAssets } from '@yonkoma/domain/versions/references';
 import { requireNotBeingSent } from '@yonkoma/domain/versions/schedule';
 
 import { recordEvent } from '../activity/record-event';
-import { findAssets } from '../assets/repository';
+import { findAttachableAssets } from '../assets/repository';
+import { requireBrand } from '../brands/repository';
 import type { Transaction } from '../database/database';
 import { requireReplay } from '../database/replay';
 import { insertVersions } from '../versions/repository';
-import { getCampaign, insertCampaign, lockCampaign } from './repository';
+import { getCampaign, insertCampaigns, lockCampaign } from './repository';
 
-/** The brand and the newly attached assets must belong to the campaign's workspace. */
-async function requireReferences(
+/** Checks that the brand and assets are the workspace's, and leaves out assets that it deleted. */
+async function resolveReferences(
   transaction: Transaction,
-  { workspaceId, brandId, ideaAssetIds }: CampaignRecord,
-  previousAssetIds: string[],
-): Promise<void> {
-  requireAttachableAssets(
-    ideaAssetIds,
-    previousAssetIds,
-    await findAssets(transaction, workspaceId, ideaAssetIds),
-  );
-  if (brandId === null) return;
-  const brand = await transaction
-    .selectFrom('brands')
-    .select('id')
-    .where('id', '=', brandId)
-    .where('workspaceId', '=', workspaceId)
-    .forKeyShare()
-    .executeTakeFirst();
-  requireFound(brand, 'brand');
+  campaign: CampaignRecord,
+): Promise<CampaignRecord> {
+  const { workspaceId, brandId, ideaAssetIds } = campaign;
+  if (brandId) await requireBrand(transaction, workspaceId, brandId);
+  const assets = await findAttachableAssets(transaction, workspaceId, ideaAssetIds);
+  return { ...campaign, ideaAssetIds: assets.map(({ id }) => id) };
 }
 
 /** Inserts the campaign with its event and returns true, or returns false for a replay. */
@@ -55,7 +44,8 @@ async function addCampaign(
   eventType: ActivityType,
   actor: Actor,
 ): Promise<boolean> {
-  if (!(await insertCampaign(transaction, campaign))) {
+  const insertedIds = await insertCampaigns(transaction, [campaign]);
+  if (insertedIds.length === 0) {
     const existingCampaign = await lockCampaign(transaction, campaign.id);
     requireReplay(campaign.id, existingCampaign.workspaceId === actor.workspaceId);
     return false;
@@ -73,8 +63,10 @@ export async function createCampaign(
   actor: Actor,
   now: Instant,
 ): Promise<Campaign> {
-  const campaign = createCampaignRecord({ ...input, id }, actor, now);
-  await requireReferences(transaction, campaign, []);
+  const campaign = await resolveReferences(
+    transaction,
+    createCampaignRecord({ ...input, id }, actor, now),
+  );
   await addCampaign(transaction, campaign, 'campaign_created', actor);
   return getCampaign(transaction, id);
 }
@@ -87,8 +79,10 @@ export async function updateCampaign(
   now: Instant,
 ): Promise<Campaign> {
   const previousCampaign = await lockCampaign(transaction, id);
-  const campaign = { ...previousCampaign, ...changes };
-  await requireReferences(transaction, campaign, previousCampaign.ideaAssetIds);
+  const campaign = await resolveReferences(
+    transaction,
+    applyCampaignChanges(previousCampaign, changes),
+  );
   await transaction.updateTable('campaigns').set(campaign).where('id', '=', id).execute();
   await recordEvent(transaction, createCampaignEvent('campaign_updated', campaign, actor, now));
   return getCampaign(transaction, id);

@@ -6,7 +6,6 @@ import type { CalendarTables } from '../calendar/tables';
 import type { CampaignTables } from '../campaigns/tables';
 import type { CommentTables } from '../comments/tables';
 import type { ConnectionTables } from '../connections/tables';
-import type { CsvTables } from '../csv/tables';
 import type { GuestReviewTables } from '../guest-reviews/tables';
 import type { JobTables } from '../jobs/tables';
 import type { NotificationTables } from '../notifications/tables';
@@ -25,7 +24,6 @@ export type Tables = AccountTables &
   CampaignTables &
   CommentTables &
   ConnectionTables &
-  CsvTables &
   GuestReviewTables &
   JobTables &
   NotificationTables &

@@ -24,6 +24,7 @@ export function addRoute<E extends Endpoint>(
   app.route({
     method: endpoint.method,
     url: endpoint.path,
+    bodyLimit: endpoint.maxBodyBytes,
     config: { ...config, access: endpoint.access, endpoint },
     schema: endpoint.response && { response: { 200: toJsonSchema(endpoint.response, 'output') } },
     async handler(request, reply: FastifyReply) {

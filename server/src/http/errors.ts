@@ -1,5 +1,4 @@
 import { DomainError, type ErrorCode, errorStatuses } from '@yonkoma/domain/common/errors';
-import { MAX_JSON_BODY_BYTES } from '@yonkoma/domain/common/limits';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 const CODE_BY_FRAMEWORK_STATUS: Record<number, ErrorCode> = {
@@ -9,14 +8,14 @@ const CODE_BY_FRAMEWORK_STATUS: Record<number, ErrorCode> = {
   429: 'rate_limited',
 };
 
-function toDomainError(error: FastifyError | DomainError): DomainError {
+export function toDomainError(
+  error: FastifyError | DomainError,
+  request: FastifyRequest,
+): DomainError {
   if (error instanceof DomainError) return error;
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
-    return new DomainError(
-      'payload_too_large',
-      `body must be at most ${MAX_JSON_BODY_BYTES} bytes`,
-      { limit: MAX_JSON_BODY_BYTES },
-    );
+    const limit = request.routeOptions.bodyLimit;
+    return new DomainError('payload_too_large', `body must be at most ${limit} bytes`, { limit });
   }
   const status = error.statusCode ?? 500;
   if (status >= 500)
@@ -29,7 +28,7 @@ export function sendError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { code, message, details } = toDomainError(error);
+  const { code, message, details } = toDomainError(error, request);
   const status = errorStatuses[code];
   if (status >= 500) request.log.error({ err: error }, 'request failed');
   // Closing the connection stops the client from sending the rest of an oversized body.

@@ -2,6 +2,7 @@ import { getMillisecondsBetween, SECOND_MS } from '@yonkoma/domain/common/instan
 import type { FastifyInstance } from 'fastify';
 
 import type { Dependencies } from '../dependencies';
+import { findOldestOverdueTime } from '../jobs/repository';
 
 type HealthDependencies = Pick<Dependencies, 'database' | 'clock'>;
 
@@ -11,17 +12,8 @@ async function getOldestOverdueSeconds({
   clock,
 }: HealthDependencies): Promise<number | null> {
   const now = clock.now();
-  const job = await database
-    .selectFrom('publish_jobs')
-    .innerJoin('workspaces', 'workspaces.id', 'publish_jobs.workspaceId')
-    .select('runAt')
-    .where('state', '=', 'queued')
-    .where('runAt', '<=', now)
-    .where('pausedAt', 'is', null)
-    .orderBy('runAt')
-    .limit(1)
-    .executeTakeFirst();
-  return job ? getMillisecondsBetween(job.runAt, now) / SECOND_MS : null;
+  const overdueTime = await findOldestOverdueTime(database, now);
+  return overdueTime === null ? null : getMillisecondsBetween(overdueTime, now) / SECOND_MS;
 }
 
 export function registerHealthRoute(app: FastifyInstance, dependencies: HealthDependencies): void {

@@ -10,22 +10,17 @@ import type {
 
 import { recordEvent } from '../activity/record-event';
 import { findAssets } from '../assets/repository';
+import { splitIntoBatches } from '../database/batches';
 import type { Database, Transaction } from '../database/database';
 import { findJobByVersion, saveJob } from '../jobs/save-job';
-
-/** Keeps one statement under PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 1_000;
 
 export function findVersion(database: Database, id: string): Promise<Version | undefined> {
   return database.selectFrom('versions').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
 export async function insertVersions(transaction: Transaction, versions: Version[]): Promise<void> {
-  for (let start = 0; start < versions.length; start += INSERT_BATCH_SIZE) {
-    await transaction
-      .insertInto('versions')
-      .values(versions.slice(start, start + INSERT_BATCH_SIZE))
-      .execute();
+  for (const batch of splitIntoBatches(versions)) {
+    await transaction.insertInto('versions').values(batch).execute();
   }
 }
 

@@ -10,18 +10,16 @@ import type {
   DecisionInput,
   VersionEdit,
 } from '@yonkoma/domain/versions/inputs';
-import { requireAttachableAssets } from '@yonkoma/domain/versions/references';
 import * as review from '@yonkoma/domain/versions/review';
 import * as schedule from '@yonkoma/domain/versions/schedule';
 import type { Version } from '@yonkoma/domain/versions/schemas';
 import { createVersionEvent } from '@yonkoma/domain/versions/transition';
 
 import { recordEvent } from '../activity/record-event';
-import { findAssets } from '../assets/repository';
+import { findAssets, findAttachableAssets } from '../assets/repository';
 import { lockCampaign } from '../campaigns/repository';
 import type { Transaction } from '../database/database';
 import { requireReplay } from '../database/replay';
-import { saveJob } from '../jobs/save-job';
 import {
   applyTransition,
   findVersion,
@@ -68,9 +66,7 @@ export function updateVersion(
   now: Instant,
 ) {
   return applyTransition(transaction, id, async (state) => {
-    const assetIds = edit.assetIds ?? [];
-    const assets = await findAssets(transaction, actor.workspaceId, assetIds);
-    requireAttachableAssets(assetIds, state.version.assetIds, assets);
+    const assets = await findAttachableAssets(transaction, actor.workspaceId, edit.assetIds ?? []);
     return editVersion(state, edit, { actor, now, assets });
   });
 }
@@ -87,7 +83,6 @@ export async function deleteVersion(
     transaction,
     createVersionEvent('version_deleted', state.version, actor.userId, now),
   );
-  if (state.job) await saveJob(transaction, state.job, null);
   await transaction.deleteFrom('versions').where('id', '=', id).execute();
 }
 

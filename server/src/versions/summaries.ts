@@ -12,6 +12,9 @@ import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import { paginate } from '../database/paginate';
 
+export const excerpt = sql<string>`left(versions.text, ${sql.lit(EXCERPT_LENGTH)})`.as('excerpt');
+export const coverAssetId = sql<string | null>`versions."assetIds"[1]`.as('coverAssetId');
+
 /** Selects `VersionSummary` rows from `versions`, joined to `campaigns`. */
 export function selectVersionSummaries(database: Database) {
   return database
@@ -36,8 +39,8 @@ export function selectVersionSummaries(database: Database) {
       'campaigns.name as campaignName',
       'campaigns.brandId',
       'authors.displayName as authorName',
-      sql<string>`left(versions.text, ${sql.lit(EXCERPT_LENGTH)})`.as('excerpt'),
-      sql<string | null>`versions."assetIds"[1]`.as('coverAssetId'),
+      excerpt,
+      coverAssetId,
       sql<number>`(select count(*) from comments where comments."versionId" = versions.id)`.as(
         'commentCount',
       ),
