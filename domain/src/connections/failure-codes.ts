@@ -15,6 +15,7 @@ export const failureCodeSchema = z.enum([
   'media_rejected',
   'media_processing',
   'media_unavailable',
+  'held_for_moderation',
   'interrupted',
   'internal_error',
 ]);

@@ -1,5 +1,7 @@
 import type { Instant } from '@yonkoma/domain/common/instants';
-import type { AutomaticNetwork, Connection } from '@yonkoma/domain/connections/schemas';
+import type { Connection } from '@yonkoma/domain/connections/schemas';
+
+import type { AuthorizableNetwork } from '../publishers/connector';
 
 export interface ConnectionTables {
   connections: Connection;
@@ -21,7 +23,7 @@ export interface ConnectionTables {
     userId: string;
     /** The connection being reconnected, if any. */
     connectionId: string | null;
-    network: AutomaticNetwork;
+    network: AuthorizableNetwork;
     encryptedSession: string;
     expiresAt: Instant;
   };

@@ -11,6 +11,7 @@ export interface PublishErrorOptions extends ErrorOptions {
   isOutcomeUnknown?: boolean;
   retryAt?: Instant | null;
   networkMessage?: string | null;
+  networkCode?: string | null;
   status?: number | null;
 }
 
@@ -31,6 +32,8 @@ export class PublishError extends Error {
   readonly retryAt: Instant | null;
   /** The network's own explanation, for display beside the translated reason. */
   readonly networkMessage: string | null;
+  /** The network's own name for the error, when it has one. */
+  readonly networkCode: string | null;
   /** The HTTP status of the reply, when there was one. */
   readonly status: number | null;
 
@@ -45,7 +48,20 @@ export class PublishError extends Error {
     this.isOutcomeUnknown = options.isOutcomeUnknown ?? code === 'outcome_unknown';
     this.retryAt = options.retryAt ?? null;
     this.networkMessage = options.networkMessage ?? null;
+    this.networkCode = options.networkCode ?? null;
     this.status = options.status ?? null;
+  }
+
+  withOutcomeUnknown(isOutcomeUnknown: boolean): PublishError {
+    const { code, message, retryAt, networkMessage, networkCode, status, cause } = this;
+    return new PublishError(code, message, {
+      isOutcomeUnknown,
+      retryAt,
+      networkMessage,
+      networkCode,
+      status,
+      cause,
+    });
   }
 }
 
@@ -55,4 +71,8 @@ export function hasFailureCode(error: unknown, code: FailureCode): error is Publ
 
 export function hasReplyStatus(error: unknown, status: number): error is PublishError {
   return error instanceof PublishError && error.status === status;
+}
+
+export function hasNetworkCode(error: unknown, networkCode: string): error is PublishError {
+  return error instanceof PublishError && error.networkCode === networkCode;
 }

@@ -1,9 +1,8 @@
-import type { Readable } from 'node:stream';
-
 import type { Instant } from '@yonkoma/domain/common/instants';
 import type { Connection } from '@yonkoma/domain/connections/schemas';
 import type { Metrics, Version } from '@yonkoma/domain/versions/schemas';
 
+import type { PublishMedia } from '../assets/publish-media';
 import type { CredentialStore } from '../connections/credential-store';
 
 export interface Publisher {
@@ -41,48 +40,16 @@ export interface Attempt {
   /**
    * Awaited immediately before each request that can make something live. It stores that a send
    * began, and throws when nothing may be sent. It is called again if a refused request is repeated.
+   * `checkpointIfSent` is given when more parts follow, so that they are still sent if the user
+   * confirms that this one was posted.
    */
-  beginSend(): Promise<void>;
+  beginSend(checkpointIfSent?: Checkpoint): Promise<void>;
   /** A look-up showed that no earlier send made a post, which clears `unsettledSince`. */
   recordAbsent(): Promise<void>;
   /** Part of the post is live and more remains. Settles the last send and stores the checkpoint. */
   recordPartSent(checkpoint: Checkpoint): Promise<void>;
   /** `percent` is the progress of the whole attempt, from 0 to 100. */
   reportProgress(state: 'uploading' | 'posting', percent: number): void;
-}
-
-/** An image outside these limits is converted and resized to fit. A video is sent as it is. */
-export interface ImageLimits {
-  mimeTypes: string[];
-  maxBytes: number;
-  maxPixels?: number;
-}
-
-export interface MediaFile {
-  fileName: string;
-  mimeType: string;
-  sizeBytes: number;
-  /** The caller reads the stream to its end or destroys it. */
-  stream: Readable;
-}
-
-/** The URLs are the same on every call, since LINE requires a repeated request to be identical. */
-export interface PublicMedia {
-  /** Ends in `.jpeg`, `.png` or `.mp4`. */
-  url: string;
-  /** A JPEG of at most 100 KB whose URL ends in `.jpeg`. */
-  previewUrl: string;
-  sizeBytes: number;
-  durationSeconds: number | null;
-}
-
-export interface PublishMedia {
-  assetId: string;
-  kind: 'image' | 'video';
-  /** For networks that take an upload. Each call opens a new stream. */
-  openFile(limits: ImageLimits): Promise<MediaFile>;
-  /** For networks that fetch the media themselves. */
-  getPublicMedia(limits: ImageLimits): Promise<PublicMedia>;
 }
 
 export interface PublishedPost {

@@ -41,3 +41,7 @@ export function decryptCredentials(keys: Buffer[], rowId: string, encrypted: str
   decipher.setAAD(Buffer.from(rowId)).setAuthTag(tag);
   return JSON.parse(Buffer.concat([decipher.update(ciphertext), decipher.final()]).toString());
 }
+
+export function canDecrypt(keys: Buffer[], encrypted: string): boolean {
+  return keys.some((key) => encrypted.startsWith(`${getKeyId(key)}.`));
+}
