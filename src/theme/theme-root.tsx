@@ -9,7 +9,7 @@ import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import FontAwesome6 from '@expo/vector-icons/FontAwesome6';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { I18nProvider } from '@lingui/react';
-import { useFonts } from 'expo-font';
+import { type FontSource, useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type PropsWithChildren, useEffect, useMemo } from 'react';
@@ -26,15 +26,15 @@ import { createPaperTheme } from './library-themes';
 import { themes } from './theme';
 import { ThemeScope } from './theme-scope';
 
-const FONT_ASSETS = {
+const FONT_ASSETS: Record<string, FontSource> = {
   Inter_400Regular,
   Inter_500Medium,
   Inter_600SemiBold,
   Inter_700Bold,
   Inter_800ExtraBold,
   DelaGothicOne_400Regular,
-  ...Ionicons.font,
-  ...FontAwesome6.font,
+  ...(Ionicons.font as Record<string, FontSource>),
+  ...(FontAwesome6 as { font: Record<string, FontSource> }).font,
 };
 
 /** Provides the theme, direction and language. Renders nothing until fonts and settings load. */

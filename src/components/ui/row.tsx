@@ -85,6 +85,8 @@ export function ListItem({
 
 export interface RowProps extends PressProps {
   title: string;
+  /** Muted text after the title, such as an account name. */
+  titleDetail?: string;
   subtitle?: ReactNode;
   icon?: IconName;
   /** An avatar, thumbnail or tile in place of `icon`. */
@@ -108,6 +110,7 @@ export interface RowProps extends PressProps {
 
 export function Row({
   title,
+  titleDetail,
   subtitle,
   icon,
   leading,
@@ -125,7 +128,7 @@ export function Row({
   const { isManga } = useTheme();
   const label =
     accessibilityLabel ??
-    [title, subtitle, value].filter((part) => typeof part === 'string' && part).join(', ');
+    [title, typeof subtitle === 'string' && subtitle, value].filter(Boolean).join(', ');
   const isPlainTitle = !subtitle && !leading && !isManga;
   const content = (
     <View className="flex-row items-center gap-3">
@@ -138,6 +141,7 @@ export function Row({
           numberOfLines={3}
         >
           {title}
+          {titleDetail && <Text variant="meta" color="textTertiary">{`  ${titleDetail}`}</Text>}
         </Text>
         {typeof subtitle === 'string' ? (
           <Text variant="meta" color="textTertiary" numberOfLines={3}>
