@@ -1,1 +1,1 @@
-export const guestReviewErrorStatuses = {} as const;
+export const guestReviewErrorStatuses = { guest_is_member: 422 } as const;

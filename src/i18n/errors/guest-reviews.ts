@@ -1,0 +1,8 @@
+import { msg } from '@lingui/core/macro';
+import type { guestReviewErrorStatuses } from '@yonkoma/domain/guest-reviews/error-codes';
+
+import type { ErrorMessages } from './common';
+
+export const guestReviewErrorMessages: ErrorMessages<typeof guestReviewErrorStatuses> = {
+  guest_is_member: () => msg`This address belongs to a member. Members review in the app.`,
+};
