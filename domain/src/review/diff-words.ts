@@ -1,0 +1,89 @@
+import { diffArrays } from 'diff';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+export interface DiffSegment {
+  type: 'unchanged' | 'removed' | 'added';
+  text: string;
+}
+
+export interface WordDiff {
+  segments: DiffSegment[];
+  addedWordCount: number;
+  removedWordCount: number;
+}
+
+/** The search is quadratic in the edit length. Past this, the text counts as rewritten. */
+const MAX_EDIT_LENGTH = 600;
+
+const WORD_CHARACTER = /^[\p{L}\p{N}]/u;
+/** Thai, Lao, Myanmar, Khmer, kana and Han, which are written without spaces. */
+const UNSPACED_CHARACTER =
+  /^[\u0E00-\u0EFF\u1000-\u109F\u1780-\u17FF\u3040-\u9FFF\u{20000}-\u{3FFFF}]/u;
+
+/** Splits into words, and into single graphemes for everything else. The tokens join to `text`. */
+function tokenize(text: string): string[] {
+  const tokens: string[] = [];
+  let word = '';
+  for (const grapheme of splitGraphemes(text)) {
+    if (WORD_CHARACTER.test(grapheme) && !UNSPACED_CHARACTER.test(grapheme)) {
+      word += grapheme;
+    } else {
+      tokens.push(word, grapheme);
+      word = '';
+    }
+  }
+  return [...tokens, word].filter((token) => token !== '');
+}
+
+function diffTokens(before: string, after: string): DiffSegment[] {
+  const changes = diffArrays(tokenize(before), tokenize(after), { maxEditLength: MAX_EDIT_LENGTH });
+  if (!changes) {
+    return [
+      { type: 'removed', text: before },
+      { type: 'added', text: after },
+    ];
+  }
+  return changes.map(({ added, removed, value }) => ({
+    type: added ? 'added' : removed ? 'removed' : 'unchanged',
+    text: value.join(''),
+  }));
+}
+
+/** Joins changes that only a space separates, so that a rewritten phrase reads as one change. */
+function mergeAdjacentChanges(segments: DiffSegment[]): DiffSegment[] {
+  const merged: DiffSegment[] = [];
+  let removed = '';
+  let added = '';
+  segments.forEach(({ type, text }, index) => {
+    const isInnerSpace = text === ' ' && index > 0 && index < segments.length - 1;
+    if (type === 'unchanged' && !isInnerSpace) {
+      merged.push(
+        { type: 'removed', text: removed },
+        { type: 'added', text: added },
+        { type, text },
+      );
+      removed = '';
+      added = '';
+      return;
+    }
+    if (type !== 'added') removed += text;
+    if (type !== 'removed') added += text;
+  });
+  merged.push({ type: 'removed', text: removed }, { type: 'added', text: added });
+  return merged.filter((segment) => segment.text !== '');
+}
+
+function countWords(segments: DiffSegment[], type: DiffSegment['type']): number {
+  return segments
+    .flatMap((segment) => (segment.type === type ? tokenize(segment.text) : []))
+    .filter((token) => WORD_CHARACTER.test(token)).length;
+}
+
+export function diffWords(before: string, after: string): WordDiff {
+  const segments = mergeAdjacentChanges(diffTokens(before, after));
+  return {
+    segments,
+    addedWordCount: countWords(segments, 'added'),
+    removedWordCount: countWords(segments, 'removed'),
+  };
+}
