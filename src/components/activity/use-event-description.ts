@@ -1,0 +1,47 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ActivityItem } from '@yonkoma/domain/activity/schemas';
+import { networkSchema, presetSchema } from '@yonkoma/domain/connections/schemas';
+import { z } from 'zod';
+
+import { useIsDemo } from '@/contexts/session';
+import { getFailureReason } from '@/i18n/failure-reasons';
+import { getDestinationName } from '@/i18n/labels';
+
+import { EVENT_TYPES, type EventLook } from './event-types';
+
+const destinationSchema = z.union([networkSchema.exclude(['manual']), presetSchema]);
+
+function getLook({ type, handled, flaggedAt }: ActivityItem): Omit<EventLook, 'title'> {
+  if (handled) return { icon: 'checkmark' };
+  return flaggedAt ? { icon: 'flag-outline', tone: 'warning' } : EVENT_TYPES[type];
+}
+
+export function useEventDescription(event: ActivityItem) {
+  const { t } = useLingui();
+  const isDemo = useIsDemo();
+  const { type, details, handled, handlerName, isFailure, actorId } = event;
+  const { icon, tone } = getLook(event);
+  const destination = destinationSchema.safeParse(details.destination).data;
+  const network =
+    destination && destination !== 'custom'
+      ? getDestinationName(destination)
+      : details.connectionName;
+  const failureCode = event.failedAttempts.at(-1)?.code;
+  const reason = failureCode && t(getFailureReason(failureCode));
+  const handledText = handlerName ? t`Handled by ${handlerName}` : t`Handled`;
+  const actorName = event.actorName ?? details.guestName;
+  const isSimulated = isDemo && type === 'version_published' && actorId === null;
+  const summaryParts = isFailure
+    ? [details.targetName, handled ? handledText : reason]
+    : [details.targetName, network, isSimulated ? t`Simulated` : actorName];
+  return {
+    icon,
+    tone,
+    destination,
+    reason,
+    actorName,
+    handledText: handled ? handledText : undefined,
+    title: isFailure && network ? t`${network} post failed` : t(EVENT_TYPES[type].title),
+    summary: summaryParts.filter(Boolean).join(' · '),
+  };
+}

@@ -1,0 +1,26 @@
+import { useLingui } from '@lingui/react/macro';
+
+import { Banner } from '@/components/ui';
+import { useIsDemo } from '@/contexts/session';
+import { useRequestPermissionMutation } from '@/hooks/mutation/notifications';
+import { useNotificationPermissionQuery } from '@/hooks/query/notifications';
+
+/** Explains notifications before the phone asks. It shows until the user has answered. */
+export function PushPrompt() {
+  const { t } = useLingui();
+  const isDemo = useIsDemo();
+  const permission = useNotificationPermissionQuery().data;
+  const request = useRequestPermissionMutation();
+  if (permission !== 'undetermined') return null;
+  return (
+    <Banner
+      icon="notifications-outline"
+      message={
+        isDemo
+          ? t`Get a reminder when it’s time to post by hand.`
+          : t`Get an alert when a post fails or needs you.`
+      }
+      action={{ label: t`Turn on`, isDisabled: request.isPending, onPress: () => request.mutate() }}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { t } from '@lingui/core/macro';
+import { getMillisecondsBetween, type Instant, SECOND_MS } from '@yonkoma/domain/common/instants';
+import { MAX_RETRY_COUNT } from '@yonkoma/domain/jobs/retry-schedule';
+import type { PublishJob } from '@yonkoma/domain/jobs/schemas';
+
+import type { IconName } from '@/components/ui';
+import type { DateFormat } from '@/i18n/date-format';
+import { i18n } from '@/i18n/i18n';
+import { getFailureReason } from '@/i18n/failure-reasons';
+import type { ColorName } from '@/theme/tokens';
+
+export interface JobStatus {
+  icon: IconName;
+  label: string;
+  color: ColorName;
+  /** The color of the progress bar, for a job that has one. */
+  barColor?: ColorName;
+  /** A second line, such as the reason for a retry. */
+  detail?: string;
+}
+
+export interface JobStatusContext {
+  /** The name of the job's network. */
+  network: string;
+  now: Instant;
+  dateFormat: DateFormat;
+  isPaused: boolean;
+  isSimulated: boolean;
+}
+
+export function isAwaitingRetry({ state, attempts }: PublishJob): boolean {
+  return state === 'queued' && attempts > 0;
+}
+
+/** "4:12" */
+function formatCountdown(now: Instant, end: Instant): string {
+  const seconds = Math.max(0, Math.ceil(getMillisecondsBetween(now, end) / SECOND_MS));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+function getReason({ error }: PublishJob): string | undefined {
+  return error ? i18n._(getFailureReason(error)) : undefined;
+}
+
+function getQueuedStatus(job: PublishJob, context: JobStatusContext): JobStatus {
+  const { network, now, isPaused } = context;
+  if (isPaused && job.runAt <= now) {
+    const label = t`Overdue while paused`;
+    return { icon: 'pause-circle-outline', label, color: 'warning', barColor: 'stageReview' };
+  }
+  if (!isAwaitingRetry(job)) {
+    const label = t`Queued for ${network}`;
+    return { icon: 'time-outline', label, color: 'textSecondary', barColor: 'accent' };
+  }
+  const retryNumber = job.attempts;
+  const retryCount = MAX_RETRY_COUNT;
+  const countdown = formatCountdown(now, job.runAt);
+  return {
+    icon: 'timer-outline',
+    label: t`Retry ${retryNumber} of ${retryCount} in ${countdown}`,
+    color: 'warning',
+    barColor: 'stageReview',
+    detail: getReason(job),
+  };
+}
+
+export function getJobStatus(job: PublishJob, context: JobStatusContext): JobStatus {
+  const { network, dateFormat, isSimulated } = context;
+  const runningColors = { color: 'progress', barColor: 'progress' } as const;
+  switch (job.state) {
+    case 'queued':
+      return getQueuedStatus(job, context);
+    case 'uploading':
+      return { icon: 'cloud-upload-outline', label: t`Uploading to ${network}`, ...runningColors };
+    case 'posting':
+      return { icon: 'paper-plane-outline', label: t`Posting to ${network}`, ...runningColors };
+    case 'done':
+      return {
+        icon: 'checkmark-done',
+        label: isSimulated ? t`Done (simulated)` : t`Done`,
+        color: 'success',
+        barColor: 'stageResults',
+      };
+    case 'awaiting_manual': {
+      const time = dateFormat.formatTimestamp(job.runAt);
+      return { icon: 'hand-left-outline', label: t`Post by hand, due ${time}`, color: 'warning' };
+    }
+    case 'failed':
+      return { icon: 'alert-circle-outline', label: getReason(job) ?? t`Failed`, color: 'danger' };
+  }
+}
