@@ -43,13 +43,17 @@ export function createLinkAsset(input: NewAsset & { sourceUrl: string }, now: In
   };
 }
 
+/** The file's name without its extension, which a conversion to JPEG can make untrue. */
+export function getUploadName(fileName: string): string {
+  return toAssetName(fileName.replace(/\.\w+$/, '')).trim() || '–';
+}
+
 export type UploadedFile = MediaProperties & { kind: MediaKind; fileName: string };
 
 export function createUploadAsset(input: NewAsset, file: UploadedFile, now: Instant): Asset {
   const { kind, fileName, mimeType, sizeBytes, width, height, durationSeconds } = file;
-  const baseName = fileName.replace(/\.\w+$/, '').trim();
   return {
-    ...getCommonFields(input, baseName || now.slice(0, 10), now),
+    ...getCommonFields(input, getUploadName(fileName), now),
     kind,
     sourceUrl: null,
     mimeType,

@@ -3,7 +3,6 @@ import { createPageSchema } from '../common/schemas';
 import {
   addLinkInputSchema,
   assetListQuerySchema,
-  assetLookupInputSchema,
   assetSchema,
   assetUsageSchema,
   updateAssetInputSchema,
@@ -16,14 +15,6 @@ export const assetEndpoints = {
     summary: 'List assets, newest first, and remove the files of expired uploads',
     access: 'read',
     query: assetListQuerySchema,
-    response: createPageSchema(assetSchema),
-  },
-  lookup: {
-    method: 'POST',
-    path: '/workspaces/:id/assets/lookup',
-    summary: 'Read assets in the order of ids, without those that do not exist',
-    access: 'read',
-    body: assetLookupInputSchema,
     response: createPageSchema(assetSchema),
   },
   addLink: {

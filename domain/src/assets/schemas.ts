@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_ALT_TEXT_LENGTH, MAX_NAME_LENGTH, MAX_PAGE_SIZE } from '../common/limits';
+import { MAX_ALT_TEXT_LENGTH, MAX_NAME_LENGTH } from '../common/limits';
 import {
   createTextInputSchema,
   idInputSchema,
@@ -86,7 +86,3 @@ export const assetListQuerySchema = pageQuerySchema.extend({
   search: createTextInputSchema(MAX_NAME_LENGTH).trim().optional(),
 });
 export type AssetListQuery = z.output<typeof assetListQuerySchema>;
-
-export const assetLookupInputSchema = z.object({
-  ids: z.array(idInputSchema).max(MAX_PAGE_SIZE),
-});

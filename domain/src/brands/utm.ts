@@ -1,7 +1,21 @@
+import { z } from 'zod';
+
+import { MAX_NAME_LENGTH } from '../common/limits';
+import { createTextInputSchema, webUrlInputSchema } from '../common/schemas';
 import { type Connection, type Destination, getDestination } from '../connections/schemas';
 
 export const UTM_FIELDS = ['source', 'medium', 'campaign', 'content'] as const;
 export type UtmParameters = Record<(typeof UTM_FIELDS)[number], string>;
+
+const parameterInputSchema = createTextInputSchema(MAX_NAME_LENGTH);
+
+export const utmLinkInputSchema = z.object({
+  url: webUrlInputSchema,
+  source: parameterInputSchema,
+  medium: parameterInputSchema,
+  campaign: parameterInputSchema,
+  content: parameterInputSchema,
+});
 
 /** The stored names that differ from the ones which an analytics report should show. */
 const SOURCE_BY_DESTINATION: Partial<Record<Destination, string>> = {

@@ -167,8 +167,8 @@ export async function openAssetThumbnail(
       'thumbnail',
     );
   }
-  if (getMediaKind(asset) !== 'image')
-    return createMemoryFile(asset, JPEG, await createPoster(null, null));
+  const kind = requireFound(getMediaKind(asset), 'thumbnail of a link to a page');
+  if (kind === 'video') return createMemoryFile(asset, JPEG, await createPoster(null, null));
   const { bytes } = await loadLinkedImage(dependencies, asset, asset.sourceUrl);
   return createMemoryFile(asset, JPEG, await createThumbnail(bytes));
 }

@@ -3,13 +3,11 @@ import { createPage } from '@yonkoma/domain/common/cursor';
 import { DomainError, requireFound } from '@yonkoma/domain/common/errors';
 import type { Page } from '@yonkoma/domain/common/schemas';
 
+import { splitIntoBatches } from '../database/batches';
 import type { Database, Transaction } from '../database/database';
 import { createContainsPattern } from '../database/like-pattern';
 import { paginate } from '../database/paginate';
 import type { AssetRow } from './tables';
-
-/** Keeps one statement under PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 1_000;
 
 /**
  * Returns those of `ids` that exist in the workspace, in the order of `ids`. In a transaction, the
@@ -127,10 +125,10 @@ export async function updateAssetRow(
 
 /** Adds links in bulk and skips ids that exist. */
 export async function insertLinkAssets(transaction: Transaction, assets: Asset[]): Promise<void> {
-  for (let start = 0; start < assets.length; start += INSERT_BATCH_SIZE) {
+  for (const batch of splitIntoBatches(assets)) {
     await transaction
       .insertInto('assets')
-      .values(assets.slice(start, start + INSERT_BATCH_SIZE))
+      .values(batch)
       .onConflict((conflict) => conflict.column('id').doNothing())
       .execute();
   }

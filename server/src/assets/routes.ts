@@ -6,7 +6,7 @@ import { addRoute } from '../http/add-route';
 import { deleteAsset } from './deletion';
 import { expireWorkspaceUploads } from './expiry';
 import { registerFileRoutes } from './file-routes';
-import { findAssetPage, findAssets, getAsset } from './repository';
+import { findAssetPage, getAsset } from './repository';
 import { addLink, checkLink, updateAsset } from './service';
 import { findAssetUsage } from './usage';
 
@@ -19,10 +19,6 @@ export async function registerAssetRoutes(
     if (query.cursor === undefined) await expireWorkspaceUploads(dependencies, params.id);
     return findAssetPage(database, params.id, query);
   });
-  addRoute(app, assetEndpoints.lookup, async ({ params, body }) => ({
-    items: await findAssets(database, params.id, body.ids),
-    nextCursor: null,
-  }));
   addRoute(app, assetEndpoints.get, ({ params, actor }) =>
     getAsset(database, actor.workspaceId, params.id),
   );

@@ -1,4 +1,4 @@
-import { getMimeTypeKind } from '@yonkoma/domain/assets/media-types';
+import { createMediaTypeError, getMimeTypeKind } from '@yonkoma/domain/assets/media-types';
 import type { MediaKind } from '@yonkoma/domain/assets/schemas';
 import { DomainError } from '@yonkoma/domain/common/errors';
 import { fileTypeFromBuffer } from 'file-type';
@@ -20,13 +20,7 @@ export async function findMediaType(bytes: Buffer): Promise<MediaType | null> {
 export async function requireMediaType(bytes: Buffer): Promise<MediaType> {
   const mediaType = await findMediaType(bytes);
   if (mediaType) return mediaType;
-  if (bytes.subarray(0, TYPE_SAMPLE_BYTES).includes('<svg')) {
-    throw new DomainError('svg_unsupported', 'file must not be an SVG, which can contain scripts');
-  }
-  throw new DomainError(
-    'media_type_unsupported',
-    'file must be a JPEG, PNG, GIF, WebP, AVIF or HEIC image, or an MP4 or MOV video',
-  );
+  throw createMediaTypeError(bytes.subarray(0, TYPE_SAMPLE_BYTES).includes('<svg'));
 }
 
 export function createCorruptMediaError(cause: string): DomainError {
