@@ -2,6 +2,9 @@ module.exports = (api) => {
   api.cache(true);
   return {
     presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-    plugins: ['@lingui/babel-plugin-lingui-macro'],
+    plugins: [
+      // A message that is not in a catalog yet then shows in English, not as its id.
+      ['@lingui/babel-plugin-lingui-macro', { stripMessageField: false }],
+    ],
   };
 };

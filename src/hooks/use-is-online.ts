@@ -1,8 +1,6 @@
-import { useStore } from 'zustand';
-
-import { useClients } from '@/contexts/clients';
+import { useOfflineStatus } from './use-offline-status';
 
 /** False while a signed-in account cannot reach the server. Always true in the demo. */
 export function useIsOnline(): boolean {
-  return useStore(useClients().offline.store, (state) => state.isOnline);
+  return useOfflineStatus((status) => status.isOnline);
 }

@@ -27,7 +27,7 @@ export function useWorkspaceMutation<Input = void, Result = void>({
     mutationFn: (input: Input) => mutationFn(client, input),
     onSuccess: (result, input) => onSuccess?.(result, input),
     onError: (error) => {
-      if (showsErrorToast) showToast({ message: getErrorMessage(error) });
+      if (showsErrorToast) showToast(getErrorMessage(error), { tone: 'danger' });
     },
     onSettled: () => invalidateResources(queryClient, invalidates),
   });

@@ -143,11 +143,12 @@ export interface DeviceServices {
   shareFile(file: SharedFile): Promise<void>;
   shareTextFile(file: SharedTextFile): Promise<void>;
   copyText(text: string): Promise<void>;
+  pasteText(): Promise<string>;
   /** Resolves with the redirect's full URL, or null when the user closes the browser. */
   openAuthSession(url: string, redirectUrl: string): Promise<string | null>;
   openUrl(url: string): Promise<void>;
   openSettings(): Promise<void>;
-  /** Removes the decoded and downloaded images of an account that signs out. */
+  /** Removes the downloaded images and shared files of an account that signs out. */
   clearImageCache(): Promise<void>;
   hideSplashScreen(): void;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -18,7 +18,7 @@ interface Identity {
 
 export interface SessionState extends Identity {
   token: string | null;
-  /** True after the server refused the token, until the user signs in or enters the demo. */
+  /** True from when the server refuses the token until the app has opened Sign-in. */
   isExpired: boolean;
   enterDemo: () => Promise<void>;
   setDemoRole: (role: Role) => Promise<void>;

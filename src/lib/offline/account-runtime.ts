@@ -77,7 +77,7 @@ export async function openAccountRuntime(options: AccountRuntimeOptions): Promis
     onEntriesChange: (entries) => store.setState({ entries }),
   });
   store.setState({
-    entries: outbox.listEntries(),
+    entries: outbox.listUnsent(),
     unreadableRecordCount: outbox.unreadableEntryCount,
     lastSyncedAt: cache.getLastSavedAt(),
   });

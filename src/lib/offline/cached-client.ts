@@ -20,9 +20,8 @@ export interface CachedClientOptions {
   onStale: (resource: ResourceName) => void;
 }
 
-/** `assets.lookup` is a POST only because its ids do not fit in a URL. */
 export function isReadOperation({ endpoint }: Operation): boolean {
-  return endpoint.method === 'GET' || endpoint === workspaceApi.assets.lookup;
+  return endpoint.method === 'GET';
 }
 
 export function createIdKey(operationName: string, id: string): string {

@@ -42,9 +42,10 @@ function findCampaign({ cache, outbox }: LocalContext, id: string): Campaign | u
 
 function getAltTexts({ cache }: LocalContext, assetIds: string[]): AssetAltText[] {
   if (assetIds.length === 0) return [];
-  const assets = ['assets.lookup', 'assets.list']
-    .flatMap((operationName) => cache.list<Page<Asset>>(operationName))
-    .flatMap((page) => page.items);
+  const assets = [
+    ...cache.list<Asset>('assets.get'),
+    ...cache.list<Page<Asset>>('assets.list').flatMap((page) => page.items),
+  ];
   return assetIds.map((id) => assets.find((asset) => asset.id === id) ?? { id, altText: '' });
 }
 

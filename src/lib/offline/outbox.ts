@@ -76,8 +76,15 @@ export class Outbox {
     return new Outbox(options, slots, Math.max(0, ...sequences), unreadableKeys.length);
   }
 
-  listEntries(): OutboxEntry[] {
+  private listEntries(): OutboxEntry[] {
     return this.slots.map(({ entry }) => entry);
+  }
+
+  /** Leaves out a save on its first attempt, so that autosave does not flash as unsent. */
+  listUnsent(): OutboxEntry[] {
+    return this.slots
+      .filter((slot) => !slot.isAwaited || !this.options.canSend())
+      .map(({ entry }) => entry);
   }
 
   listPending(): OutboxEntry[] {
@@ -95,6 +102,7 @@ export class Outbox {
     await storing.catch(() => undefined);
     await this.flush();
     slot.isAwaited = false;
+    this.options.onEntriesChange(this.listUnsent());
     if (slot.reply) return slot.reply;
     if (slot.rejection) {
       // The form that creates a record is still open and has the text.
@@ -232,7 +240,7 @@ export class Outbox {
   }
 
   private store(slots: Slot[]): Promise<void> {
-    this.options.onEntriesChange(this.listEntries());
+    this.options.onEntriesChange(this.listUnsent());
     return this.enqueueWrite(() =>
       this.options.recordStore.write(
         slots
@@ -244,7 +252,7 @@ export class Outbox {
 
   private remove(slots: Slot[]): Promise<void> {
     this.slots = this.slots.filter((slot) => !slots.includes(slot));
-    this.options.onEntriesChange(this.listEntries());
+    this.options.onEntriesChange(this.listUnsent());
     const keys = slots.map(({ entry }) => String(entry.sequence));
     return this.enqueueWrite(() => this.options.recordStore.remove(keys));
   }

@@ -5,11 +5,8 @@ import type {
   StatusCounts,
 } from '@yonkoma/domain/campaigns/schemas';
 import type { Page } from '@yonkoma/domain/common/schemas';
-import {
-  EXCERPT_LENGTH,
-  type Version,
-  type VersionSummary,
-} from '@yonkoma/domain/versions/schemas';
+import { getExcerpt } from '@yonkoma/domain/versions/content';
+import type { Version, VersionSummary } from '@yonkoma/domain/versions/schemas';
 
 import type { Change, VersionCreation } from './outbox-entry';
 
@@ -78,8 +75,7 @@ export function addPendingCampaigns(
 }
 
 function getSummaryContent({ text, assetIds, scheduledAt, updatedAt }: Version) {
-  const excerpt = [...text].slice(0, EXCERPT_LENGTH).join('');
-  return { excerpt, coverAssetId: assetIds[0] ?? null, scheduledAt, updatedAt };
+  return { excerpt: getExcerpt(text), coverAssetId: assetIds[0] ?? null, scheduledAt, updatedAt };
 }
 
 export function applyPendingEdits(

@@ -9,7 +9,7 @@ import type { UntypedRequest } from '../api/derive-client';
 import { createSerialQueue } from '../serial-queue';
 import type { RecordStore } from '../storage/record-store';
 
-export const MAX_CACHE_ENTRY_COUNT = 500;
+export const MAX_CACHE_ENTRY_COUNT = 1_000;
 export const MAX_CACHE_LENGTH = 2_000_000;
 /** At three bytes per UTF-16 unit, this stays under the 2 MB that Android can read back. */
 export const MAX_CACHE_ENTRY_LENGTH = 500_000;

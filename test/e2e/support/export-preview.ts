@@ -1,0 +1,37 @@
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { extname, join } from 'node:path';
+import { promisify } from 'node:util';
+
+const PREVIEW_DIRECTORY = join(__dirname, '../../../dev/preview');
+const OUTPUT_DIRECTORY = join(PREVIEW_DIRECTORY, 'dist');
+
+const CONTENT_TYPES: Record<string, string> = {
+  '.html': 'text/html',
+  '.js': 'text/javascript',
+  '.css': 'text/css',
+};
+
+/** The preview at `PREVIEW_URL`, or else a new static export of it on a free port. */
+export async function startPreview(): Promise<{ url: string; close: () => void }> {
+  if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, close: () => undefined };
+  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web'], {
+    cwd: PREVIEW_DIRECTORY,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+  const server = createServer((request, response) => {
+    const { pathname } = new URL(request.url ?? '/', 'http://127.0.0.1');
+    const path = join(OUTPUT_DIRECTORY, pathname === '/' ? 'index.html' : pathname);
+    const contentType = CONTENT_TYPES[extname(path)] ?? 'application/octet-stream';
+    readFile(path).then(
+      (content) => response.writeHead(200, { 'content-type': contentType }).end(content),
+      () => response.writeHead(404).end(),
+    );
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const { port } = server.address() as AddressInfo;
+  return { url: `http://127.0.0.1:${port}`, close: () => server.close() };
+}

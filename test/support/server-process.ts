@@ -1,0 +1,75 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+
+import { accountApi, workspaceApi } from '@yonkoma/domain/api';
+
+import { createApiClient } from '@/lib/api/create-api-client';
+
+/**
+ * A temporary server in a child process, for Jest and Playwright: the server is made of ES modules
+ * and replaces `Date`, so it cannot share their processes.
+ */
+export async function startServerProcess() {
+  const child = fork(join(__dirname, 'server-process-main.mts'), {
+    execArgv: ['--import', 'tsx'],
+    env: { ...process.env, TSX_TSCONFIG_PATH: join(__dirname, '../../tsconfig.json') },
+  });
+  const calls = new Map();
+  let lastCallId = 0;
+  let clockOffsetMs = 0;
+
+  const waitForReply = (id) => new Promise((resolve, reject) => calls.set(id, { resolve, reject }));
+  child.on('message', (message) => {
+    clockOffsetMs = message.clockOffsetMs;
+    const { resolve, reject } = calls.get(message.id);
+    if (message.error) reject(new Error(message.error));
+    else resolve(message.result);
+  });
+  child.on('exit', (code) => {
+    for (const { reject } of calls.values()) reject(new Error(`server exited (code=${code})`));
+  });
+
+  /** Reads or calls a member of the temporary server by its dotted path. Values travel as JSON. */
+  function invoke(path, ...args) {
+    lastCallId += 1;
+    child.send({ id: lastCallId, path, args });
+    return waitForReply(lastCallId);
+  }
+
+  const { url, consoleUrl } = await waitForReply(0);
+  const clock = { now: () => new Date(Date.now() + clockOffsetMs).toISOString() };
+
+  function attachClient(user) {
+    const options = { baseUrl: url, getToken: () => user.token, timeoutMs: 60_000 };
+    return { ...user, client: createApiClient({ ...workspaceApi, ...accountApi }, options) };
+  }
+
+  return {
+    url,
+    consoleUrl,
+    clock,
+    invoke,
+    advanceClock: (minutes) => invoke('advanceClock', minutes),
+    waitUntilIdle: () => invoke('waitUntilIdle'),
+    createUser: async (displayName = 'User') =>
+      attachClient(await invoke('createUser', displayName)),
+    addMember: async (workspaceId, role, displayName = role) =>
+      attachClient(await invoke('addMember', workspaceId, role, displayName)),
+    async createTeam(options = {}) {
+      const { workspaceId, owner, editor, approver, viewer } = await invoke('createTeam', options);
+      return {
+        workspaceId,
+        clock,
+        owner: attachClient(owner),
+        editor: attachClient(editor),
+        approver: attachClient(approver),
+        viewer: attachClient(viewer),
+      };
+    },
+    async close() {
+      child.disconnect();
+      await once(child, 'exit');
+    },
+  };
+}
