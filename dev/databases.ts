@@ -5,13 +5,17 @@ import pg from 'pg';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/yonkoma_dev';
 
+export function loadEnvironmentFile(): void {
+  if (existsSync('.env')) process.loadEnvFile();
+}
+
 /** `DATABASE_URL` from the environment or from `.env`, or else the development default. */
 export function getDatabaseUrl(): string {
-  if (existsSync('.env')) process.loadEnvFile();
+  loadEnvironmentFile();
   return process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 

@@ -18,6 +18,7 @@ import { FakePushSender } from '../test/fakes/fake-push-sender';
 import { installAdjustableClock } from './adjustable-clock';
 import { advanceClock, waitUntilIdle } from './advance-clock';
 import { startFakeNetworks } from './networks/fake-networks';
+import { repointConnections } from './repoint-connections';
 import { startSmtpSink } from './smtp-sink';
 
 export interface DevServerOptions {
@@ -57,10 +58,9 @@ export async function startDevServer(options: DevServerOptions) {
   const networks = await startFakeNetworks();
   const smtpSink = await startSmtpSink();
   const pushSender = new FakePushSender();
-  const outboundFetch = createOutboundFetch([
-    ...networks.allowedHosts,
-    ...(options.allowedHosts ?? []),
-  ]);
+  const allowedHosts = [...networks.allowedHosts, ...(options.allowedHosts ?? [])];
+  const outboundFetch = createOutboundFetch(allowedHosts);
+  await repointConnections(database, networks, allowedHosts);
   const defaults: Dependencies = {
     config: {
       databaseUrl,
