@@ -55,7 +55,7 @@ function toInsight(post: FakePost | undefined) {
 }
 
 /** Each request, with all of its messages, is one entry of `posts`. */
-export async function startFakeLine(port: number) {
+export async function startFakeLine() {
   const server = await createFakeServer({
     createErrorBody: (message) => ({ message }),
     invalidRequestStatus: 400,
@@ -156,7 +156,7 @@ export async function startFakeLine(port: number) {
   });
 
   return {
-    ...(await server.listen(port)),
+    ...(await server.listen()),
     settings,
     createAccount: (name: string) => ({
       network: 'line' as const,

@@ -55,7 +55,7 @@ function renderContent(text: string): string {
   return `<p>${linkedText.replace(/\n{2,}/g, '</p><p>').replaceAll('\n', '<br />')}</p>`;
 }
 
-export async function startFakeMastodon(port: number) {
+export async function startFakeMastodon() {
   const server = await createFakeServer({
     createErrorBody: (error) => ({ error }),
     createRateLimitHeaders: (resetTime) => ({
@@ -190,7 +190,7 @@ export async function startFakeMastodon(port: number) {
   });
 
   return {
-    ...(await server.listen(port)),
+    ...(await server.listen()),
     settings,
     apps,
     addPost: server.addPost,

@@ -49,7 +49,7 @@ const toNote = (post: FakePost) => ({
   reactionCount: post.metrics.reactions ?? 0,
 });
 
-export async function startFakeMisskey(port: number) {
+export async function startFakeMisskey() {
   const server = await createFakeServer({
     createErrorBody: (message) => createError('INVALID_PARAM', message),
     createRateLimitHeaders: () => ({ 'retry-after': String(RETRY_AFTER_SECONDS) }),
@@ -144,7 +144,7 @@ export async function startFakeMisskey(port: number) {
   });
 
   return {
-    ...(await server.listen(port)),
+    ...(await server.listen()),
     drive,
     createAccount: (name: string) => ({
       network: 'feed_b' as const,

@@ -7,19 +7,15 @@ import { startFakePeerTube } from './fake-peertube';
 import { startFakeTwitch, TWITCH_APP } from './fake-twitch';
 import { startFakeViber } from './fake-viber';
 
-/**
- * Starts one fake per network on loopback, on `port` and the five after it, or else on free ports.
- * Connections store their server's address, so a database that outlives the fakes needs `port`.
- */
-export async function startFakeNetworks({ port }: { port?: number } = {}) {
-  const getPort = (index: number) => (port ? port + index : 0);
+/** Starts one fake per network, each on a free loopback port. */
+export async function startFakeNetworks() {
   const fakes = {
-    feed_a: await startFakeMastodon(getPort(0)),
-    feed_b: await startFakeMisskey(getPort(1)),
-    video: await startFakePeerTube(getPort(2)),
-    viber: await startFakeViber(getPort(3)),
-    line: await startFakeLine(getPort(4)),
-    twitch_chat: await startFakeTwitch(getPort(5)),
+    feed_a: await startFakeMastodon(),
+    feed_b: await startFakeMisskey(),
+    video: await startFakePeerTube(),
+    viber: await startFakeViber(),
+    line: await startFakeLine(),
+    twitch_chat: await startFakeTwitch(),
   };
   const networkOptions: NetworkOptions = {
     twitchApp: TWITCH_APP,

@@ -69,7 +69,7 @@ function getChunkStep(request: FastifyRequest): Step {
   return end + 1 === total ? 'post' : 'upload';
 }
 
-export async function startFakePeerTube(port: number) {
+export async function startFakePeerTube() {
   const server = await createFakeServer({
     createErrorBody: (detail) => ({ detail }),
     createRateLimitHeaders: () => ({ 'retry-after': String(RETRY_AFTER_SECONDS) }),
@@ -212,7 +212,7 @@ export async function startFakePeerTube(port: number) {
   });
 
   return {
-    ...(await server.listen(port)),
+    ...(await server.listen()),
     settings,
     twoFactorAccounts,
     createAccount: (name: string) => ({

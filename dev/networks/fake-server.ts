@@ -130,8 +130,8 @@ export async function createFakeServer(format: FakeServerFormat) {
     },
 
     /** Starts the server and returns the controls that tests and the dev console use. */
-    async listen(port: number) {
-      await app.listen({ host: '127.0.0.1', port });
+    async listen() {
+      await app.listen({ host: '127.0.0.1', port: 0 });
       return {
         ...faults,
         host: getHost(),

@@ -41,7 +41,7 @@ function createRefusal(status: number, message: string): FakeRefusal {
 }
 
 /** Serves both id.twitch.tv and api.twitch.tv. */
-export async function startFakeTwitch(port: number) {
+export async function startFakeTwitch() {
   const server = await createFakeServer({
     createErrorBody: (message) => ({ message }),
     createRateLimitHeaders: (resetTime) => ({
@@ -148,7 +148,7 @@ export async function startFakeTwitch(port: number) {
   });
 
   return {
-    ...(await server.listen(port)),
+    ...(await server.listen()),
     settings,
     moderatedChannels,
     /** `login` is 1 to 25 lower-case letters, digits or underscores. */

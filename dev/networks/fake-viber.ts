@@ -33,7 +33,7 @@ function createRefusal(status: number, message: string): FakeRefusal {
 }
 
 /** Each message is one entry of `posts`. The fake fetches neither the webhook nor the media. */
-export async function startFakeViber(port: number) {
+export async function startFakeViber() {
   const server = await createFakeServer({
     createErrorBody: (message) => ({ status: 3, status_message: message }),
     invalidRequestStatus: 200,
@@ -85,7 +85,7 @@ export async function startFakeViber(port: number) {
   });
 
   return {
-    ...(await server.listen(port)),
+    ...(await server.listen()),
     settings,
     webhookByAccount,
     createAccount: (name: string) => ({

@@ -2,7 +2,15 @@ import { DomainError } from '../common/errors';
 import type { Instant } from '../common/instants';
 import { getDefaultCharLimit } from '../validation/destination-rules';
 import type { ManualInput, UpdateConnectionInput } from './inputs';
-import { type Category, type Connection, getDestination, type Network } from './schemas';
+import {
+  type Category,
+  type Connection,
+  type Destination,
+  getDestination,
+  type Network,
+  type Preset,
+  presetSchema,
+} from './schemas';
 
 export const CATEGORY_BY_NETWORK: Record<Network, Category> = {
   feed_a: 'social',
@@ -13,6 +21,10 @@ export const CATEGORY_BY_NETWORK: Record<Network, Category> = {
   video: 'video',
   manual: 'manual',
 };
+
+export function isPreset(destination: Destination): destination is Preset {
+  return presetSchema.safeParse(destination).success;
+}
 
 /** How many of a connection's scheduled versions are listed before it is disconnected. */
 export const LISTED_VERSION_COUNT = 20;

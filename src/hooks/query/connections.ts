@@ -27,11 +27,13 @@ export function useConnectionQuery(id: string) {
   });
 }
 
-export function useScheduledVersionsQuery(connectionId: string) {
+export function useScheduledVersionsQuery(connectionId: string, isEnabled: boolean) {
   const client = useWorkspaceClient();
   return useQuery({
     // Under `versions`, so that scheduling and unscheduling refresh it.
     queryKey: ['versions', 'scheduled-on', connectionId],
     queryFn: () => client.connections.listScheduledVersions({ params: { id: connectionId } }),
+    enabled: isEnabled,
+    staleTime: 0,
   });
 }

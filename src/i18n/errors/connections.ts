@@ -8,7 +8,7 @@ export const connectionErrorMessages: ErrorMessages<typeof connectionErrorStatus
   server_unreachable: () => msg`The network isn’t answering. Check the address or try again later.`,
   server_not_recognized: () =>
     msg`That server doesn’t answer like this network. Check the address.`,
-  server_refused: ({ reason }) => msg`The network refused: ${reason}`,
+  server_refused: ({ reason = '' }) => msg`The network refused: ${reason}`,
   credentials_rejected: () => msg`The network didn’t accept these sign-in details.`,
   credentials_required: () => msg`Sign in to the network to connect it.`,
   two_factor_required: () => msg`Enter the code from your authenticator app.`,
@@ -19,5 +19,5 @@ export const connectionErrorMessages: ErrorMessages<typeof connectionErrorStatus
   network_not_configured: () =>
     msg`Twitch isn’t set up on your Yonkoma server. Ask the person who runs it.`,
   authorization_expired: () => msg`The sign-in wasn’t finished. Try again.`,
-  account_mismatch: ({ name }) => msg`That’s a different account. Sign in as ${name}.`,
+  account_mismatch: ({ name = '' }) => msg`That’s a different account. Sign in as ${name}.`,
 };

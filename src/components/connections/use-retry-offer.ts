@@ -1,0 +1,30 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+
+import { showToast, useConfirm } from '@/components/ui';
+import { useRetryAfterReconnectMutation } from '@/hooks/mutation/jobs';
+import { useJobsQuery } from '@/hooks/query/jobs';
+
+/** Returns a function that offers to retry the posts that failed for want of the connection. */
+export function useRetryOffer(connectionId: string): () => Promise<void> {
+  const { t } = useLingui();
+  const confirm = useConfirm();
+  const jobs = useJobsQuery('needs_user', connectionId).data;
+  const retry = useRetryAfterReconnectMutation();
+
+  return async () => {
+    if (!jobs?.some(({ error }) => error === 'reconnect_required')) return;
+    const isConfirmed = await confirm({
+      title: t`Retry the posts that failed?`,
+      message: t`Posts that were waiting for this connection go out now.`,
+      confirmLabel: t`Retry`,
+      cancelLabel: t`Not now`,
+    });
+    if (!isConfirmed) return;
+    // The mutation shows its own error, and the connection is saved either way.
+    const result = await retry.mutateAsync(connectionId).catch(() => null);
+    if (!result) return;
+    const count = result.retriedCount;
+    showToast(t`${plural(count, { one: 'Retrying # post', other: 'Retrying # posts' })}`);
+  };
+}
