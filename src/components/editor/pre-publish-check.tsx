@@ -1,0 +1,89 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Finding } from '@yonkoma/domain/validation/findings';
+import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button, Icon, IconLabel, mergeClasses, Text } from '@/components/ui';
+import { usePermission } from '@/contexts/workspace';
+import { findingMessages } from '@/i18n/errors/findings';
+import { useTheme } from '@/theme/theme';
+
+import type { EditorSession } from './editor-session';
+import { type Fix, FIX_BY_FINDING, FIX_LABELS } from './finding-fixes';
+
+export type FixHandlers = Record<Fix, (finding: Finding) => void>;
+
+function FindingRow({ finding, fixHandlers }: { finding: Finding; fixHandlers?: FixHandlers }) {
+  const { t } = useLingui();
+  const canManage = usePermission('manage');
+  const fix = FIX_BY_FINDING[finding.code];
+  const isError = finding.severity === 'error';
+  const color = isError ? 'danger' : 'warning';
+  const message = t(findingMessages[finding.code](finding.limit ?? 0));
+  const fixLabel = t(FIX_LABELS[fix]);
+  return (
+    <View className="min-h-9 flex-row items-center gap-2">
+      <Icon name={isError ? 'alert-circle-outline' : 'warning-outline'} size={18} color={color} />
+      <Text variant="label" weight="medium" color={color} className="flex-1">
+        {message}
+      </Text>
+      {fixHandlers && (fix !== 'reconnect' || canManage) && (
+        <Button
+          label={fixLabel}
+          accessibilityLabel={`${fixLabel}: ${message}`}
+          variant="link"
+          size="small"
+          className="max-w-[40%]"
+          onPress={() => fixHandlers[fix](finding)}
+        />
+      )}
+    </View>
+  );
+}
+
+interface PrePublishCheckProps {
+  session: EditorSession;
+  /** Absent while the content is read-only; the check then shows only if it found something. */
+  fixHandlers?: FixHandlers;
+}
+
+export function PrePublishCheck({
+  session: { draft, validator },
+  fixHandlers,
+}: PrePublishCheckProps) {
+  const { t } = useLingui();
+  const { isManga } = useTheme();
+  const findings = validator.validate(useStore(draft.store, (state) => state.content));
+  if (!fixHandlers && findings.length === 0) return null;
+
+  const isClearOf = (...fixes: Fix[]) =>
+    !findings.some(({ code }) => fixes.includes(FIX_BY_FINDING[code]));
+  return (
+    <View
+      testID="pre-publish-check"
+      className={mergeClasses(
+        isManga ? 'mx-3 mb-2 border-[3px] border-text px-3' : 'border-t border-border px-4',
+        findings.length > 0 ? 'pb-1 pt-2.5' : 'py-2.5',
+      )}
+    >
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <Text role="heading" variant="section" className="grow">{t`Pre-publish check`}</Text>
+        {isClearOf('editText', 'editTitle', 'replaceBrackets') && (
+          <IconLabel icon="checkmark" color="success" label={t`Text`} />
+        )}
+        {findings.every(
+          ({ code, assetIds }) => assetIds.length === 0 && code !== 'media_required',
+        ) && <IconLabel icon="checkmark" color="success" label={t`Media`} />}
+      </View>
+      <ScrollView
+        className="max-h-24 grow-0"
+        keyboardShouldPersistTaps="handled"
+        aria-live="polite"
+      >
+        {findings.map((finding) => (
+          <FindingRow key={finding.code} finding={finding} fixHandlers={fixHandlers} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Approval, Snapshot } from '@yonkoma/domain/versions/schemas';
+import { View } from 'react-native';
+
+import { Badge, IconCircle, Row, StatusChip, Text } from '@/components/ui';
+import { useDateFormat } from '@/i18n/use-date-format';
+
+interface SnapshotRowProps {
+  snapshot: Snapshot;
+  /** The decisions on the snapshot's revision. */
+  approvals: Approval[];
+  isCurrent: boolean;
+  onPress: () => void;
+}
+
+export function SnapshotRow({ snapshot, approvals, isCurrent, onPress }: SnapshotRowProps) {
+  const { t } = useLingui();
+  const { formatDayTime } = useDateFormat();
+  const isConflict = snapshot.reason === 'conflict';
+  return (
+    <Row
+      leading={
+        <View className="self-start">
+          <IconCircle
+            icon={isConflict ? 'git-branch-outline' : 'document-text-outline'}
+            tone={isConflict ? 'warning' : 'neutral'}
+          />
+        </View>
+      }
+      title={isConflict ? t`Replaced by another edit` : t`Sent for review`}
+      subtitle={[snapshot.authorName, formatDayTime(snapshot.createdAt)]
+        .filter(Boolean)
+        .join(' · ')}
+      onPress={onPress}
+    >
+      <Text color="textSecondary" numberOfLines={3} className="mt-1">
+        {snapshot.text}
+      </Text>
+      {approvals.map(({ id, decision, approverName }) => (
+        <View key={id} className="mt-2 flex-row items-center gap-2">
+          <StatusChip status={decision} />
+          <Text variant="meta" color="textTertiary" numberOfLines={1} className="flex-1">
+            {approverName}
+          </Text>
+        </View>
+      ))}
+      {isCurrent && <Badge label={t`Current text`} tone="info" className="mt-2 self-start" />}
+    </Row>
+  );
+}
