@@ -10,7 +10,7 @@ export type MetricName = z.infer<typeof metricNameSchema>;
 export const MAX_RESULT_DAYS = 90;
 export const MAX_METRIC_VALUE = 10_000_000_000;
 
-const metricInputSchema = z.int().min(0).max(MAX_METRIC_VALUE).nullable();
+export const metricInputSchema = z.int().min(0).max(MAX_METRIC_VALUE).nullable();
 export const metricsInputSchema = z.object({
   reach: metricInputSchema,
   reactions: metricInputSchema,

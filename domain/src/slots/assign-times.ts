@@ -2,10 +2,9 @@ import type { Asset } from '../assets/schemas';
 import type { Instant } from '../common/instants';
 import type { Connection } from '../connections/schemas';
 import { validateVersion } from '../validation/validate-version';
-import { getExcerpt } from '../calendar/excerpt';
-import { isSchedulableTime } from '../versions/schedule';
+import { getExcerpt } from '../versions/content';
 import type { Version } from '../versions/schemas';
-import { findFreeSlots, type SlotSchedule } from './free-slots';
+import { findFreeSlots, getUsableTime, type SlotSchedule } from './free-slots';
 import type { Assignment } from './schemas';
 
 interface AssignmentContext {
@@ -13,10 +12,6 @@ interface AssignmentContext {
   assets: Asset[];
   timeZone: string;
   now: Instant;
-}
-
-function getPlannedTime({ scheduledAt }: Version, now: Instant): Instant | null {
-  return scheduledAt && isSchedulableTime(scheduledAt, now) ? scheduledAt : null;
 }
 
 /**
@@ -29,7 +24,9 @@ export function assignTimes(
 ): Assignment[] {
   return schedules.flatMap(({ connection, slots, occupiedInstants }) => {
     const ownVersions = versions.filter((version) => version.connectionId === connection.id);
-    const plannedTimes = ownVersions.flatMap((version) => getPlannedTime(version, now) ?? []);
+    const plannedTimes = ownVersions.flatMap(
+      (version) => getUsableTime(version.scheduledAt, now) ?? [],
+    );
     const schedule = { slots, occupiedInstants: [...occupiedInstants, ...plannedTimes] };
     const freeSlots = findFreeSlots(schedule, ownVersions.length, timeZone, now);
 
@@ -40,7 +37,7 @@ export function assignTimes(
         excerpt: getExcerpt(version.text),
         coverAssetId: version.assetIds[0] ?? null,
       };
-      const plannedTime = getPlannedTime(version, now);
+      const plannedTime = getUsableTime(version.scheduledAt, now);
       const publishAt = plannedTime ?? freeSlots[0];
       if (!publishAt) return { ...row, outcome: 'no_slot', scheduledAt: null };
 

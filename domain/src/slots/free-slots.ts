@@ -1,4 +1,4 @@
-import { type Instant, MINUTE_MS } from '../common/instants';
+import { addMilliseconds, type Instant, MINUTE_MS } from '../common/instants';
 import { addDays, getWeekday } from '../time/local-date';
 import { toInstant, toWallClock } from '../time/time-zone';
 import { isSchedulableTime } from '../versions/schedule';
@@ -47,4 +47,24 @@ export function findFreeSlots(
       .forEach((instant) => freeInstants.add(instant));
   }
   return [...freeInstants].sort().slice(0, count);
+}
+
+/** Returns `scheduledAt` if the version can still be scheduled for it. */
+export function getUsableTime(scheduledAt: Instant | null, now: Instant): Instant | null {
+  return scheduledAt && isSchedulableTime(scheduledAt, now) ? scheduledAt : null;
+}
+
+/** The time to offer first: the version's own, the next free slot, or a full hour that is not too near. */
+export function getSuggestedTime(
+  scheduledAt: Instant | null,
+  freeSlots: Instant[],
+  timeZone: string,
+  now: Instant,
+): Instant {
+  const { date, time } = toWallClock(addMilliseconds(now, 90 * MINUTE_MS), timeZone);
+  return (
+    getUsableTime(scheduledAt, now) ??
+    freeSlots[0] ??
+    toInstant({ date, time: `${time.slice(0, 2)}:00` }, timeZone)
+  );
 }

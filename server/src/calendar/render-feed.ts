@@ -4,7 +4,7 @@ import ical, { ICalEventTransparency } from 'ical-generator';
 
 import type { Dependencies } from '../dependencies';
 import { createAppLink, toWebUrl } from '../links/app-links';
-import { excerpt } from './version-columns';
+import { excerpt } from '../versions/summaries';
 import { findFeedWorkspace } from './feeds';
 import { selectCalendarVersions, startsAt } from './repository';
 

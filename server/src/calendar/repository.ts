@@ -7,7 +7,7 @@ import type { Instant } from '@yonkoma/domain/common/instants';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/database';
-import { coverAssetId, excerpt } from './version-columns';
+import { coverAssetId, excerpt } from '../versions/summaries';
 
 /** The expression of the calendar's index on `versions`. */
 export const startsAt = sql<Instant>`coalesce(versions."publishedAt", versions."scheduledAt")`;

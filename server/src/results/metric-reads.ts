@@ -1,28 +1,12 @@
+import { addMilliseconds, DAY_MS, HOUR_MS, type Instant } from '@yonkoma/domain/common/instants';
 import {
-  addMilliseconds,
-  DAY_MS,
-  HOUR_MS,
-  type Instant,
-  MINUTE_MS,
-} from '@yonkoma/domain/common/instants';
-import type { AutomaticNetwork } from '@yonkoma/domain/connections/schemas';
-import { FIRST_READ_AGE_MS, LAST_READ_AGE_MS } from '@yonkoma/domain/results/read-schedule';
+  FIRST_READ_AGE_MS,
+  LAST_READ_AGE_MS,
+  READ_BUDGET_BY_NETWORK,
+} from '@yonkoma/domain/results/read-schedule';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/database';
-
-export const SCAN_INTERVAL_MS = 5 * MINUTE_MS;
-
-/**
- * Reads per account and scan. LINE allows 60 an hour, Mastodon 300 calls in 5 minutes and PeerTube
- * 50 in 10 seconds; publishing needs its share of the last two.
- */
-const READ_BUDGET_BY_NETWORK: Partial<Record<AutomaticNetwork, number>> = {
-  feed_a: 50,
-  feed_b: 50,
-  video: 15,
-  line: 4,
-};
 
 /** A claimed read that fails, or whose worker dies, is due again after this long. */
 const RETRY_DELAY_MS = HOUR_MS;

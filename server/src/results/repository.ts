@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 
 import { selectCalendarVersions } from '../calendar/repository';
 import type { Database } from '../database/database';
-import { coverAssetId, excerpt } from '../calendar/version-columns';
+import { coverAssetId, excerpt } from '../versions/summaries';
 
 function selectMetric(name: MetricName) {
   return sql<number | null>`(versions.metrics->>${sql.lit(name)})::float8`;

@@ -1,6 +1,8 @@
+import { SCAN_INTERVAL_MS } from '@yonkoma/domain/results/read-schedule';
+
 import type { Dependencies } from '../dependencies';
 import { enqueueTask, type TaskGroup } from '../worker/tasks';
-import { claimDueReads, SCAN_INTERVAL_MS, syncMetricReads } from './metric-reads';
+import { claimDueReads, syncMetricReads } from './metric-reads';
 import { readMetrics } from './read-metrics';
 
 const READ_METRICS_TASK = 'read_metrics';

@@ -11,11 +11,9 @@ export function registerSlotRoutes(app: FastifyInstance, { database, clock }: De
     slots: await listSlots(database, params.id),
   }));
   addRoute(app, slotEndpoints.replace, ({ params, body, actor }) =>
-    database
-      .transaction()
-      .execute(async (transaction) => ({
-        slots: await saveSlots(transaction, params.id, body.slots, actor, clock.now()),
-      })),
+    database.transaction().execute(async (transaction) => ({
+      slots: await saveSlots(transaction, params.id, body.slots, actor, clock.now()),
+    })),
   );
   addRoute(app, slotEndpoints.listFree, async ({ params, actor }) => ({
     instants: await listFreeSlots(database, params.id, actor, clock.now()),

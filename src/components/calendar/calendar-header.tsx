@@ -1,0 +1,77 @@
+import { useLingui } from '@lingui/react/macro';
+import type { CalendarView, Period } from '@yonkoma/domain/calendar/periods';
+import type { CalendarFilter } from '@yonkoma/domain/calendar/schemas';
+import { addDays, type LocalDate } from '@yonkoma/domain/time/local-date';
+
+import { ActivityBell } from '@/components/activity/activity-bell';
+import { Header, IconButton, useSheet } from '@/components/ui';
+import { useBrand } from '@/hooks/query/brands';
+import { useConnection } from '@/hooks/query/connections';
+import { useDateFormat } from '@/i18n/use-date-format';
+
+import { FilterSheet } from './filter-sheet';
+import { MonthSheet } from './month-sheet';
+
+interface CalendarHeaderProps {
+  view: CalendarView;
+  period: Period;
+  selectedDate: LocalDate;
+  today: LocalDate;
+  filter: CalendarFilter;
+  onSelectDate: (date: LocalDate) => void;
+  onFilterChange: (filter: CalendarFilter) => void;
+}
+
+export function CalendarHeader({
+  view,
+  period,
+  selectedDate,
+  today,
+  filter,
+  onSelectDate,
+  onFilterChange,
+}: CalendarHeaderProps) {
+  const { t } = useLingui();
+  const { formatLocalDate } = useDateFormat();
+  const monthSheet = useSheet();
+  const filterSheet = useSheet();
+  const filterNames = [
+    useBrand(filter.brandId)?.name,
+    useConnection(filter.connectionId)?.displayName,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const weekTitle = [period.start, addDays(period.start, period.dayCount - 1)]
+    .map((date) => formatLocalDate(date, 'dayMonth'))
+    .join(' – ');
+  return (
+    <>
+      <Header
+        title={view === 'month' ? formatLocalDate(selectedDate, 'monthYear') : weekTitle}
+        subtitle={filterNames}
+        hasBorder={false}
+        onTitlePress={monthSheet.open}
+        start={
+          <IconButton
+            icon="today-outline"
+            accessibilityLabel={t`Today`}
+            onPress={() => onSelectDate(today)}
+          />
+        }
+        end={
+          <>
+            <IconButton
+              icon="filter-outline"
+              color={filterNames ? 'accentText' : 'text'}
+              accessibilityLabel={t`Filters`}
+              onPress={filterSheet.open}
+            />
+            <ActivityBell />
+          </>
+        }
+      />
+      <MonthSheet date={selectedDate} onSelect={onSelectDate} {...monthSheet.sheetProps} />
+      <FilterSheet filter={filter} onChange={onFilterChange} {...filterSheet.sheetProps} />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { CalendarEntry } from '@yonkoma/domain/calendar/schemas';
+import type { Instant } from '@yonkoma/domain/common/instants';
+import { createStatusError } from '@yonkoma/domain/versions/transition';
+
+import { useWorkspace } from '@/contexts/workspace';
+import { CALENDAR_ENTRIES_KEY } from '@/hooks/query/calendar';
+import { useWorkspaceMutation } from '@/hooks/use-workspace-mutation';
+
+import { VERSION_RESOURCES } from './versions';
+
+/** Shows the entry at its new time at once, and back at its old time if the move is refused. */
+export function useMoveEntryMutation() {
+  const queryClient = useQueryClient();
+
+  function showEntry(entry: CalendarEntry): void {
+    queryClient.setQueriesData<CalendarEntry[]>({ queryKey: CALENDAR_ENTRIES_KEY }, (entries) =>
+      entries?.map((cachedEntry) => (cachedEntry.id === entry.id ? entry : cachedEntry)),
+    );
+  }
+
+  return useWorkspaceMutation({
+    async mutationFn(
+      client,
+      { entry, scheduledAt }: { entry: CalendarEntry; scheduledAt: Instant },
+    ) {
+      const params = { id: entry.id };
+      await queryClient.cancelQueries({ queryKey: CALENDAR_ENTRIES_KEY });
+      showEntry({ ...entry, scheduledAt, startsAt: scheduledAt });
+      try {
+        // `schedule` also accepts an approved version, which would undo a teammate's Unschedule.
+        const version = await client.versions.get({ params });
+        if (version.status !== 'scheduled') throw createStatusError('moving', version);
+        return await client.versions.schedule({ params, body: { scheduledAt } });
+      } catch (error) {
+        showEntry(entry);
+        throw error;
+      }
+    },
+    invalidates: VERSION_RESOURCES,
+  });
+}
+
+export function useCreateFeedMutation() {
+  const { id } = useWorkspace();
+  return useWorkspaceMutation({
+    mutationFn: (client) => client.calendar.createFeed({ params: { id } }),
+    invalidates: ['calendar'],
+  });
+}
+
+export function useRevokeFeedMutation() {
+  const { id } = useWorkspace();
+  return useWorkspaceMutation({
+    mutationFn: (client) => client.calendar.revokeFeed({ params: { id } }),
+    invalidates: ['calendar'],
+  });
+}
