@@ -1,6 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
 import type { Role } from '@yonkoma/domain/common/permissions';
+import { DESTINATION_NAMES } from '@yonkoma/domain/connections/destination-names';
 import type { Destination } from '@yonkoma/domain/connections/schemas';
 import type { VersionStatus } from '@yonkoma/domain/versions/schemas';
 import type { Stage } from '@yonkoma/domain/versions/stages';
@@ -30,25 +31,6 @@ export const ROLE_LABELS: Record<Role, MessageDescriptor> = {
   viewer: msg({ message: 'Viewer', comment: 'A role in a team.' }),
 };
 
-const NETWORK_NAMES: Record<Exclude<Destination, 'custom'>, string> = {
-  feed_a: 'Mastodon',
-  feed_b: 'Misskey',
-  video: 'PeerTube',
-  viber: 'Viber',
-  line: 'LINE',
-  twitch_chat: 'Twitch',
-  instagram: 'Instagram',
-  tiktok: 'TikTok',
-  x: 'X',
-  facebook: 'Facebook',
-  linkedin: 'LinkedIn',
-  threads: 'Threads',
-  bluesky: 'Bluesky',
-  youtube: 'YouTube',
-  pinterest: 'Pinterest',
-  whatsapp: 'WhatsApp',
-};
-
 export function getDestinationName(destination: Destination): string {
-  return destination === 'custom' ? t`Other network` : NETWORK_NAMES[destination];
+  return destination === 'custom' ? t`Other network` : DESTINATION_NAMES[destination];
 }

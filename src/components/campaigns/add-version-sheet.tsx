@@ -1,0 +1,143 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import { type Connection, getDestination } from '@yonkoma/domain/connections/schemas';
+import type { CreateVersionInput } from '@yonkoma/domain/versions/inputs';
+import { useState } from 'react';
+
+import {
+  Button,
+  CheckRow,
+  DestinationIcon,
+  EmptyState,
+  Footer,
+  QueryBoundary,
+  Row,
+  Sheet,
+  SkeletonRows,
+} from '@/components/ui';
+import { usePermission } from '@/contexts/workspace';
+import { useCreateVersionsMutation } from '@/hooks/mutation/versions';
+import { useConnectionsQuery } from '@/hooks/query/connections';
+import { getDestinationName } from '@/i18n/labels';
+import { createId } from '@/lib/create-id';
+
+interface AddVersionSheetProps {
+  campaignId: string;
+  /** The connections that already have a version in this campaign. */
+  usedConnectionIds: string[];
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function AddVersionSheet({
+  campaignId,
+  usedConnectionIds,
+  isOpen,
+  onClose,
+}: AddVersionSheetProps) {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  const canManage = usePermission('manage');
+  const connectionsQuery = useConnectionsQuery();
+  const createVersions = useCreateVersionsMutation();
+  // Each input gets its id when selected, so a second tap or a retry creates nothing twice.
+  const [inputs, setInputs] = useState<CreateVersionInput[]>([]);
+  const count = inputs.length;
+
+  function setSelected(connectionId: string, isSelected: boolean) {
+    const otherInputs = inputs.filter((input) => input.connectionId !== connectionId);
+    setInputs(isSelected ? [...otherInputs, { id: createId(), connectionId }] : otherInputs);
+  }
+
+  function addVersions() {
+    createVersions.mutate(
+      { campaignId, inputs },
+      {
+        onSuccess: ([version, ...otherVersions]) => {
+          onClose();
+          setInputs([]);
+          if (version && otherVersions.length === 0)
+            navigation.navigate('VersionEditor', { versionId: version.id });
+        },
+      },
+    );
+  }
+
+  function renderConnection(connection: Connection) {
+    const destination = getDestination(connection);
+    const notes = [
+      connection.displayName,
+      usedConnectionIds.includes(connection.id) && t`Has a version`,
+      connection.status === 'expired' && t`Reconnect required`,
+    ];
+    return (
+      <CheckRow
+        key={connection.id}
+        title={getDestinationName(destination)}
+        subtitle={notes.filter(Boolean).join(' · ')}
+        leading={<DestinationIcon destination={destination} />}
+        value={inputs.some((input) => input.connectionId === connection.id)}
+        onValueChange={(isSelected) => setSelected(connection.id, isSelected)}
+      />
+    );
+  }
+
+  // The sheet stays open behind that screen, and lists the new connection on return.
+  const addConnection = {
+    label: t`Add connection`,
+    icon: 'add',
+    onPress: () => navigation.navigate('AddConnection'),
+  } as const;
+  const connections =
+    connectionsQuery.data?.filter((connection) => connection.status !== 'revoked') ?? [];
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t`Choose connections`}
+      footer={
+        connections.length > 0 && (
+          <Footer>
+            <Button
+              label={plural(Math.max(count, 1), { one: 'Add # version', other: 'Add # versions' })}
+              isDisabled={count === 0}
+              isLoading={createVersions.isPending}
+              onPress={addVersions}
+            />
+          </Footer>
+        )
+      }
+    >
+      <QueryBoundary query={connectionsQuery} skeleton={<SkeletonRows rowCount={3} />}>
+        {() =>
+          connections.length === 0 ? (
+            <EmptyState
+              icon="link-outline"
+              title={t`No connections yet`}
+              message={
+                canManage
+                  ? t`Each version is written for one connection.`
+                  : t`Ask the workspace owner to add one.`
+              }
+              action={canManage && addConnection}
+            />
+          ) : (
+            <>
+              {connections.map(renderConnection)}
+              {canManage && (
+                <Row
+                  title={addConnection.label}
+                  icon="add"
+                  titleColor="accentText"
+                  onPress={addConnection.onPress}
+                />
+              )}
+            </>
+          )
+        }
+      </QueryBoundary>
+    </Sheet>
+  );
+}
