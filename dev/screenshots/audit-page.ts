@@ -1,0 +1,127 @@
+// Playwright serializes these functions into the page, so each must be self-contained.
+
+/** Lists the clipped text, overlapping text and unlabelled controls that a user could see. */
+export function findLayoutProblems(): string[] {
+  const TOLERANCE = 2;
+  const CONTROLS =
+    'input, textarea, button, [role=button], [role=link], [role=tab], [role=switch], [role=checkbox], [role=radio]';
+  const isExposed = (element: Element) =>
+    element.checkVisibility({ opacityProperty: true }) && !element.closest('[aria-hidden=true]');
+  const root =
+    [...document.querySelectorAll('[role=dialog], [role=alertdialog]')].findLast(isExposed) ??
+    document.body;
+  const problems = new Set<string>();
+
+  function intersect(first: DOMRect, second: DOMRect): DOMRect {
+    const left = Math.max(first.left, second.left);
+    const top = Math.max(first.top, second.top);
+    const width = Math.max(0, Math.min(first.right, second.right) - left);
+    return new DOMRect(left, top, width, Math.max(0, Math.min(first.bottom, second.bottom) - top));
+  }
+
+  /** Returns the visible part of a line. Scrolling and an ellipsis hide text on purpose. */
+  function clipLine(element: Element, line: DOMRect, text: string): DOMRect {
+    let visible = line;
+    let isHiddenOnPurpose = false;
+    for (let ancestor: Element | null = element; ancestor; ancestor = ancestor.parentElement) {
+      const style = getComputedStyle(ancestor);
+      if (style.overflowX === 'visible' && style.overflowY === 'visible') continue;
+      const clipped = intersect(visible, ancestor.getBoundingClientRect());
+      const hasEllipsis = style.textOverflow === 'ellipsis' || style.webkitLineClamp !== 'none';
+      const isCutAcross =
+        visible.width - clipped.width > TOLERANCE && !/auto|scroll/.test(style.overflowX);
+      const isCutAlong =
+        visible.height - clipped.height > line.height / 4 && !/auto|scroll/.test(style.overflowY);
+      isHiddenOnPurpose ||= hasEllipsis && (isCutAcross || isCutAlong);
+      if ((isCutAcross || isCutAlong) && !isHiddenOnPurpose)
+        problems.add(`clipped text: "${text}"`);
+      visible = clipped;
+      if (visible.width === 0 || visible.height === 0) break;
+    }
+    return visible;
+  }
+
+  const lines: { element: Element; rect: DOMRect; text: string }[] = [];
+  const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const element = walker.currentNode.parentElement;
+    const text = walker.currentNode.textContent?.trim().slice(0, 40);
+    if (!element || !text || !isExposed(element)) continue;
+    const range = document.createRange();
+    range.selectNodeContents(walker.currentNode);
+    for (const line of range.getClientRects())
+      lines.push({ element, text, rect: clipLine(element, line, text) });
+  }
+
+  /** False when an opaque layer, such as a sticky header or a toast, lies between the two. */
+  function areBothVisible(elements: Element[], { x, y, width, height }: DOMRect): boolean {
+    const stack = document.elementsFromPoint(x + width / 2, y + height / 2);
+    const depths = elements.map((element) => stack.indexOf(element));
+    if (depths.includes(-1)) return false;
+    return stack
+      .slice(Math.min(...depths), Math.max(...depths))
+      .every((layer) => getComputedStyle(layer).backgroundColor.startsWith('rgba'));
+  }
+
+  lines.forEach((first, index) => {
+    for (const second of lines.slice(index + 1)) {
+      const shared = intersect(first.rect, second.rect);
+      const isOverlap =
+        shared.width > TOLERANCE &&
+        shared.height > Math.min(first.rect.height, second.rect.height) / 3;
+      if (
+        isOverlap &&
+        first.element !== second.element &&
+        areBothVisible([first.element, second.element], shared)
+      ) {
+        problems.add(`overlapping text: "${first.text}" and "${second.text}"`);
+      }
+    }
+  });
+
+  for (const control of root.querySelectorAll(CONTROLS)) {
+    const label = control.getAttribute('aria-label') ?? control.textContent;
+    if (isExposed(control) && !/[\p{L}\p{N}]/u.test(label))
+      problems.add(`unlabelled control: ${control.outerHTML.slice(0, 120)}`);
+  }
+  return [...problems];
+}
+
+/**
+ * Applies a phone's text-size setting, which react-native-web ignores. The limits that a phone would
+ * honor reach no DOM attribute, so they are read from the props of the rendering component.
+ */
+export function scaleText(fontScale: number): void {
+  interface Fiber {
+    return: Fiber | null;
+    memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
+  }
+
+  function getScale(element: Element): number {
+    let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1] as
+      Fiber | null | undefined;
+    for (; fiber; fiber = fiber.return) {
+      if (fiber.memoizedProps?.allowFontScaling === false) return 1;
+      const limit = fiber.memoizedProps?.maxFontSizeMultiplier;
+      if (limit) return Math.min(fontScale, limit);
+    }
+    return fontScale;
+  }
+
+  document.getElementById('text-scale')?.remove();
+  const rules = [...document.querySelectorAll<HTMLElement>('[style*="font-size"]')].map(
+    (element, index) => {
+      const scale = getScale(element);
+      const scaleLength = (length: string) =>
+        length ? `${parseFloat(length) * scale}px` : 'normal';
+      element.dataset.textIndex = String(index);
+      return `[data-text-index="${index}"] { font-size: ${scaleLength(element.style.fontSize)} !important; line-height: ${scaleLength(element.style.lineHeight)} !important; }`;
+    },
+  );
+  document.head.append(
+    Object.assign(document.createElement('style'), {
+      id: 'text-scale',
+      textContent: rules.join('\n'),
+    }),
+  );
+}

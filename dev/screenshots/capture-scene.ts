@@ -1,0 +1,156 @@
+import { join } from 'node:path';
+
+import type { Browser, Page, Request } from '@playwright/test';
+
+import { openPreviewApp } from '../../test/e2e/support/preview-app';
+import type { DevServer } from '../dev-server';
+import type { SampleWorkspace } from '../seed/seed-workspace';
+import { findLayoutProblems, scaleText } from './audit-page';
+import { createSceneContext, interceptRequests, type Scene } from './scene';
+
+export const THEME_NAMES = ['light', 'dark', 'manga'] as const;
+export type ThemeName = (typeof THEME_NAMES)[number];
+
+export interface CaptureOptions {
+  browser: Browser;
+  server: DevServer;
+  sample: SampleWorkspace;
+  previewUrl: string;
+  consoleUrl: string;
+  outputDirectory: string;
+  themeNames: ThemeName[];
+  locale: string;
+  width: number;
+  fontScale: number;
+}
+
+interface PreviewWindow {
+  preview: { settings: { setState: (settings: { theme: string }) => void } };
+}
+
+/** Longer than the slowest animation and than the search field's delay. */
+const QUIET_PERIOD_MS = 450;
+const SETTLE_TIMEOUT_MS = 15_000;
+
+/** The browser logs each failed request, and scenes fail requests on purpose. */
+const FAILED_REQUEST = /^Failed to load resource/;
+
+/** Returns a function that waits until no answerable request has been open for the quiet period. */
+function trackRequests(page: Page, consoleUrl: string, scene: Scene): () => Promise<void> {
+  const openRequests = new Set<Request>();
+  const [path, outcome] = scene.intercept ?? [];
+  let lastActivityAt = 0;
+  page.on('request', (request) => {
+    const url = new URL(request.url());
+    const isStalled = outcome === 'loading' && path?.test(url.pathname);
+    if (url.origin !== consoleUrl && !isStalled) openRequests.add(request);
+  });
+  const closeRequest = (request: Request) => {
+    if (openRequests.delete(request)) lastActivityAt = performance.now();
+  };
+  page.on('requestfinished', closeRequest).on('requestfailed', closeRequest);
+
+  return async () => {
+    const deadline = performance.now() + SETTLE_TIMEOUT_MS;
+    let isSettled = false;
+    while (!isSettled && performance.now() < deadline) {
+      const startedAt = performance.now();
+      await page.evaluate(
+        () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2_000 })),
+      );
+      await page.waitForTimeout(QUIET_PERIOD_MS);
+      isSettled = openRequests.size === 0 && lastActivityAt < startedAt;
+    }
+  };
+}
+
+function getSessionOptions({ session = 'mika' }: Scene, sample: SampleWorkspace) {
+  if (session === 'signed_out') return {};
+  if (session === 'demo') return { demoRole: 'owner' as const };
+  const { user, token } = sample.members[session === 'no_workspace' ? 'mika' : session];
+  return {
+    user: { ...user, token },
+    workspaceId: session === 'no_workspace' ? undefined : sample.workspaceId,
+  };
+}
+
+export function getScreenshotPath(
+  outputDirectory: string,
+  area: string,
+  sceneName: string,
+  themeName: ThemeName,
+): string {
+  return join(outputDirectory, area, `${sceneName}.${themeName}.png`);
+}
+
+/** Saves `scene` in each theme, and returns the problems that the audit and the console report. */
+export async function captureScene(
+  area: string,
+  scene: Scene,
+  options: CaptureOptions,
+): Promise<string[]> {
+  const { browser, server, sample, previewUrl, consoleUrl, width, fontScale } = options;
+  const isSmallPhone = width < 360;
+  const page = await browser.newPage({
+    viewport: { width, height: isSmallPhone ? 568 : 844 },
+    deviceScaleFactor: 2,
+    locale: 'en-GB',
+    timezoneId: sample.timeZone,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  page.setDefaultTimeout(20_000);
+  const problems = new Set<string>();
+  page.on('pageerror', (error) => problems.add(`exception: ${error.message}`));
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !FAILED_REQUEST.test(message.text()))
+      problems.add(`console error: ${message.text().slice(0, 300)}`);
+  });
+
+  try {
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: isSmallPhone ? { top: 20 } : { top: 47, bottom: 34 },
+    });
+    // tsx wraps named functions in this helper, also those that `page.evaluate` serializes.
+    await page.addInitScript('window.__name = (value) => value');
+    if (scene.intercept) await interceptRequests(page, server.url, ...scene.intercept);
+    const waitUntilSettled = trackRequests(page, consoleUrl, scene);
+    const app = await openPreviewApp(page, {
+      previewUrl,
+      server: { ...server, consoleUrl },
+      ...getSessionOptions(scene, sample),
+    });
+    const context = createSceneContext(page, app, server, sample, waitUntilSettled);
+
+    try {
+      await scene.open?.(context);
+      await waitUntilSettled();
+    } catch (error) {
+      problems.add(`scene failed: ${String(error).slice(0, 300)}`);
+    }
+    for (const themeName of options.themeNames) {
+      await page.emulateMedia({ colorScheme: themeName === 'dark' ? 'dark' : 'light' });
+      await page.evaluate(
+        (settings) => (window as unknown as PreviewWindow).preview.settings.setState(settings),
+        {
+          theme: themeName === 'manga' ? 'manga' : 'standard',
+          locale: options.locale,
+        },
+      );
+      await waitUntilSettled();
+      if (fontScale !== 1) {
+        await page.evaluate(scaleText, fontScale);
+        await waitUntilSettled();
+      }
+      await page.screenshot({
+        path: getScreenshotPath(options.outputDirectory, area, scene.name, themeName),
+      });
+      for (const problem of await page.evaluate(findLayoutProblems))
+        problems.add(`${themeName}: ${problem}`);
+    }
+    await scene.cleanUp?.(context);
+  } finally {
+    await page.close();
+  }
+  return [...problems];
+}

@@ -1,0 +1,106 @@
+import { readdir } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { chromium } from '@playwright/test';
+import { localeSchema } from '@yonkoma/domain/common/locales';
+import { z } from 'zod';
+
+import { findChromium } from '../../test/e2e/support/chromium';
+import { startPreview } from '../../test/e2e/support/export-preview';
+import { startConsole } from '../console/start-console';
+import { seedWorkspace } from '../seed/seed-workspace';
+import { startTemporaryServer } from '../temporary-server';
+import { type CaptureOptions, captureScene, getScreenshotPath, THEME_NAMES } from './capture-scene';
+import { SCREENSHOTS_PER_SHEET, writeContactSheet } from './contact-sheet';
+import type { Scene } from './scene';
+
+const SCENE_DIRECTORY = join(import.meta.dirname, 'scenes');
+const TIME_ZONE = 'Asia/Tokyo';
+
+function parseOptions(knownAreas: string[]) {
+  const { values } = parseArgs({
+    options: {
+      area: { type: 'string', default: knownAreas.join() },
+      scene: { type: 'string', default: '' },
+      theme: { type: 'string', default: THEME_NAMES.join() },
+      locale: { type: 'string', default: 'en' },
+      width: { type: 'string', default: '390' },
+      'font-scale': { type: 'string', default: '1' },
+      output: { type: 'string', default: 'screenshots' },
+    },
+  });
+  return {
+    areas: z.enum(knownAreas).array().parse(values.area.split(',')),
+    scenePattern: new RegExp(values.scene),
+    themeNames: z.enum(THEME_NAMES).array().parse(values.theme.split(',')),
+    locale: localeSchema.parse(values.locale),
+    width: z.coerce.number().int().min(280).parse(values.width),
+    fontScale: z.coerce.number().positive().parse(values['font-scale']),
+    outputDirectory: values.output,
+  };
+}
+
+async function writeContactSheets(
+  area: string,
+  scenes: Scene[],
+  options: CaptureOptions,
+): Promise<void> {
+  const { browser, themeNames, outputDirectory, width } = options;
+  const screenshots = themeNames.flatMap((themeName) =>
+    scenes.map(({ name }) => ({
+      caption: `${name} · ${themeName}`,
+      path: getScreenshotPath(outputDirectory, area, name, themeName),
+    })),
+  );
+  for (let start = 0; start < screenshots.length; start += SCREENSHOTS_PER_SHEET) {
+    const path = join(outputDirectory, `${area}-${start / SCREENSHOTS_PER_SHEET + 1}.png`);
+    await writeContactSheet(
+      browser,
+      screenshots.slice(start, start + SCREENSHOTS_PER_SHEET),
+      width,
+      path,
+    );
+    console.log(`contact sheet: ${path}`);
+  }
+}
+
+async function main(): Promise<void> {
+  const knownAreas = (await readdir(SCENE_DIRECTORY)).map((fileName) => basename(fileName, '.ts'));
+  const { areas, scenePattern, ...settings } = parseOptions(knownAreas);
+  const preview = await startPreview();
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  const server = await startTemporaryServer();
+  const devConsole = await startConsole(server);
+  let problemCount = 0;
+  try {
+    const sample = await seedWorkspace(server, TIME_ZONE);
+    const options = {
+      ...settings,
+      browser,
+      server,
+      sample,
+      previewUrl: preview.url,
+      consoleUrl: devConsole.url,
+    };
+    for (const area of areas) {
+      const { scenes } = (await import(`./scenes/${area}.ts`)) as { scenes: Scene[] };
+      const selectedScenes = scenes.filter(({ name }) => scenePattern.test(name));
+      for (const scene of selectedScenes) {
+        const problems = await captureScene(area, scene, options);
+        console.log([`${area}/${scene.name}`, ...problems].join('\n  '));
+        problemCount += problems.length;
+      }
+      await writeContactSheets(area, selectedScenes, options);
+    }
+  } finally {
+    await browser.close();
+    await devConsole.close();
+    await server.close();
+    preview.close();
+  }
+  console.log(`problems: ${problemCount}`);
+  process.exitCode = problemCount > 0 ? 1 : 0;
+}
+
+void main();
