@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers';
 
 import { requireUnexpired } from '@yonkoma/domain/assets/expiry';
 import { getFileName, getMediaKind } from '@yonkoma/domain/assets/media-types';
-import { DomainError, requireFound } from '@yonkoma/domain/common/errors';
+import { hasErrorCode, requireFound } from '@yonkoma/domain/common/errors';
 
 import type { Dependencies } from '../dependencies';
 import {
@@ -74,7 +74,9 @@ async function readLink<Result>(
   try {
     return await read();
   } catch (error) {
-    isLinkBroken = error instanceof DomainError;
+    // A source that now serves a page in place of the image is as good as gone.
+    isLinkBroken =
+      hasErrorCode(error, 'link_unreachable') || hasErrorCode(error, 'media_type_unsupported');
     throw error;
   } finally {
     if (isLinkBroken !== asset.isLinkBroken)
