@@ -2,13 +2,12 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useQueryClient } from '@tanstack/react-query';
 import { type ComponentType, useState } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { NotificationEffects } from '@/components/notifications/notification-effects';
 import { ConnectionBanners } from '@/components/offline/connection-banners';
 import { PauseBanner } from '@/components/queue/pause-banner';
 import { CrashBoundary } from '@/components/shell/crash-boundary';
-import { HeaderBannersContext } from '@/components/ui';
+import { HeaderBannersContext, SheetHost } from '@/components/ui';
 import { useSessionStage } from '@/contexts/session';
 import { useOptionalWorkspace } from '@/contexts/workspace';
 import { NotFoundScreen } from '@/screens/shell/not-found-screen';
@@ -71,13 +70,13 @@ function StackNavigator() {
     <Stack.Navigator
       initialRouteName={INITIAL_ROUTE_NAMES[stage]}
       screenOptions={{ headerShown: false }}
-      // A sheet renders in its screen's portal host, where it has the screen's contexts.
+      // A sheet renders in its screen's host, where it has the screen's contexts.
       screenLayout={({ navigation, children }) => (
-        <Portal.Host>
+        <SheetHost>
           <CrashBoundary onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
             {children}
           </CrashBoundary>
-        </Portal.Host>
+        </SheetHost>
       )}
     >
       {routes.map(([name, { component, presentation }]) => (

@@ -1,3 +1,7 @@
+import type { Clock } from '@yonkoma/domain/common/instants';
+
+import type { PermissionStatus, PushToken } from '@/platform/device-services';
+
 import { FakeStorage } from './fake-storage';
 
 /** Runs with the system's time, plus what `advance` has added. */
@@ -26,7 +30,7 @@ function createEmitter<Value>() {
  * A phone in memory, free of React Native. `state` holds what the app did and what the phone will
  * answer; a test may read and set it, or replace any service.
  */
-export function createFakeDeviceServices({ clock = createFakeClock() } = {}) {
+export function createFakeDeviceServices({ clock = createFakeClock() }: { clock?: Clock } = {}) {
   const networkEvents = createEmitter<boolean>();
   const linkEvents = createEmitter<string>();
   const state = {
@@ -34,9 +38,9 @@ export function createFakeDeviceServices({ clock = createFakeClock() } = {}) {
     isConnected: true,
     launchLink: null as string | null,
     clipboard: '',
-    permission: 'undetermined',
-    permissionAnswer: 'granted',
-    pushToken: { platform: 'ios', token: 'a1b2c3d4'.repeat(8) },
+    permission: 'undetermined' as PermissionStatus,
+    permissionAnswer: 'granted' as PermissionStatus,
+    pushToken: { platform: 'ios', token: 'a1b2c3d4'.repeat(8) } as PushToken,
     reminders: [] as unknown[],
     /** The source URI of each saved file, by file name. */
     mediaFiles: new Map<string, string>(),
@@ -83,7 +87,7 @@ export function createFakeDeviceServices({ clock = createFakeClock() } = {}) {
       getPermission: async () => state.permission,
       requestPermission: async () => (state.permission = state.permissionAnswer),
       getPushToken: async () => state.pushToken,
-      subscribeToPushToken: createEmitter().subscribe,
+      subscribeToPushToken: createEmitter<PushToken>().subscribe,
       replaceReminders: async (reminders: unknown[]) => void (state.reminders = reminders),
     },
     mediaFiles: {
@@ -109,3 +113,5 @@ export function createFakeDeviceServices({ clock = createFakeClock() } = {}) {
     hideSplashScreen: () => undefined,
   };
 }
+
+export type FakeDeviceServices = ReturnType<typeof createFakeDeviceServices>;

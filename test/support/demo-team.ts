@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Role } from '@yonkoma/domain/common/permissions';
+
 import { createDemoClient } from '@/lib/demo/create-demo-client';
 import { openDemoStore } from '@/lib/demo/database';
 import { DEMO_USER_IDS, DEMO_WORKSPACE_ID } from '@/lib/demo/members';
@@ -14,7 +16,7 @@ export async function createDemoTeam({
   timeZone = 'UTC',
 } = {}) {
   const store = await openDemoStore(services.storage);
-  const createMember = (role) => ({
+  const createMember = (role: Role) => ({
     id: DEMO_USER_IDS[role],
     displayName: MEMBER_NAMES[role],
     client: createDemoClient({

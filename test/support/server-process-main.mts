@@ -1,8 +1,11 @@
 // The child process of `startServerProcess`: a temporary server that answers calls over IPC.
+import { startConsole } from '../../dev/console/start-console';
 import { startTemporaryServer } from '../../dev/temporary-server';
 import fixtures from './fixtures';
 
 const server = await startTemporaryServer();
+
+const devConsole = await startConsole(server);
 
 const target = {
   ...server,
@@ -34,4 +37,4 @@ process.on('message', ({ id, path, args }) => {
   );
 });
 process.on('disconnect', () => void server.close().finally(() => process.exit()));
-reply({ id: 0, result: { url: server.url } });
+reply({ id: 0, result: { url: server.url, consoleUrl: devConsole.url } });

@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+
+import { addMilliseconds } from '@yonkoma/domain/common/instants';
+
+import { openAccountRuntime } from '@/lib/offline/account-runtime';
+
+import { createFakeDeviceServices } from '../fakes/fake-device-services';
+import { startFaultyProxy } from './faulty-proxy';
+
+/** The app's data layer for one signed-in user, without screens, behind a faulty proxy. */
+export async function startPhone(server, user, { clockErrorMs = 0, timeoutMs = 60_000 } = {}) {
+  const proxy = await startFaultyProxy(server.url);
+  const clock = { now: () => addMilliseconds(server.clock.now(), clockErrorMs) };
+  const services = createFakeDeviceServices({ clock });
+  let runtime;
+  let stopRuntime = () => undefined;
+
+  const phone = {
+    proxy,
+    services,
+    token: user.token,
+    events: [],
+    get client() {
+      return runtime.workspaceClient;
+    },
+    get offline() {
+      return runtime.offline;
+    },
+    getStatus: () => runtime.offline.store.getState(),
+    async restart() {
+      stopRuntime();
+      let isRunning = true;
+      const getToken = () => (isRunning ? phone.token : null);
+      const api = { baseUrl: proxy.url, getToken, timeoutMs };
+      runtime = await openAccountRuntime({ userId: user.id, api, services, createId: randomUUID });
+      runtime.offline.subscribe((event) => phone.events.push(event));
+      const stop = runtime.start();
+      stopRuntime = () => {
+        isRunning = false;
+        stop();
+      };
+    },
+    disconnect() {
+      proxy.mode = 'down';
+      services.setConnected(false);
+    },
+    async reconnect() {
+      proxy.mode = 'up';
+      services.setConnected(true);
+      await runtime.offline.synchronize();
+    },
+    readVersion: (id) => phone.client.versions.get({ params: { id } }),
+    /** Saves `text` as the editor does while it shows `version`. */
+    saveText: (version, text) =>
+      phone.client.versions.update({
+        params: { id: version.id },
+        body: { text, baseRevision: version.revision, updatedAt: clock.now() },
+      }),
+    close() {
+      stopRuntime();
+      proxy.close();
+    },
+  };
+  await phone.restart();
+  return phone;
+}
+
+/** The version's current text, then the text of each snapshot in its history. */
+export async function listServerTexts(team, id) {
+  const { versions } = team.owner.client;
+  const { text } = await versions.get({ params: { id } });
+  const { snapshots } = await versions.getHistory({ params: { id } });
+  return [text, ...snapshots.map((snapshot) => snapshot.text)];
+}
