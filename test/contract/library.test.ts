@@ -9,7 +9,8 @@ import {
   createDraftVersion,
   createSubmittedVersion,
 } from '../support/fixtures';
-import { createPickedPhoto, getMediaClient, uploadPhoto } from '../support/media';
+import { getMediaClient, uploadPhoto } from '../support/media';
+import { createPickedPhoto } from '../support/picked-media';
 import { describeContract } from './support/backends';
 
 const MINUTES_PER_DAY = 24 * 60;

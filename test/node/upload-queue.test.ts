@@ -4,7 +4,7 @@ import { expect, test, vi } from 'vitest';
 import { createHttpMediaClient } from '@/lib/api/media-client';
 import { createUploadQueue } from '@/lib/uploads/upload-queue';
 
-import { createPickedPhoto } from '../support/media';
+import { createPickedPhoto } from '../support/picked-media';
 
 /** A queue on the HTTP client, with a phone whose transfers the test settles. */
 function createQueue() {
@@ -36,14 +36,12 @@ function createQueue() {
     getUploads: () => queue.getState().uploads,
     waitForTransfer: (index) => vi.waitUntil(() => transfers[index], 10_000),
     add: (id, file) =>
-      queue
-        .getState()
-        .start({
-          id,
-          workspaceId: 'w',
-          file: createPickedPhoto(file),
-          onUploaded: async (asset) => void uploadedIds.push(asset.id),
-        }),
+      queue.getState().start({
+        id,
+        workspaceId: 'w',
+        file: createPickedPhoto(file),
+        onUploaded: async (asset) => void uploadedIds.push(asset.id),
+      }),
   };
 }
 

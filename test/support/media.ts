@@ -6,6 +6,8 @@ import sharp from 'sharp';
 
 import { createHttpMediaClient } from '@/lib/api/media-client';
 
+import { createPickedPhoto } from './picked-media';
+
 export const readMediaFixture = (fileName) => readFile(join(__dirname, '../data/media', fileName));
 
 /** Stored 128×64, red beside blue, with GPS data. Upright it is 64×128, red above blue. */
@@ -46,21 +48,6 @@ export function postFile(url, headers, bytes, fields = {}) {
   for (const [name, value] of Object.entries(fields)) body.append(name, value);
   body.append('file', new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg');
   return fetch(url, { method: 'POST', headers, body });
-}
-
-/** What the phone's picker returns for a photo. */
-export function createPickedPhoto(changes = {}) {
-  return {
-    kind: 'image',
-    uri: 'file:///cache/latte.jpg',
-    fileName: 'latte.jpg',
-    mimeType: 'image/jpeg',
-    sizeBytes: 1_000,
-    width: 64,
-    height: 128,
-    durationSeconds: null,
-    ...changes,
-  };
 }
 
 /** The member's media client: the demo's, or the HTTP one on a phone whose every file is a photo. */
