@@ -19,9 +19,9 @@ export function findLayoutProblems(): string[] {
     return new DOMRect(left, top, width, Math.max(0, Math.min(first.bottom, second.bottom) - top));
   }
 
-  /** Returns the visible part of a line. Scrolling and an ellipsis hide text on purpose. */
-  function clipLine(element: Element, line: DOMRect, text: string): DOMRect {
-    let visible = line;
+  /** Returns the visible part of a word. Scrolling and an ellipsis hide text on purpose. */
+  function clipWord(element: Element, word: DOMRect, text: string): DOMRect {
+    let visible = word;
     let isHiddenOnPurpose = false;
     for (let ancestor: Element | null = element; ancestor; ancestor = ancestor.parentElement) {
       const style = getComputedStyle(ancestor);
@@ -31,7 +31,7 @@ export function findLayoutProblems(): string[] {
       const isCutAcross =
         visible.width - clipped.width > TOLERANCE && !/auto|scroll/.test(style.overflowX);
       const isCutAlong =
-        visible.height - clipped.height > line.height / 4 && !/auto|scroll/.test(style.overflowY);
+        visible.height - clipped.height > word.height / 4 && !/auto|scroll/.test(style.overflowY);
       isHiddenOnPurpose ||= hasEllipsis && (isCutAcross || isCutAlong);
       if ((isCutAcross || isCutAlong) && !isHiddenOnPurpose)
         problems.add(`clipped text: "${text}"`);
@@ -41,16 +41,22 @@ export function findLayoutProblems(): string[] {
     return visible;
   }
 
-  const lines: { element: Element; rect: DOMRect; text: string }[] = [];
+  const words: { element: Element; rect: DOMRect; text: string }[] = [];
   const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const element = walker.currentNode.parentElement;
     const text = walker.currentNode.textContent?.trim().slice(0, 40);
     if (!element || !text || !isExposed(element)) continue;
-    const range = document.createRange();
-    range.selectNodeContents(walker.currentNode);
-    for (const line of range.getClientRects())
-      lines.push({ element, text, rect: clipLine(element, line, text) });
+    // Word by word, because the space at the end of a wrapped line hangs outside its box.
+    for (const word of walker.currentNode.textContent?.matchAll(/\S+/g) ?? []) {
+      const range = document.createRange();
+      range.setStart(walker.currentNode, word.index);
+      range.setEnd(walker.currentNode, word.index + word[0].length);
+      for (const wordRect of range.getClientRects()) {
+        const rect = clipWord(element, wordRect, text);
+        if (rect.width > 0 && rect.height > 0) words.push({ element, text, rect });
+      }
+    }
   }
 
   /** False when an opaque layer, such as a sticky header or a toast, lies between the two. */
@@ -63,8 +69,8 @@ export function findLayoutProblems(): string[] {
       .every((layer) => getComputedStyle(layer).backgroundColor.startsWith('rgba'));
   }
 
-  lines.forEach((first, index) => {
-    for (const second of lines.slice(index + 1)) {
+  words.forEach((first, index) => {
+    for (const second of words.slice(index + 1)) {
       const shared = intersect(first.rect, second.rect);
       const isOverlap =
         shared.width > TOLERANCE &&

@@ -82,7 +82,7 @@ function ComposerSlot({ slant, onPress }: SlotProps) {
     <Touchable
       accessibilityLabel={t`New idea`}
       onPress={onPress}
-      className={mergeClasses('items-center justify-center', isManga ? 'w-[15%]' : 'w-[17%]')}
+      className={mergeClasses('items-center justify-center', isManga ? 'w-[14%]' : 'w-[17%]')}
     >
       {isManga && <InkFrame slant={slant} fill="accentFill" borderWidth={CONTROL_BORDER_WIDTH} />}
       <View

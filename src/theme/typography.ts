@@ -50,5 +50,5 @@ export const mangaTypography: Typography = {
   section: { fontSize: 13, lineHeight: 18, weight: 'display' },
   meta: { fontSize: 13, lineHeight: 18, weight: 'medium' },
   caption: { fontSize: 12, lineHeight: 16, weight: 'medium' },
-  tabLabel: { fontSize: 11, lineHeight: 13, weight: 'bold' },
+  tabLabel: { fontSize: 11, lineHeight: 13, weight: 'bold', letterSpacing: -0.3 },
 };

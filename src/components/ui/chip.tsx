@@ -1,9 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useId } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { playHaptic } from '@/theme/haptics';
 import { useTheme } from '@/theme/theme';
 
+import { Canvas } from './canvas';
 import { Icon, type IconName } from './icon';
 import { mergeClasses } from './merge-classes';
 import { Text } from './text';
@@ -70,6 +72,28 @@ export function Chip({
   );
 }
 
+function EdgeFade() {
+  const id = useId();
+  const { colors } = useTheme();
+  return (
+    <View className="pointer-events-none absolute inset-y-0 -start-4 w-5">
+      <Canvas
+        draw={(size) => (
+          <>
+            <Defs>
+              <LinearGradient id={id}>
+                <Stop offset={0} stopColor={colors.background} stopOpacity={0} />
+                <Stop offset={0.8} stopColor={colors.background} />
+              </LinearGradient>
+            </Defs>
+            <Rect {...size} fill={`url(#${id})`} />
+          </>
+        )}
+      />
+    </View>
+  );
+}
+
 /** A row of chips that scrolls sideways. `end` stays in view beside it. */
 export function ChipRow({ children, end }: PropsWithChildren<{ end?: ReactNode }>) {
   const { isManga } = useTheme();
@@ -89,6 +113,7 @@ export function ChipRow({ children, end }: PropsWithChildren<{ end?: ReactNode }
       </ScrollView>
       {end && (
         <View className={mergeClasses('max-w-[45%] py-2 ps-2', isManga ? 'pe-3' : 'pe-4')}>
+          <EdgeFade />
           {end}
         </View>
       )}

@@ -102,7 +102,9 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
   };
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      <View collapsable={false} aria-hidden={request !== null} className="flex-1">
+        {children}
+      </View>
       {request && <ConfirmDialog {...request} resolve={settle} />}
     </ConfirmContext>
   );

@@ -31,6 +31,7 @@ export { ListItem, Row, type RowProps, useRowSlant } from './row';
 export { Footer, Screen, ScrollArea } from './screen';
 export { Divider, Note, Panel, Section, SectionHeader } from './section';
 export { Sheet, type SheetProps, useSheet } from './sheet';
+export { SheetHost } from './sheet-host';
 export { Skeleton, SkeletonGroup, SkeletonRows } from './skeleton';
 export { Spinner } from './spinner';
 export { StageBar } from './stage-bar';

@@ -1,12 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, type RefObject, useRef } from 'react';
 import { View } from 'react-native';
 
 import { Button } from './button';
 import { ErrorState, isBlockedByError, type QueryState } from './query-boundary';
 import { RowIndexContext } from './row';
-import { ScrollArea } from './screen';
+import { ScrollArea, useIsTabScreen } from './screen';
 import { SkeletonRows } from './skeleton';
 import { Spinner } from './spinner';
 import { useRefreshControl } from './use-refresh-control';
@@ -41,6 +42,12 @@ type ListProps<Item> = ListSource<Item> &
     onRefresh?: () => Promise<unknown>;
   };
 
+/** Scrolls a tab's list to the top when its tab is pressed again. */
+function TabPressScroller<Item>({ listRef }: { listRef: RefObject<FlashListRef<Item> | null> }) {
+  useScrollToTop(listRef);
+  return null;
+}
+
 /**
  * A virtualized list with the loading, error and empty states, pull to refresh and paging of its
  * `query`. It shows `query.data`, or `items` where the rows are derived, as with section headers.
@@ -59,6 +66,8 @@ export function List<Item>({
 }: ListProps<Item>) {
   const { t } = useLingui();
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const isTabScreen = useIsTabScreen();
   const data = items ?? query.data ?? [];
 
   const renderState = (state: ReactNode) => (
@@ -80,39 +89,43 @@ export function List<Item>({
 
   const fetchNextPage = () => void query?.fetchNextPage?.();
   return (
-    <FlashList
-      data={data}
-      keyExtractor={getKey}
-      renderItem={({ item, index }) => (
-        <RowIndexContext value={index}>{renderItem(item, index)}</RowIndexContext>
-      )}
-      ListHeaderComponent={header}
-      ListFooterComponent={
-        <>
-          {query?.hasNextPage && (
-            <View className="min-h-16 items-center justify-center">
-              {query.isFetchingNextPage ? (
-                <Spinner />
-              ) : (
-                <Button
-                  label={query.isFetchNextPageError ? t`Try again` : t`Show more`}
-                  variant="link"
-                  onPress={fetchNextPage}
-                />
-              )}
-            </View>
-          )}
-          {footer}
-        </>
-      }
-      onEndReached={query?.hasNextPage && !query.isFetching ? fetchNextPage : undefined}
-      onEndReachedThreshold={1}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      // Otherwise a row added at the top stays out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      {...flashListProps}
-    />
+    <>
+      {isTabScreen && <TabPressScroller listRef={listRef} />}
+      <FlashList
+        ref={listRef}
+        data={data}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => (
+          <RowIndexContext value={index}>{renderItem(item, index)}</RowIndexContext>
+        )}
+        ListHeaderComponent={header}
+        ListFooterComponent={
+          <>
+            {query?.hasNextPage && (
+              <View className="min-h-16 items-center justify-center">
+                {query.isFetchingNextPage ? (
+                  <Spinner />
+                ) : (
+                  <Button
+                    label={query.isFetchNextPageError ? t`Try again` : t`Show more`}
+                    variant="link"
+                    onPress={fetchNextPage}
+                  />
+                )}
+              </View>
+            )}
+            {footer}
+          </>
+        }
+        onEndReached={query?.hasNextPage && !query.isFetching ? fetchNextPage : undefined}
+        onEndReachedThreshold={1}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        // Otherwise a row added at the top stays out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...flashListProps}
+      />
+    </>
   );
 }

@@ -29,6 +29,7 @@ import { DURATIONS } from '@/theme/tokens';
 import { IconButton } from './button';
 import { mergeClasses } from './merge-classes';
 import { IsGroupedContext } from './row';
+import { useIsSheetCovered } from './sheet-host';
 import { COMPACT_FONT_SCALE, Text } from './text';
 
 const DISMISS_DISTANCE = 96;
@@ -64,6 +65,7 @@ function SheetSurface({
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const isFocused = useIsFocused();
+  const isCovered = useIsSheetCovered(isOpen);
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
@@ -120,8 +122,7 @@ function SheetSurface({
 
   return (
     <View
-      aria-modal={isOpen}
-      aria-hidden={!isOpen}
+      aria-hidden={!isOpen || isCovered}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
     >

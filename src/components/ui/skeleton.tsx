@@ -19,7 +19,13 @@ import { ListItem } from './row';
 export function Skeleton({ className }: { className: string }) {
   const { isManga } = useTheme();
   return (
-    <View className={mergeClasses('overflow-hidden rounded-md bg-surface', className)}>
+    <View
+      className={mergeClasses(
+        'overflow-hidden rounded-md',
+        !isManga && 'bg-border opacity-70',
+        className,
+      )}
+    >
       {isManga && <Screentone />}
     </View>
   );

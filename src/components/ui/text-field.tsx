@@ -92,7 +92,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { t } = useLingui();
-  const { isManga } = useTheme();
+  const { colors, isManga } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   return (
@@ -106,10 +106,14 @@ export function TextField({
         className={mergeClasses(
           'flex-row items-center gap-2 rounded-lg border border-border-strong bg-background px-3',
           isManga ? 'border-2' : isFilled && 'border-surface bg-surface',
-          isFocused && !isFilled && 'border-accent-text',
+          isFocused && !isFilled && !isManga && 'border-accent-text',
           error && 'border-danger',
           inputProps.editable === false && 'opacity-60',
         )}
+        // Manga's accent is the color of errors, so focus shows as an ink shadow there.
+        style={
+          isFocused && isManga && { boxShadow: [{ offsetX: -3, offsetY: 3, color: colors.text }] }
+        }
       >
         {icon && <Icon name={icon} size={18} color="textSecondary" />}
         <Input

@@ -101,6 +101,8 @@ export function CampaignsScreen({ navigation }: TabProps<'Campaigns'>) {
         </>
       )}
       <List
+        // A new filter starts at the top.
+        key={[search, filter.status, filter.brandId].join()}
         query={query}
         getKey={(campaign) => campaign.id}
         renderItem={renderCampaign}
