@@ -105,7 +105,11 @@ export function DragPreview({ entry, pointer, viewportWidth }: DragPreviewProps)
   });
 
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}>
+    <View
+      testID="drag-preview"
+      aria-hidden
+      style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}
+    >
       <Animated.View
         style={[
           styles.tile,

@@ -21,17 +21,14 @@ import {
 import { useDeviceServices } from '@/contexts/device-services';
 import { useCreateFeedMutation, useRevokeFeedMutation } from '@/hooks/mutation/calendar';
 import { useCalendarFeedQuery } from '@/hooks/query/calendar';
+import { useCopyText } from '@/hooks/use-copy-text';
 import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { useDateFormat } from '@/i18n/use-date-format';
 
 function FeedLink({ url }: { url: string }) {
   const { t } = useLingui();
   const services = useDeviceServices();
-
-  async function copyUrl(): Promise<void> {
-    await services.copyText(url);
-    showToast(t`Copied`, { tone: 'success' });
-  }
+  const copyText = useCopyText();
 
   // An Android phone has no app for `webcal:` unless the user installed one.
   const subscribe = () =>
@@ -51,7 +48,7 @@ function FeedLink({ url }: { url: string }) {
         label={t`Copy link`}
         icon="copy-outline"
         variant="secondary"
-        onPress={() => void copyUrl()}
+        onPress={() => copyText(url)}
       />
     </Section>
   );
