@@ -15,6 +15,8 @@ export interface FakeMedia {
   kind: 'image' | 'video';
   altText: string;
   sizeBytes: number | null;
+  /** The content of an uploaded image. */
+  bytes?: Buffer;
   /** Where the network would fetch the media; null for an upload. */
   url: string | null;
 }
@@ -87,6 +89,7 @@ export async function readUpload(
     kind,
     altText: z.string().parse(form.get(altTextField) ?? ''),
     sizeBytes: file.size,
+    bytes: kind === 'image' ? Buffer.from(await file.arrayBuffer()) : undefined,
     url: null,
   };
 }

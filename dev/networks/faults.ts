@@ -48,7 +48,7 @@ interface FaultFormat {
 
 /** Makes `app` slow or faulty on demand, and returns the controls. */
 export function installFaults(app: FastifyInstance, format: FaultFormat) {
-  let pendingFaults: { fault: Fault; step: Step; remainingCount: number }[] = [];
+  let pendingFaults: { fault: Fault; step: Step; remainingCount: number; skipCount: number }[] = [];
   let delayMs = 0;
   const faultByRequest = new WeakMap<FastifyRequest, Fault>();
   const requestCounts: Record<Step, number> = { post: 0, upload: 0, token: 0, read: 0 };
@@ -87,6 +87,10 @@ export function installFaults(app: FastifyInstance, format: FaultFormat) {
     if (delayMs > 0) await setTimeout(delayMs, undefined, { ref: false });
     const pending = pendingFaults.find((entry) => entry.step === step && entry.remainingCount > 0);
     if (!pending) return undefined;
+    if (pending.skipCount > 0) {
+      pending.skipCount -= 1;
+      return undefined;
+    }
     pending.remainingCount -= 1;
     faultByRequest.set(request, pending.fault);
     return replyBeforeAccept(pending.fault, reply);
@@ -106,9 +110,9 @@ export function installFaults(app: FastifyInstance, format: FaultFormat) {
   return {
     /** How many requests of each step have arrived, faulty ones included. */
     requestCounts,
-    /** Applies `fault` to the next `count` requests of `step`; `Infinity` lasts until cleared. */
-    injectFault(fault: Fault, count = 1, step: Step = 'post'): void {
-      pendingFaults.push({ fault, step, remainingCount: count });
+    /** Applies `fault` to `count` requests of `step`, after letting `skipCount` of them pass. */
+    injectFault(fault: Fault, count = 1, step: Step = 'post', { skipCount = 0 } = {}): void {
+      pendingFaults.push({ fault, step, remainingCount: count, skipCount });
     },
     /** Delays every request before it is handled. */
     setDelay(milliseconds: number): void {

@@ -1,0 +1,465 @@
+import { readFile } from 'node:fs/promises';
+
+import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@yonkoma/domain/common/instants';
+import { createCredentialStore } from '@yonkoma/server/connections/credential-store';
+import { reencryptCredentials } from '@yonkoma/server/connections/tasks';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { z } from 'zod';
+
+import { LINE_GROUP } from '../../dev/networks/fake-line';
+import { startTemporaryServer } from '../../dev/temporary-server';
+import { createConnection, createScheduledVersion, createTeam } from '../support/fixtures';
+import {
+  connectAccount,
+  getJob,
+  getVersion,
+  MINUTES_UNTIL_DUE,
+  MINUTES_UNTIL_LAST_ATTEMPT,
+} from '../support/publishing';
+
+const NETWORKS = ['feed_a', 'feed_b', 'video', 'viber', 'line', 'twitch_chat'];
+const PHOTO_PATH = 'dev/sample-media/latte.jpg';
+const VIDEO_PATH = 'test/data/media/located.mp4';
+const ALT_TEXT = 'A latte with a "heart"\nand ☕';
+const MINUTES_PER_DAY = 24 * 60;
+
+let server;
+let networks;
+let defaultSettings;
+let team;
+
+beforeAll(async () => {
+  server = await startTemporaryServer();
+  networks = server.networks;
+  defaultSettings = NETWORKS.map((network) => ({ ...networks[network].settings }));
+});
+afterAll(() => server.close());
+beforeEach(async () => {
+  team = await createTeam(server);
+});
+afterEach(async () => {
+  // Its connections' checks and retries would otherwise take the next test's faults.
+  await server.database.deleteFrom('workspaces').where('id', '=', team.workspaceId).execute();
+  NETWORKS.forEach((network, index) => {
+    networks[network].clearFaults();
+    Object.assign(networks[network].settings ?? {}, defaultSettings[index]);
+  });
+});
+
+async function uploadAsset(path) {
+  const body = new FormData();
+  body.set('altText', ALT_TEXT);
+  body.set('file', new Blob([await readFile(path)]), path.split('/').at(-1));
+  const headers = { authorization: `Bearer ${team.editor.token}` };
+  const response = await fetch(`${server.url}/assets/upload?workspaceId=${team.workspaceId}`, {
+    method: 'POST',
+    headers,
+    body,
+  });
+  return response.json();
+}
+
+async function scheduleOn(
+  account,
+  { paths = account.network === 'video' ? [VIDEO_PATH] : [], ...options } = {},
+) {
+  const assets = await Promise.all(paths.map(uploadAsset));
+  return createScheduledVersion(team, {
+    connectionId: account.id,
+    assetIds: assets.map(({ id }) => id),
+    ...options,
+  });
+}
+
+async function schedule(network, options) {
+  const account = await connectAccount(server, team, network);
+  return { account, version: await scheduleOn(account, options) };
+}
+
+async function publish(network, options) {
+  const scheduled = await schedule(network, options);
+  await server.advanceClock(MINUTES_UNTIL_DUE);
+  return scheduled;
+}
+
+const getStatus = async ({ id }) =>
+  (await team.viewer.client.connections.get({ params: { id } })).status;
+const getTimeIn = (milliseconds) => addMilliseconds(server.clock.now(), milliseconds);
+
+describe('media', () => {
+  test.each(['feed_a', 'feed_b'])('%s receives images with their alt text', async (network) => {
+    const { account } = await publish(network, {
+      paths: [PHOTO_PATH, 'dev/sample-media/croissant.jpg'],
+    });
+    const image = {
+      kind: 'image',
+      altText: expect.stringMatching(/^A latte with a "heart"\r?\nand ☕$/),
+    };
+    expect(account.listPosts()).toMatchObject([{ media: [image, image] }]);
+  });
+
+  test.each(['feed_a', 'feed_b', 'video', 'viber', 'line'])(
+    '%s receives a video',
+    async (network) => {
+      const { account } = await publish(network, { paths: [VIDEO_PATH] });
+      expect(account.listPosts().flatMap(({ media }) => media)).toMatchObject([{ kind: 'video' }]);
+    },
+  );
+
+  test.each(['viber', 'line'])('%s can fetch an image without a session', async (network) => {
+    const { account } = await publish(network, { paths: [PHOTO_PATH] });
+    const response = await fetch(account.listPosts().at(-1).media[0].url);
+    expect(response.headers.get('content-type')).toBe('image/jpeg');
+  });
+
+  test("an image is resized to the server's limit", async () => {
+    networks.feed_a.settings.maxImageBytes = 10_000;
+    const { account } = await publish('feed_a', { paths: [PHOTO_PATH] });
+    expect(account.listPosts()[0].media[0].sizeBytes).toBeLessThanOrEqual(10_000);
+  });
+
+  test.each(['feed_a', 'feed_b'])(
+    '%s does not receive an image again on a retry',
+    async (network) => {
+      const { account } = await schedule(network, { paths: [PHOTO_PATH] });
+      const uploadCount = networks[network].requestCounts.upload;
+      networks[network].injectFault('server_error');
+      await server.advanceClock(MINUTES_UNTIL_LAST_ATTEMPT);
+      expect(account.listPosts()).toHaveLength(1);
+      expect(networks[network].requestCounts.upload).toBe(uploadCount + 1);
+    },
+  );
+
+  test('a failed upload leaves the outcome known', async () => {
+    networks.feed_a.injectFault('drop_after_accept', 1, 'upload');
+    const { version } = await publish('feed_a', { paths: [PHOTO_PATH] });
+    expect(await getJob(team, version)).toMatchObject({
+      error: 'network_unreachable',
+      mayBeLive: false,
+    });
+  });
+});
+
+test.each(['feed_a', 'feed_b', 'video'])('%s gives a URL that opens the post', async (network) => {
+  const { version } = await publish(network);
+  const response = await fetch((await getVersion(team, version)).publishedUrl);
+  expect(await response.text()).toContain(version.text);
+});
+
+test.each(['feed_a', 'feed_b', 'video', 'twitch_chat'])(
+  "a retry waits for the end of %s's rate limit",
+  async (network) => {
+    networks[network].injectFault('rate_limit');
+    const { version } = await publish(network);
+    const { error, runAt } = await getJob(team, version);
+    expect(error).toBe('rate_limited');
+    expect(Date.parse(runAt) - Date.parse(version.scheduledAt)).toBeGreaterThanOrEqual(90_000);
+  },
+);
+
+test.each(['html_reply', 'oversized_reply'])(
+  'Twitch is not taken to have posted after %s',
+  async (fault) => {
+    networks.twitch_chat.injectFault(fault);
+    const { version } = await publish('twitch_chat');
+    expect(await getJob(team, version)).toMatchObject({
+      state: 'failed',
+      error: 'outcome_unknown',
+    });
+  },
+);
+
+test('two Twitch announcements that fall due together each need one attempt', async () => {
+  const { account, version } = await schedule('twitch_chat');
+  const secondVersion = await scheduleOn(account, { scheduledAt: version.scheduledAt });
+  await server.advanceClock(MINUTES_UNTIL_DUE);
+  expect([await getJob(team, version), await getJob(team, secondVersion)]).toMatchObject([
+    { state: 'done', attempts: 1 },
+    { state: 'done', attempts: 1 },
+  ]);
+});
+
+describe('Mastodon', () => {
+  test.each([[[]], [[PHOTO_PATH]]])(
+    'posts once on a server that ignores the idempotency key (media: %j)',
+    async (paths) => {
+      networks.feed_a.settings.honorsIdempotencyKey = false;
+      const { account, version } = await schedule('feed_a', {
+        paths,
+        text: 'Hi @theo@social.example & <all>\n\nhttps://emberlark.example/?a=1&b=2',
+      });
+      networks.feed_a.injectFault('drop_after_accept');
+      await server.advanceClock(MINUTES_UNTIL_LAST_ATTEMPT);
+      expect(account.listPosts()).toHaveLength(1);
+      expect(await getJob(team, version)).toMatchObject({ state: 'done' });
+    },
+  );
+
+  test("does not take yesterday's identical post for this one", async () => {
+    const { account, version } = await schedule('feed_a');
+    networks.feed_a.addPost({
+      account: account.name,
+      text: version.text,
+      createdAt: getTimeIn(-24 * HOUR_MS),
+    });
+    networks.feed_a.injectFault('drop_before_accept');
+    await server.advanceClock(MINUTES_UNTIL_LAST_ATTEMPT);
+    expect(account.listPosts()).toHaveLength(2);
+  });
+
+  test('sends nothing while the look-up fails', async () => {
+    networks.feed_a.injectFault('drop_before_accept');
+    const { account, version } = await publish('feed_a');
+    networks.feed_a.injectFault('server_error', Infinity, 'read');
+    await server.advanceClock(MINUTES_UNTIL_LAST_ATTEMPT);
+    expect(account.listPosts()).toEqual([]);
+    expect(await getJob(team, version)).toMatchObject({ state: 'failed', mayBeLive: true });
+  });
+});
+
+test('Misskey receives a file again after it was deleted from the drive', async () => {
+  networks.feed_b.injectFault('reject');
+  const { account } = await publish('feed_b', { paths: [PHOTO_PATH] });
+  networks.feed_b.drive.clear();
+  await server.advanceClock(MINUTES_UNTIL_LAST_ATTEMPT);
+  expect(account.listPosts()).toMatchObject([{ media: [{ kind: 'image' }] }]);
+});
+
+describe('PeerTube', () => {
+  test('resumes an interrupted upload from the bytes that arrived', async () => {
+    networks.video.settings.maxChunkBytes = 1_000;
+    networks.video.injectFault('drop_before_accept');
+    const { account } = await publish('video');
+    const uploadCount = networks.video.requestCounts.upload;
+    await server.advanceClock(MINUTES_UNTIL_LAST_ATTEMPT);
+    expect(account.listPosts()).toHaveLength(1);
+    expect(networks.video.requestCounts.upload).toBe(uploadCount);
+  });
+
+  test('is not published until transcoding ends', async () => {
+    networks.video.settings.processingMs = HOUR_MS;
+    const { account, version } = await schedule('video');
+    server.clock.setTime(version.scheduledAt);
+    await vi.waitFor(() => expect(account.listPosts()).toHaveLength(1), 30_000);
+    expect(await getVersion(team, version)).toMatchObject({ status: 'publishing' });
+    networks.video.settings.processingMs = 0;
+    await server.waitUntilIdle();
+    expect(await getVersion(team, version)).toMatchObject({ status: 'published' });
+  });
+
+  test('keeps no video that it could not transcode', async () => {
+    networks.video.settings.failsTranscoding = true;
+    const { account, version } = await publish('video');
+    expect(await getJob(team, version)).toMatchObject({
+      error: 'media_rejected',
+      mayBeLive: false,
+    });
+    expect(account.listPosts()).toEqual([]);
+  });
+
+  test('does not receive a video again while a moderator holds it', async () => {
+    networks.video.settings.holdsVideos = true;
+    const { account, version } = await publish('video');
+    await server.advanceClock(MINUTES_UNTIL_LAST_ATTEMPT);
+    expect(await getJob(team, version)).toMatchObject({
+      error: 'held_for_moderation',
+      mayBeLive: true,
+    });
+    expect(account.listPosts()).toHaveLength(1);
+  });
+});
+
+describe('Viber', () => {
+  test('resumes after the last message sent', async () => {
+    const { account } = await schedule('viber', { paths: [PHOTO_PATH] });
+    networks.viber.injectFault('unavailable', 1, 'post', { skipCount: 1 });
+    await server.advanceClock(MINUTES_UNTIL_LAST_ATTEMPT);
+    expect(account.listPosts()).toMatchObject([{ media: [] }, { media: [{ kind: 'image' }] }]);
+  });
+
+  test('has its webhook set again when it was removed', async () => {
+    const { account } = await schedule('viber');
+    networks.viber.webhookByAccount.clear();
+    await server.advanceClock(MINUTES_UNTIL_DUE);
+    expect(account.listPosts()).toHaveLength(1);
+  });
+});
+
+describe('LINE', () => {
+  test('reports its monthly limit as certainly not sent', async () => {
+    networks.line.settings.hasReachedMonthlyLimit = true;
+    const { version } = await publish('line');
+    expect(await getJob(team, version)).toMatchObject({
+      error: 'quota_exceeded',
+      mayBeLive: false,
+    });
+  });
+
+  test('is not sent a repeat once the retry key has expired', async () => {
+    networks.line.injectFault('drop_after_accept');
+    const { account, version } = await publish('line');
+    server.clock.setTime(getTimeIn(25 * HOUR_MS));
+    await server.waitUntilIdle();
+    expect(await getJob(team, version)).toMatchObject({
+      state: 'failed',
+      error: 'outcome_unknown',
+    });
+    expect(account.listPosts()).toHaveLength(1);
+  });
+});
+
+describe('metrics', () => {
+  async function readMetrics(connection, version) {
+    const { externalId } = await server.database
+      .selectFrom('publish_jobs')
+      .select('externalId')
+      .where('versionId', '=', version.id)
+      .executeTakeFirstOrThrow();
+    const { dependencies } = server;
+    const credentials = createCredentialStore(dependencies, connection.id);
+    return dependencies.metricsReaders[connection.network].readMetrics(
+      { externalId, publishedAt: version.scheduledAt },
+      connection,
+      credentials,
+    );
+  }
+
+  test.each([
+    ['feed_a', { reach: null, reactions: 20, clicks: null }],
+    ['feed_b', { reach: null, reactions: 20, clicks: null }],
+    ['video', { reach: 300, reactions: 20, clicks: null }],
+    ['line', { reach: 300, reactions: null, clicks: 1 }],
+  ])('%s reports only the numbers that it has', async (network, expectedMetrics) => {
+    const { account, version } = await publish(network);
+    account.listPosts()[0].metrics = { reach: 300, reactions: 20, clicks: 1 };
+    expect(await readMetrics(account, version)).toEqual(expectedMetrics);
+  });
+
+  test.each(['feed_a', 'feed_b', 'video'])(
+    'are null for a post that was deleted on %s',
+    async (network) => {
+      const { account, version } = await publish(network);
+      networks[network].posts.pop();
+      expect(await readMetrics(account, version)).toBeNull();
+    },
+  );
+
+  test.each([undefined, LINE_GROUP.id])(
+    'are found for a LINE post that a repeat confirmed (groupId: %s)',
+    async (groupId) => {
+      const connection = await createConnection(team, {
+        ...networks.line.createAccount('Shop'),
+        groupId,
+      });
+      const version = await scheduleOn(connection);
+      networks.line.injectFault('drop_after_accept');
+      await server.advanceClock(MINUTES_UNTIL_LAST_ATTEMPT);
+      networks.line.posts.at(-1).metrics.reach = 25;
+      expect(await readMetrics(connection, version)).toMatchObject({ reach: 25 });
+    },
+  );
+});
+
+describe.each(['video', 'twitch_chat'])('token refresh on %s', (network) => {
+  test('two posts that share a single-use refresh token refresh once', async () => {
+    networks[network].settings.accessLifetimeMs = 5 * MINUTE_MS;
+    const { account, version } = await schedule(network);
+    await scheduleOn(account, { scheduledAt: version.scheduledAt });
+    const tokenCount = networks[network].requestCounts.token;
+    networks[network].setDelay(50);
+    await server.advanceClock(MINUTES_UNTIL_DUE);
+    expect(networks[network].requestCounts.token).toBe(tokenCount + 1);
+    expect(account.listPosts()).toHaveLength(2);
+    expect(await getStatus(account)).toBe('active');
+  });
+
+  test('a post two hours after a reconnect uses the new refresh token', async () => {
+    networks[network].settings.accessLifetimeMs = HOUR_MS;
+    const { account } = await schedule(network, { scheduledAt: getTimeIn(2 * HOUR_MS) });
+    networks[network].revokeAccount(account.name);
+    const credentials = networks[network].createAccount(account.name);
+    await team.owner.client.connections.reconnect({
+      params: { id: account.id },
+      body: { credentials },
+    });
+    await server.advanceClock(120);
+    expect(account.listPosts()).toHaveLength(1);
+  });
+
+  test('a 503 from the token endpoint is retried and leaves the connection active', async () => {
+    networks[network].settings.accessLifetimeMs = 5 * MINUTE_MS;
+    const { account } = await schedule(network);
+    networks[network].injectFault('unavailable', 1, 'token');
+    await server.advanceClock(MINUTES_UNTIL_LAST_ATTEMPT);
+    expect(account.listPosts()).toHaveLength(1);
+    expect(await getStatus(account)).toBe('active');
+  });
+});
+
+describe('connection checks', () => {
+  test.each(NETWORKS)(
+    'a dead %s credential expires its connection within a day',
+    async (network) => {
+      const account = await connectAccount(server, team, network);
+      networks[network].revokeAccount(account.name);
+      await server.advanceClock(MINUTES_PER_DAY);
+      expect(await getStatus(account)).toBe('expired');
+    },
+  );
+
+  test('a Twitch token is validated within an hour', async () => {
+    const account = await connectAccount(server, team, 'twitch_chat');
+    networks.twitch_chat.revokeAccount(account.name);
+    await server.advanceClock(60);
+    expect(await getStatus(account)).toBe('expired');
+  });
+
+  test('an outage expires nothing', async () => {
+    const account = await connectAccount(server, team);
+    networks.feed_a.injectFault('unavailable', Infinity, 'read');
+    await server.advanceClock(MINUTES_PER_DAY);
+    expect(await getStatus(account)).toBe('active');
+  });
+
+  test("a server's new character limit is read", async () => {
+    const { id } = await connectAccount(server, team);
+    networks.feed_a.settings.maxCharacters = 1000;
+    await server.advanceClock(MINUTES_PER_DAY);
+    expect(await team.viewer.client.connections.get({ params: { id } })).toMatchObject({
+      charLimit: 1000,
+    });
+  });
+
+  test('an idle PeerTube connection outlives its first refresh token', async () => {
+    const account = await connectAccount(server, team, 'video');
+    await server.advanceClock(20 * MINUTES_PER_DAY);
+    await server.advanceClock(20 * MINUTES_PER_DAY);
+    expect(await getStatus(account)).toBe('active');
+  });
+});
+
+describe('stored credentials', () => {
+  test('a refusal of credentials that were replaced meanwhile expires nothing', async () => {
+    const account = await connectAccount(server, team);
+    const store = createCredentialStore(server.dependencies, account.id);
+    await store.read(z.unknown());
+    await createConnection(team, networks.feed_a.createAccount(account.name));
+    await store.expireConnection();
+    expect(await getStatus(account)).toBe('active');
+  });
+
+  test('move to a new first key, after which the old key is not needed', async () => {
+    const input = networks.feed_a.createAccount('rotated');
+    const { id } = await createConnection(team, input);
+    const { config } = server.dependencies;
+    const newKey = Buffer.alloc(32, 7);
+    const withKeys = (encryptionKeys) => ({
+      ...server.dependencies,
+      config: { ...config, encryptionKeys },
+    });
+    await reencryptCredentials(withKeys([newKey, ...config.encryptionKeys]));
+    expect(await createCredentialStore(withKeys([newKey]), id).read(z.unknown())).toMatchObject({
+      accessToken: input.accessToken,
+    });
+  });
+});
