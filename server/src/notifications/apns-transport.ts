@@ -65,8 +65,12 @@ export function createApnsTransport(
     const signal = AbortSignal.timeout(PUSH_TIMEOUT_MS);
     try {
       const stream = session.request({ ':method': 'POST', ':path': path, ...headers }, { signal });
+      // A dropped connection closes its streams without an error.
+      const closeController = new AbortController();
+      stream.on('close', () => closeController.abort());
       stream.end(JSON.stringify(payload));
-      const [reply] = (await once(stream, 'response', { signal })) as [IncomingHttpStatusHeader];
+      const replied = once(stream, 'response', { signal: closeController.signal });
+      const [reply] = (await replied) as [IncomingHttpStatusHeader];
       return { status: reply[':status'], body: await text(stream) };
     } catch (error) {
       // A connection that died silently would otherwise time out every later request too.

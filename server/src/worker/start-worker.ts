@@ -25,7 +25,7 @@ interface PoolSettings {
 
 /** A slot serves one connection and mostly waits for its network, so slots are cheap. */
 const PUBLISH_POOL: PoolSettings = { concurrentJobs: 1_000, pollInterval: 50 };
-const BACKGROUND_POOL: PoolSettings = { concurrentJobs: 20, pollInterval: 250 };
+const BACKGROUND_POOL: PoolSettings = { concurrentJobs: 20, pollInterval: 100 };
 
 /** A process takes entries in batches of at most this size, so several processes share a burst. */
 const MAX_BATCH_SIZE = 100;

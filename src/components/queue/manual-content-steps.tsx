@@ -5,18 +5,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { MediaGrid } from '@/components/media/media-grid';
-import { IconButton, Panel, showToast, Text } from '@/components/ui';
+import { IconButton, Panel, Text } from '@/components/ui';
 import { useDeviceServices } from '@/contexts/device-services';
 import { useAssetsByIdsQuery } from '@/hooks/query/assets';
+import { useCopyText } from '@/hooks/use-copy-text';
 import { useShareAsset } from '@/hooks/use-share-asset';
 
 import { ManualStep } from './manual-step';
-
-function useCopyText(): (text: string) => void {
-  const { t } = useLingui();
-  const { copyText } = useDeviceServices();
-  return (text) => void copyText(text).then(() => showToast(t`Copied`, { tone: 'success' }));
-}
 
 function CopyableField({ label, text }: { label: string; text: string }) {
   const { t } = useLingui();

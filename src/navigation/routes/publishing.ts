@@ -1,6 +1,7 @@
 import { ActivityEventScreen } from '@/screens/publishing/activity-event-screen';
 import { ActivityScreen } from '@/screens/publishing/activity-screen';
 import { NotificationSettingsScreen } from '@/screens/publishing/notification-settings-screen';
+import { PublishScreen } from '@/screens/publishing/publish-screen';
 
 import type { RouteDefinition, RouteTable } from '../route-table';
 
@@ -16,4 +17,4 @@ export const publishingRoutes: RouteTable<PublishingParamList> = {
   NotificationSettings: { component: NotificationSettingsScreen },
 };
 
-export const publishTab: RouteDefinition = { component: () => null };
+export const publishTab: RouteDefinition = { component: PublishScreen };
