@@ -1,3 +1,4 @@
+import { getConnectionLabel } from '@yonkoma/domain/activity/connection-label';
 import { addMilliseconds, type Instant, MINUTE_MS } from '@yonkoma/domain/common/instants';
 import { getChannels } from '@yonkoma/domain/notifications/schemas';
 
@@ -20,12 +21,7 @@ function markReminded(transaction: Transaction, jobId: string, now: Instant) {
     .whereRef('versions.id', '=', 'publish_jobs.versionId')
     .whereRef('campaigns.id', '=', 'versions.campaignId')
     .whereRef('connections.id', '=', 'versions.connectionId')
-    .returning([
-      'publish_jobs.workspaceId',
-      'versionId',
-      'campaigns.name',
-      'connections.displayName as connection',
-    ])
+    .returning(['publish_jobs.workspaceId', 'versionId', 'campaigns.name', 'displayName', 'preset'])
     .executeTakeFirst();
 }
 
@@ -35,12 +31,13 @@ export const manualReminderTask: Task<{ jobId: string }> = {
     dependencies.database.transaction().execute(async (transaction) => {
       const post = await markReminded(transaction, jobId, dependencies.clock.now());
       if (!post) return;
-      const { workspaceId, versionId } = post;
+      const { workspaceId, versionId, name, displayName, preset } = post;
+      const connection = getConnectionLabel(displayName, preset);
       const target = { workspaceId, targetId: versionId, actorId: null, details: {} };
       for (const recipient of await findRecipients(transaction, 'manual_post_due', target)) {
         const channels = getChannels('manualPosts', recipient.preferenceChanges);
         await deliverNotification(transaction, dependencies, recipient, channels, (i18n) =>
-          createManualPostMessage(i18n, post, true),
+          createManualPostMessage(i18n, { versionId, name, connection }, true),
         );
       }
     }),

@@ -1,4 +1,5 @@
 import type { I18n } from '@lingui/core';
+import { getConnectionLabel } from '@yonkoma/domain/activity/connection-label';
 import type { ActivityItem } from '@yonkoma/domain/activity/schemas';
 import type { Instant } from '@yonkoma/domain/common/instants';
 
@@ -21,6 +22,11 @@ function formatDate(i18n: I18n, instant: Instant, timeZone: string): string {
   );
 }
 
+function getPostNames(details: ActivityItem['details']) {
+  const { targetName = '', connectionName = '', destination } = details;
+  return { name: targetName, connection: getConnectionLabel(connectionName, destination) };
+}
+
 export function createManualPostMessage(
   i18n: I18n,
   post: { versionId: string; name: string; connection: string },
@@ -41,7 +47,7 @@ export function createFlagMessage(
   { event, timeZone }: MessageContext,
   deleteAfter: Instant,
 ): Notification {
-  const { targetName: name = '', connectionName: connection = '' } = event.details;
+  const { name, connection } = getPostNames(event.details);
   const date = formatDate(i18n, deleteAfter, timeZone);
   return {
     title: i18n._('Failure not handled: {name}', { name }),
@@ -58,8 +64,8 @@ export function createEventMessage(
   type: NotifiedEventType,
   { event, timeZone, quote }: MessageContext,
 ): Notification {
-  const { targetName: name = '', connectionName: connection = '', guestName } = event.details;
-  const actor = event.actorName ?? guestName ?? i18n._('A former member');
+  const { name, connection } = getPostNames(event.details);
+  const actor = event.actorName ?? event.details.guestName ?? i18n._('A former member');
   const eventLink = createAppLink('activity', event.id);
   const versionLink = createAppLink('version', event.targetId);
   switch (type) {

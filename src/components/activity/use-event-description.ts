@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
+import { findNetworkName } from '@yonkoma/domain/activity/connection-label';
 import type { ActivityItem } from '@yonkoma/domain/activity/schemas';
 import { networkSchema, presetSchema } from '@yonkoma/domain/connections/schemas';
 import { z } from 'zod';
 
 import { useIsDemo } from '@/contexts/session';
 import { getFailureReason } from '@/i18n/failure-reasons';
-import { getDestinationName } from '@/i18n/labels';
 
 import { EVENT_TYPES, type EventLook } from './event-types';
 
@@ -22,10 +22,7 @@ export function useEventDescription(event: ActivityItem) {
   const { type, details, handled, handlerName, isFailure, actorId } = event;
   const { icon, tone } = getLook(event);
   const destination = destinationSchema.safeParse(details.destination).data;
-  const network =
-    destination && destination !== 'custom'
-      ? getDestinationName(destination)
-      : details.connectionName;
+  const network = findNetworkName(destination) ?? details.connectionName;
   const failureCode = event.failedAttempts.at(-1)?.code;
   const reason = failureCode && t(getFailureReason(failureCode));
   const handledText = handlerName ? t`Handled by ${handlerName}` : t`Handled`;

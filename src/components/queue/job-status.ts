@@ -25,7 +25,8 @@ export interface JobStatusContext {
   now: Instant;
   dateFormat: DateFormat;
   isPaused: boolean;
-  isSimulated: boolean;
+  isManual: boolean;
+  isDemo: boolean;
 }
 
 export function isAwaitingRetry({ state, attempts }: PublishJob): boolean {
@@ -38,18 +39,26 @@ function formatCountdown(now: Instant, end: Instant): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
+/** "09:30" for today, and otherwise "21 Jan". */
+export function formatDueTime(
+  { isToday, formatTime, formatDate }: DateFormat,
+  dueAt: Instant,
+): string {
+  return isToday(dueAt) ? formatTime(dueAt) : formatDate(dueAt, 'dayMonth');
+}
+
 function getReason({ error }: PublishJob): string | undefined {
   return error ? i18n._(getFailureReason(error)) : undefined;
 }
 
 function getQueuedStatus(job: PublishJob, context: JobStatusContext): JobStatus {
-  const { network, now, isPaused } = context;
+  const { network, now, isPaused, isManual } = context;
   if (isPaused && job.runAt <= now) {
     const label = t`Overdue while paused`;
     return { icon: 'pause-circle-outline', label, color: 'warning', barColor: 'stageReview' };
   }
   if (!isAwaitingRetry(job)) {
-    const label = t`Queued for ${network}`;
+    const label = isManual ? t`Post by hand on ${network}` : t`Queued for ${network}`;
     return { icon: 'time-outline', label, color: 'textSecondary', barColor: 'accent' };
   }
   const retryNumber = job.attempts;
@@ -65,7 +74,7 @@ function getQueuedStatus(job: PublishJob, context: JobStatusContext): JobStatus 
 }
 
 export function getJobStatus(job: PublishJob, context: JobStatusContext): JobStatus {
-  const { network, dateFormat, isSimulated } = context;
+  const { network, dateFormat, isManual, isDemo } = context;
   const runningColors = { color: 'progress', barColor: 'progress' } as const;
   switch (job.state) {
     case 'queued':
@@ -77,12 +86,12 @@ export function getJobStatus(job: PublishJob, context: JobStatusContext): JobSta
     case 'done':
       return {
         icon: 'checkmark-done',
-        label: isSimulated ? t`Done (simulated)` : t`Done`,
+        label: isDemo && !isManual ? t`Done (simulated)` : t`Done`,
         color: 'success',
         barColor: 'stageResults',
       };
     case 'awaiting_manual': {
-      const time = dateFormat.formatTimestamp(job.runAt);
+      const time = formatDueTime(dateFormat, job.runAt);
       return { icon: 'hand-left-outline', label: t`Post by hand, due ${time}`, color: 'warning' };
     }
     case 'failed':

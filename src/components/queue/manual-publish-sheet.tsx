@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLingui } from '@lingui/react/macro';
 import { webUrlInputSchema } from '@yonkoma/domain/common/schemas';
+import { getConnectionLabel } from '@yonkoma/domain/activity/connection-label';
 import { getDestination } from '@yonkoma/domain/connections/schemas';
 import type { JobSummary } from '@yonkoma/domain/jobs/schemas';
 import { useForm } from 'react-hook-form';
@@ -28,6 +29,7 @@ import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { playHaptic } from '@/theme/haptics';
 
+import { formatDueTime } from './job-status';
 import { CopyTextStep, ShareStep } from './manual-content-steps';
 import { ManualStep } from './manual-step';
 
@@ -36,12 +38,12 @@ const formSchema = z.object({ postUrl: z.union([z.string().trim().length(0), web
 function DestinationRow({ job }: { job: JobSummary }) {
   const { t } = useLingui();
   const connection = useConnection(job.connectionId);
-  const time = useDateFormat().formatTimestamp(job.runAt);
+  const time = formatDueTime(useDateFormat(), job.runAt);
   if (!connection) return null;
   return (
     <Row
       leading={<DestinationIcon destination={getDestination(connection)} />}
-      title={connection.displayName}
+      title={getConnectionLabel(connection.displayName, getDestination(connection))}
       subtitle={job.campaignName}
       trailing={<Badge tone="warning" icon="hand-left-outline" label={t`Due ${time}`} />}
     />

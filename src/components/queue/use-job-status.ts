@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { findNetworkName } from '@yonkoma/domain/activity/connection-label';
 import { MINUTE_MS, SECOND_MS } from '@yonkoma/domain/common/instants';
 import { getDestination } from '@yonkoma/domain/connections/schemas';
 import type { PublishJob } from '@yonkoma/domain/jobs/schemas';
@@ -8,7 +9,6 @@ import { useIsDemo } from '@/contexts/session';
 import { useConnection } from '@/hooks/query/connections';
 import { useIsPaused } from '@/hooks/query/jobs';
 import { useNow } from '@/hooks/use-now';
-import { getDestinationName } from '@/i18n/labels';
 import { useDateFormat } from '@/i18n/use-date-format';
 
 import { getJobStatus, isAwaitingRetry, type JobStatus } from './job-status';
@@ -20,14 +20,14 @@ export function useJobStatus(job: PublishJob): JobStatus {
   const connection = useConnection(job.connectionId);
   const isDemo = useIsDemo();
   useNow(isAwaitingRetry(job) ? SECOND_MS : MINUTE_MS);
-  const destination = connection && getDestination(connection);
-  const namedNetwork = destination && destination !== 'custom' && getDestinationName(destination);
+  const networkName = findNetworkName(connection && getDestination(connection));
   return getJobStatus(job, {
-    network: namedNetwork || (connection?.displayName ?? t`Other network`),
+    network: networkName ?? connection?.displayName ?? t`Other network`,
     // A job can arrive between two ticks, so the countdown reads the clock itself.
     now: clock.now(),
     dateFormat: useDateFormat(),
     isPaused: useIsPaused(),
-    isSimulated: isDemo && connection?.network !== 'manual',
+    isManual: connection?.network === 'manual',
+    isDemo,
   });
 }
