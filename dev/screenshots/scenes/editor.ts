@@ -36,8 +36,8 @@ function openInbox({ navigate }: SceneContext) {
   return navigate('Tabs', { screen: 'Publish', params: { tab: 'review' } });
 }
 
-async function inviteGuest({ client, findCampaignId }: SceneContext): Promise<string> {
-  const id = await findCampaignId(WINTER);
+async function inviteGuest({ client, getCampaignId }: SceneContext): Promise<string> {
+  const id = getCampaignId(WINTER);
   await client.guestReviews.create({
     params: { id },
     body: { guestName: 'Clara Dubois', email: 'clara@emberlark.example' },
@@ -90,7 +90,7 @@ export const scenes: Scene[] = [
         .last()
         .click(),
   }),
-  createEditorScene('offline', 'in_review', { finish: ({ goOffline }) => goOffline() }),
+  createEditorScene('offline', 'in_review', { finish: (context) => context.goOffline() }),
   createEditorScene('loading', 'draft', { intercept: [VERSION, 'loading'] }),
   createEditorScene('not-found', 'draft', { intercept: [VERSION, 'not_found'] }),
   {

@@ -49,28 +49,35 @@ function diffTokens(before: string, after: string): DiffSegment[] {
   }));
 }
 
+/** A space that both sides begin or end with is not part of the change. */
+function createReplacement(removed: string, added: string): DiffSegment[] {
+  const prefix = removed.startsWith(' ') && added.startsWith(' ') ? ' ' : '';
+  const [removedRest, addedRest] = [removed.slice(prefix.length), added.slice(prefix.length)];
+  const suffix = removedRest.endsWith(' ') && addedRest.endsWith(' ') ? ' ' : '';
+  return [
+    { type: 'unchanged', text: prefix },
+    { type: 'removed', text: removedRest.slice(0, removedRest.length - suffix.length) },
+    { type: 'added', text: addedRest.slice(0, addedRest.length - suffix.length) },
+    { type: 'unchanged', text: suffix },
+  ];
+}
+
 /** Joins changes that only a space separates, so that a rewritten phrase reads as one change. */
 function mergeAdjacentChanges(segments: DiffSegment[]): DiffSegment[] {
   const merged: DiffSegment[] = [];
   let removed = '';
   let added = '';
-  segments.forEach(({ type, text }, index) => {
-    const isInnerSpace = text === ' ' && index > 0 && index < segments.length - 1;
-    if (type === 'unchanged' && !isInnerSpace) {
-      merged.push(
-        { type: 'removed', text: removed },
-        { type: 'added', text: added },
-        { type, text },
-      );
+  for (const { type, text } of segments) {
+    if (type === 'unchanged' && text !== ' ') {
+      merged.push(...createReplacement(removed, added), { type, text });
       removed = '';
       added = '';
-      return;
+    } else {
+      if (type !== 'added') removed += text;
+      if (type !== 'removed') added += text;
     }
-    if (type !== 'added') removed += text;
-    if (type !== 'removed') added += text;
-  });
-  merged.push({ type: 'removed', text: removed }, { type: 'added', text: added });
-  return merged.filter((segment) => segment.text !== '');
+  }
+  return [...merged, ...createReplacement(removed, added)].filter(({ text }) => text !== '');
 }
 
 function countWords(segments: DiffSegment[], type: DiffSegment['type']): number {

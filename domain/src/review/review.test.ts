@@ -28,6 +28,14 @@ describe('diffWords', () => {
     expect(segments.map(({ text }) => text)).toEqual(['Open ', 'every Saturday', 'this Friday']);
   });
 
+  it('leaves the space after a change unmarked', () => {
+    const { segments } = diffWords('Dark cherry', 'Toffee, dark cherry');
+    expect(segments.filter(({ type }) => type !== 'unchanged').map(({ text }) => text)).toEqual([
+      'Dark',
+      'Toffee, dark',
+    ]);
+  });
+
   it('marks single characters in Japanese', () => {
     const { segments } = diffWords('土曜日に発売', '金曜日に発売');
     expect(segments.map(({ text }) => text)).toEqual(['土', '金', '曜日に発売']);

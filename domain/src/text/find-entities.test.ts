@@ -15,6 +15,13 @@ describe('splitByEntities', () => {
     ]);
   });
 
+  it('takes any host for a link when it has a scheme', () => {
+    expect(splitByEntities('notes.txt https://shop.example/a').map(({ type }) => type)).toEqual([
+      'text',
+      'url',
+    ]);
+  });
+
   it('returns segments that join to the text', () => {
     const unit = fc.constantFrom('a', '.com', '#', '@', ' ', 'https://', '/', '(', ')', '😀', '.');
     fc.assert(

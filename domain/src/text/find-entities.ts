@@ -25,7 +25,7 @@ function findTags(text: string, { start, end }: TextRange): TextEntity[] {
 
 /** Finds links, hashtags and mentions, in order. A `#` or `@` inside a link belongs to the link. */
 export function findEntities(text: string): TextEntity[] {
-  const urls = findUrls(text, { includeBareDomains: true });
+  const urls = findUrls(text, { includeBareDomains: true, includeUnknownDomains: true });
   const tagsAndUrls = urls.flatMap((url, index): TextEntity[] => [
     ...findTags(text, { start: urls[index - 1]?.end ?? 0, end: url.start }),
     { type: 'url', ...url },

@@ -8,6 +8,13 @@ export interface TextRange {
   end: number;
 }
 
+interface UrlOptions {
+  /** Also finds `example.com`, without a scheme. */
+  includeBareDomains?: boolean;
+  /** After a scheme, also accepts a top-level domain that is not registered. */
+  includeUnknownDomains?: boolean;
+}
+
 const MAX_URL_LENGTH = 4_096;
 const TOP_LEVEL_DOMAINS = new Set(topLevelDomains);
 
@@ -31,19 +38,19 @@ const INVALID_BEFORE_BARE_DOMAIN = /[@＠$#＃_./-]/;
 const INVALID_AFTER_HOST = /[@+]/;
 
 /** Returns the top-level domain that `label` begins with, as `com` in `comです`. */
-function findTopLevelDomain(label: string): string | undefined {
+function findTopLevelDomain(label: string, acceptsUnknown: boolean): string | undefined {
   const asciiPrefix = /^[a-z0-9-]*/i.exec(label)?.[0] ?? '';
   const candidate = asciiPrefix || label;
   const isKnown = TOP_LEVEL_DOMAINS.has(candidate.toLowerCase()) || /^xn--\w/i.test(candidate);
-  return isKnown ? candidate : undefined;
+  return isKnown || acceptsUnknown ? candidate : undefined;
 }
 
 /** Returns the length of the longest prefix of `candidate` that is a host name, or 0. */
-function getHostLength(candidate: string): number {
+function getHostLength(candidate: string, acceptsUnknownDomain: boolean): number {
   let hostLength = 0;
   let offset = 0;
   for (const label of candidate.split('.')) {
-    const topLevelDomain = offset > 0 ? findTopLevelDomain(label) : undefined;
+    const topLevelDomain = offset > 0 ? findTopLevelDomain(label, acceptsUnknownDomain) : undefined;
     if (topLevelDomain) hostLength = offset + topLevelDomain.length;
     if (label === '' || label.startsWith('-') || label.endsWith('-')) break;
     offset += label.length + 1;
@@ -66,7 +73,10 @@ function findUrlEnd(text: string, hostEnd: number): number {
 }
 
 /** Finds the addresses that a network turns into links, in time linear in the text's length. */
-export function findUrls(text: string, { includeBareDomains = false } = {}): TextRange[] {
+export function findUrls(
+  text: string,
+  { includeBareDomains = false, includeUnknownDomains = false }: UrlOptions = {},
+): TextRange[] {
   const ranges: TextRange[] = [];
   const candidates = new RegExp(HOST_CANDIDATE);
   for (let match = candidates.exec(text); match; match = candidates.exec(text)) {
@@ -77,7 +87,7 @@ export function findUrls(text: string, { includeBareDomains = false } = {}): Tex
     const invalidBefore = scheme ? INVALID_BEFORE_SCHEME : INVALID_BEFORE_BARE_DOMAIN;
     if (invalidBefore.test(text.charAt(start - 1))) continue;
 
-    const hostLength = getHostLength(host);
+    const hostLength = getHostLength(host, includeUnknownDomains && scheme !== '');
     const hostEnd = start + scheme.length + hostLength;
     if (hostLength === 0 || INVALID_AFTER_HOST.test(text.charAt(hostEnd))) continue;
 

@@ -50,7 +50,7 @@ export function EditorMenu({ session: { version, actions, draft }, onEdit }: Edi
           {
             label: t`Copy text`,
             icon: 'copy-outline',
-            onPress: () => void copyText(draft.store.getState().content.text),
+            onPress: () => copyText(draft.store.getState().content.text),
           },
           {
             label: t`History`,

@@ -4,6 +4,7 @@ import { isReadOnly } from '@yonkoma/domain/versions/actions';
 import { useStore } from 'zustand';
 
 import { CommentThread } from '@/components/comments/comment-thread';
+import { PushPrompt } from '@/components/notifications/push-prompt';
 import { VersionJobStatus } from '@/components/queue/version-job-status';
 import { VersionResults } from '@/components/results/version-results';
 import { ChangesSinceDecision } from '@/components/review/changes-since-decision';
@@ -11,6 +12,7 @@ import { Note, ScrollArea, Section, SectionHeader } from '@/components/ui';
 
 import type { EditorSession } from './editor-session';
 import { PostContent } from './post-content';
+import { PostTime } from './post-time';
 import { PrePublishCheck } from './pre-publish-check';
 
 interface ReadTabProps {
@@ -32,6 +34,7 @@ export function ReadTab({ session, baseline, onRefresh }: ReadTabProps) {
       ) : (
         <PostContent content={content} />
       )}
+      <PostTime version={version} />
     </Section>
   );
 
@@ -54,7 +57,11 @@ export function ReadTab({ session, baseline, onRefresh }: ReadTabProps) {
   }
   return (
     <ScrollArea onRefresh={onRefresh}>
-      {version.status !== 'scheduled' && <VersionJobStatus versionId={version.id} />}
+      {version.status === 'scheduled' ? (
+        <PushPrompt />
+      ) : (
+        <VersionJobStatus versionId={version.id} />
+      )}
       {contentSection}
       {!isReadOnly(version.status) && <PrePublishCheck session={session} />}
       <VersionResults version={version} />

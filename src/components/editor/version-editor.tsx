@@ -32,12 +32,14 @@ import { DecisionFooter } from './decision-footer';
 import { EditingBanner, SaveErrorBanner } from './editor-banners';
 import { EditorMenu } from './editor-menu';
 import type { EditorSession, EditorTab } from './editor-session';
+import { PostExcerptPanel } from './post-excerpt-panel';
 import { PreviewTab } from './preview-tab';
 import { ReadTab } from './read-tab';
 import { ScheduleFooter } from './schedule-footer';
 import { SubmitButton } from './submit-button';
 import { useDraft } from './use-draft';
 import { useEditLock } from './use-edit-lock';
+import { useStatusRefetch } from './use-status-refetch';
 import { useValidator } from './use-validator';
 import { useVersionActions } from './use-version-actions';
 import { WriteTab } from './write-tab';
@@ -59,6 +61,8 @@ export function VersionEditor({ version, connection, tab, onTabChange }: Version
   const updateMutation = useUpdateVersionMutation(version);
   const scheduleSheet = useSheet();
 
+  useStatusRefetch(version.status);
+
   const draft = useDraft(version);
   const validator = useValidator(draft, connection);
   const actions = useVersionActions(version);
@@ -74,7 +78,7 @@ export function VersionEditor({ version, connection, tab, onTabChange }: Version
   const tabs: Tab<EditorTab>[] = [
     { key: 'write', label: editLock.isEditing ? t`Write` : readLabel },
     { key: 'preview', label: t`Preview` },
-    { key: 'comments', label: t`Comments`, count: commentCount },
+    { key: 'comments', label: t`Comments`, count: isManga ? 0 : commentCount },
   ];
 
   const refresh = () => queryClient.refetchQueries({ type: 'active' });
@@ -99,7 +103,7 @@ export function VersionEditor({ version, connection, tab, onTabChange }: Version
       return (
         <CommentThread
           version={version}
-          header={!isManga && <View className="h-2" />}
+          header={isManga ? <PostExcerptPanel version={version} /> : <View className="h-2" />}
           empty={empty}
           onRefresh={refresh}
         />
@@ -139,7 +143,7 @@ export function VersionEditor({ version, connection, tab, onTabChange }: Version
           </>
         }
       />
-      <View className={isManga ? 'gap-1 px-3 pb-1' : 'gap-1 px-4 pt-2'}>
+      <View className={isManga ? 'gap-1 px-3 py-1' : 'gap-1 px-4 pt-2'}>
         <StageBar status={version.status} />
         {!isOnline && <UnsentBadge id={version.id} className="self-start" />}
       </View>

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { type TextInput, View } from 'react-native';
+import { Pressable, type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { BrandKitSheet } from '@/components/brands/brand-kit-sheet';
@@ -17,6 +17,7 @@ import { useTheme } from '@/theme/theme';
 import { CharacterCounter } from './character-counter';
 import { DraftAltTextSheet, DraftAttachments, PostTextField, TitleField } from './draft-fields';
 import type { EditorSession } from './editor-session';
+import { PostTime } from './post-time';
 import { type FixHandlers, PrePublishCheck } from './pre-publish-check';
 
 type SheetName = 'media' | 'link' | 'brand' | 'altText';
@@ -101,6 +102,15 @@ export function WriteTab({
             }}
           />
           <DraftAttachments draft={draft} />
+          <PostTime version={version} />
+          {/* The blank space below the post focuses the text. */}
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            className="grow"
+            onPress={() => textRef.current?.focus()}
+          />
         </View>
       </ScrollArea>
       <PrePublishCheck session={session} fixHandlers={fixHandlers} />

@@ -18,7 +18,7 @@ import { useConnection } from '@/hooks/query/connections';
 import { STATUS_LABELS } from '@/i18n/labels';
 import { useDateFormat } from '@/i18n/use-date-format';
 
-import { getConnectionTitle } from '../editor/connection-title';
+import { getConnectionTitle } from '@/components/editor/connection-title';
 
 interface ReviewRowProps {
   version: VersionSummary;
@@ -30,11 +30,11 @@ interface ReviewRowProps {
 
 export function ReviewRow({ version, isSelected, onPress, onLongPress }: ReviewRowProps) {
   const { t } = useLingui();
-  const { formatAge } = useDateFormat();
+  const dateFormat = useDateFormat();
   const connection = useConnection(version.connectionId);
   const { campaignName, excerpt, authorName, commentCount, coverAssetId, status } = version;
   const connectionTitle = connection && getConnectionTitle(connection);
-  const commentsLabel = t`${plural(commentCount, { one: '# comment', other: '# comments' })}`;
+  const commentsLabel = plural(commentCount, { one: '# comment', other: '# comments' });
   const labelParts = [campaignName, connectionTitle, t(STATUS_LABELS[status]), authorName, excerpt];
   return (
     <ListItem
@@ -45,7 +45,7 @@ export function ReviewRow({ version, isSelected, onPress, onLongPress }: ReviewR
       aria-checked={isSelected}
       onPress={onPress}
       onLongPress={onLongPress}
-      className="flex-row items-start gap-3 py-3"
+      className="flex-row items-start gap-3 py-3.5"
     >
       <View className="items-center gap-3">
         <DestinationIcon
@@ -60,7 +60,7 @@ export function ReviewRow({ version, isSelected, onPress, onLongPress }: ReviewR
             {campaignName}
           </Text>
           <Text variant="meta" color="textTertiary">
-            {formatAge(version.submittedAt ?? version.updatedAt)}
+            {dateFormat.formatAge(version.submittedAt ?? version.updatedAt)}
           </Text>
         </View>
         <View className="flex-row items-start gap-3">

@@ -1,5 +1,4 @@
 import { plural } from '@lingui/core/macro';
-import { useLingui } from '@lingui/react/macro';
 import type { VersionSummary } from '@yonkoma/domain/versions/schemas';
 import { useState } from 'react';
 
@@ -9,7 +8,6 @@ import { playHaptic } from '@/theme/haptics';
 
 /** A selection names revisions, so a version that is edited meanwhile drops out of it. */
 export function useBulkApproval(decidableVersions: VersionSummary[]) {
-  const { t } = useLingui();
   const approveMutation = useApproveVersionsMutation();
   const [selection, setSelection] = useState<VersionSummary[] | null>(null);
   const selectedRevisions = new Map(selection?.map(({ id, revision }) => [id, revision]));
@@ -25,15 +23,18 @@ export function useBulkApproval(decidableVersions: VersionSummary[]) {
   }) {
     setSelection(null);
     if (refusedCount > 0) {
-      const message = t`${plural(refusedCount, {
+      const message = plural(refusedCount, {
         one: '# version changed meanwhile and wasn’t approved.',
         other: '# versions changed meanwhile and weren’t approved.',
-      })}`;
+      });
       showToast(message, { tone: 'danger' });
       return;
     }
     playHaptic('success');
-    const message = t`${plural(approvedCount, { one: '# version approved', other: '# versions approved' })}`;
+    const message = plural(approvedCount, {
+      one: '# version approved',
+      other: '# versions approved',
+    });
     showToast(message, { tone: 'success' });
   }
 

@@ -35,6 +35,8 @@ export function useVersionHistoryQuery(id: string) {
   return useQuery({
     queryKey: ['versions', 'history', id],
     queryFn: () => client.versions.getHistory({ params: { id } }),
+    // Any autosave can add a conflict snapshot.
+    staleTime: 0,
   });
 }
 

@@ -74,7 +74,7 @@ describe('writing', () => {
     const app = await openEditor('editor', version);
     await fillField('Post text', 'Toffee and dark cherry');
     await pressButton('Edit: Some media has no alt text.');
-    await fillField('Alt text', 'A red cup');
+    fireEvent.changeText(await screen.findByHintText(/^Describe it/), 'A red cup');
     await pressButton('Done');
     await selectTab('Preview');
 

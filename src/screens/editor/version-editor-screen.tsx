@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { VersionEditor } from '@/components/editor/version-editor';
@@ -36,6 +37,13 @@ export function VersionEditorScreen({ route, navigation }: ScreenProps<'VersionE
   const version = versionQuery.data;
   const connection = useConnection(version?.connectionId);
   const failedQuery = [versionQuery, connectionsQuery].find(isBlockedByError);
+
+  // A teammate may have added the connection since the list was fetched.
+  const isConnectionUnknown = Boolean(version && connectionsQuery.data && !connection);
+  const { refetch: refetchConnections } = connectionsQuery;
+  useEffect(() => {
+    if (isConnectionUnknown) void refetchConnections();
+  }, [isConnectionUnknown, refetchConnections]);
 
   if (failedQuery || !version || !connection) {
     return (
