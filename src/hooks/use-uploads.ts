@@ -70,6 +70,7 @@ export function usePickAndUpload() {
     const result = await device.pickMedia({ kinds, selectionLimit });
     if (result.status === 'denied') return offerSettings();
     for (const file of result.files) {
+      const { fileName } = file;
       getUploadQueue(media, device)
         .getState()
         .start({
@@ -77,6 +78,8 @@ export function usePickAndUpload() {
           workspaceId: workspace.id,
           brandId,
           file,
+          // The grid shows the cause, but the user may have left it by then.
+          onFailed: () => showToast(t`Couldn’t upload ${fileName}`, { tone: 'danger' }),
           onUploaded(asset) {
             queryClient.setQueryData(getAssetQueryKey(asset.id), asset);
             onUploaded?.(asset);

@@ -1,4 +1,5 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { type FileHandle, open, unlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -17,19 +18,26 @@ import { storeUpload } from './upload';
 
 const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT'];
 
-/** The file passes through a temporary directory, because a video is edited before it is stored. */
+/** A file with no name, which the system frees when it is closed, also after a crash. */
+async function openTemporaryFile(): Promise<FileHandle> {
+  const path = join(tmpdir(), `yonkoma-upload-${randomUUID()}`);
+  const file = await open(path, 'wx+', 0o600);
+  await unlink(path);
+  return file;
+}
+
+/** The upload passes through a temporary file, because a video is edited before it is stored. */
 async function handleUpload(dependencies: Dependencies, request: FastifyRequest): Promise<Asset> {
-  let temporaryDirectory;
+  let file;
   try {
-    temporaryDirectory = await mkdtemp(join(tmpdir(), 'yonkoma-upload-'));
-    const upload = await receiveUpload(request, join(temporaryDirectory, 'file'));
-    return await storeUpload(dependencies, upload, request.actor);
+    file = await openTemporaryFile();
+    return await storeUpload(dependencies, await receiveUpload(request, file), request.actor);
   } catch (error) {
     const { code = '' } = error as NodeJS.ErrnoException;
     if (!DISK_FULL_CODES.includes(code)) throw error;
     throw new DomainError('storage_full', `no disk space is left for the upload (code=${code})`);
   } finally {
-    if (temporaryDirectory) await rm(temporaryDirectory, { recursive: true, force: true });
+    await file?.close();
   }
 }
 
@@ -79,7 +87,11 @@ export async function registerFileRoutes(
     },
     async ({ params }, reply) => {
       const file = await openPublicMedia(dependencies, params.token, params.fileName);
-      return sendMediaFile(reply.header('cross-origin-resource-policy', 'cross-origin'), file);
+      return sendMediaFile(
+        reply.header('cross-origin-resource-policy', 'cross-origin'),
+        file,
+        'public',
+      );
     },
   );
 }

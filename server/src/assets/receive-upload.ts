@@ -1,5 +1,4 @@
-import { createWriteStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
+import { type FileHandle, writeFile } from 'node:fs/promises';
 
 import { type NewAssetInput, newAssetInputSchema } from '@yonkoma/domain/assets/schemas';
 import { MAX_UPLOAD_BYTES, requireUploadSize } from '@yonkoma/domain/assets/upload-limits';
@@ -12,7 +11,7 @@ import { z } from 'zod';
 import { type MediaType, requireMediaType, TYPE_SAMPLE_BYTES } from './formats/media-type';
 
 export interface ReceivedUpload extends MediaType {
-  path: string;
+  file: FileHandle;
   fileName: string;
   sizeBytes: number;
   input: NewAssetInput;
@@ -36,8 +35,8 @@ export const uploadFieldsSchema = newAssetInputSchema.extend({
   thumbnail: z.string().max(MAX_THUMBNAIL_FIELD_BYTES).optional(),
 });
 
-/** Writes the file to `path`, and stops at the first chunk that shows a wrong type or size. */
-async function saveFile(source: AsyncIterable<Buffer>, path: string, minimumSizeBytes: number) {
+/** Writes `source` to `file`, and stops at the first chunk that shows a wrong type or size. */
+async function saveFile(source: AsyncIterable<Buffer>, file: FileHandle, minimumSizeBytes: number) {
   let sample = Buffer.alloc(0);
   let mediaType: MediaType | undefined;
   let sizeBytes = 0;
@@ -54,43 +53,44 @@ async function saveFile(source: AsyncIterable<Buffer>, path: string, minimumSize
     }
   }
 
-  await pipeline(checkChunks, createWriteStream(path));
+  await writeFile(file, checkChunks());
   return { ...(mediaType ?? (await requireMediaType(sample))), sizeBytes };
 }
 
-async function readParts(request: FastifyRequest, path: string): Promise<ReceivedUpload> {
+async function readParts(request: FastifyRequest, file: FileHandle): Promise<ReceivedUpload> {
   const minimumSizeBytes = Number(request.headers['content-length'] ?? 0) - MAX_OVERHEAD_BYTES;
   requireUploadSize('video', minimumSizeBytes);
 
   const fields: Record<string, unknown> = {};
-  let file;
+  let savedFile;
   for await (const part of request.parts()) {
     if (part.type === 'field') fields[part.fieldname] = part.value;
     else if (part.fieldname !== 'file') break;
     else
-      file = {
+      savedFile = {
         fileName: part.filename ?? '',
-        ...(await saveFile(part.file, path, minimumSizeBytes)),
+        ...(await saveFile(part.file, file, minimumSizeBytes)),
       };
   }
-  if (!file) throw new DomainError('invalid_request', 'body must have one file, in the field file');
+  if (!savedFile)
+    throw new DomainError('invalid_request', 'body must have one file, in the field file');
 
   const { thumbnail, ...input } = parseInput(uploadFieldsSchema, fields);
   return {
-    ...file,
-    path,
+    ...savedFile,
+    file,
     input,
     thumbnail: thumbnail ? Buffer.from(thumbnail, 'base64') : undefined,
   };
 }
 
-/** Streams the request's file to `path`, which the caller removes whatever the outcome. */
+/** Streams the request's file into `file`, which the caller closes whatever the outcome. */
 export async function receiveUpload(
   request: FastifyRequest,
-  path: string,
+  file: FileHandle,
 ): Promise<ReceivedUpload> {
   try {
-    return await readParts(request, path);
+    return await readParts(request, file);
   } catch (error) {
     // A client that is still sending reads the refusal only if the rest of its body is consumed.
     request.raw.unpipe().resume();

@@ -28,7 +28,11 @@ function getRequestedRange(reply: FastifyReply, sizeBytes: number): ByteRange | 
   return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
 }
 
-export async function sendMediaFile(reply: FastifyReply, file: MediaFile): Promise<FastifyReply> {
+export async function sendMediaFile(
+  reply: FastifyReply,
+  file: MediaFile,
+  cacheScope: 'private' | 'public' = 'private',
+): Promise<FastifyReply> {
   const range = getRequestedRange(reply, file.sizeBytes);
   const content = reply.request.method === 'HEAD' ? Readable.from([]) : await file.read(range);
   if (range)
@@ -38,7 +42,7 @@ export async function sendMediaFile(reply: FastifyReply, file: MediaFile): Promi
       'content-type': file.mimeType,
       'content-length': range ? range.end - range.start + 1 : file.sizeBytes,
       'accept-ranges': 'bytes',
-      'cache-control': `private, max-age=${CACHE_MAX_AGE_SECONDS}`,
+      'cache-control': `${cacheScope}, max-age=${CACHE_MAX_AGE_SECONDS}`,
     })
     .send(content);
 }

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { open, readFile } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 
 import { createUploadAsset } from '@yonkoma/domain/assets/create';
 import type { Asset, MediaProperties } from '@yonkoma/domain/assets/schemas';
@@ -27,8 +26,10 @@ interface PreparedMedia {
   readOriginal: () => Readable | Buffer;
 }
 
-async function prepareImage({ path }: ReceivedUpload): Promise<PreparedMedia> {
-  const { bytes, ...properties } = await normalizeImage(await readFile(path));
+async function prepareImage({ file }: ReceivedUpload): Promise<PreparedMedia> {
+  const { bytes, ...properties } = await normalizeImage(
+    await buffer(file.createReadStream({ start: 0 })),
+  );
   return {
     properties: { ...properties, sizeBytes: bytes.length, durationSeconds: null },
     thumbnail: await createThumbnail(bytes),
@@ -37,21 +38,16 @@ async function prepareImage({ path }: ReceivedUpload): Promise<PreparedMedia> {
 }
 
 async function prepareVideo(upload: ReceivedUpload): Promise<PreparedMedia> {
-  const { path, mimeType, sizeBytes, thumbnail } = upload;
-  const file = await open(path, 'r+');
-  try {
-    await removeVideoLocation(file);
-    const properties = { ...(await readVideoProperties(file)), mimeType, sizeBytes };
-    return {
-      properties,
-      thumbnail: thumbnail
-        ? await createThumbnail((await normalizeImage(thumbnail)).bytes)
-        : await createPoster(properties.width, properties.height),
-      readOriginal: () => createReadStream(path),
-    };
-  } finally {
-    await file.close();
-  }
+  const { file, mimeType, sizeBytes, thumbnail } = upload;
+  await removeVideoLocation(file);
+  const properties = { ...(await readVideoProperties(file)), mimeType, sizeBytes };
+  return {
+    properties,
+    thumbnail: thumbnail
+      ? await createThumbnail((await normalizeImage(thumbnail)).bytes)
+      : await createPoster(properties.width, properties.height),
+    readOriginal: () => file.createReadStream({ start: 0 }),
+  };
 }
 
 /** Stores the files before the row, so that an asset never exists without them. */

@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { open } from 'node:fs/promises';
 import { request } from 'node:http';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { Readable } from 'node:stream';
 
 import { addMilliseconds, DAY_MS } from '@yonkoma/domain/common/instants';
@@ -24,20 +22,20 @@ import {
 import { announceExpiringUploads, expireAllUploads, EXPIRY_BATCH_SIZE } from './expiry';
 import { removeOrphanedFiles } from './orphans';
 
-let server, team, temporaryDirectory;
+vi.mock('node:fs/promises', { spy: true });
 
-beforeAll(async () => {
-  server = await startTemporaryServer({ logLevel: 'silent' });
-  temporaryDirectory = await mkdtemp(join(tmpdir(), 'yonkoma-uploads-'));
-  vi.stubEnv('TMPDIR', temporaryDirectory);
+let server, team;
+
+beforeAll(async () => void (server = await startTemporaryServer({ logLevel: 'silent' })));
+afterAll(() => server.close());
+beforeEach(async () => {
+  team = await createTeam(server);
+  open.mockClear();
 });
-afterAll(async () => {
-  vi.unstubAllEnvs();
-  await server.close();
-  await rm(temporaryDirectory, { recursive: true });
-});
-beforeEach(async () => void (team = await createTeam(server)));
 afterEach(() => vi.restoreAllMocks());
+
+/** The temporary file of an upload has no name, so it exists for as long as it is open. */
+const countOpenFiles = () => open.mock.settledResults.filter(({ value }) => value?.fd >= 0).length;
 
 const getUploadUrl = () => `${server.url}/assets/upload?workspaceId=${team.workspaceId}`;
 const getHeaders = (member = team.editor) => ({ authorization: `Bearer ${member.token}` });
@@ -76,7 +74,7 @@ const listAssets = async () =>
   (await team.viewer.client.assets.list({ params: { id: team.workspaceId }, query: {} })).items;
 
 async function expectNothingLeft() {
-  await vi.waitFor(async () => expect(await readdir(temporaryDirectory)).toEqual([]), 20_000);
+  await vi.waitUntil(() => countOpenFiles() === 0, 20_000);
   expect(await listStoredKeys()).toEqual([]);
   expect(await listAssets()).toEqual([]);
 }
@@ -220,10 +218,7 @@ describe('refusals', () => {
 
   test('an interrupted upload leaves no file and no asset', async () => {
     const upload = startUpload(await createRotatedPhoto(), MEGABYTE);
-    await vi.waitFor(
-      async () => expect(await readdir(temporaryDirectory, { recursive: true })).toHaveLength(2),
-      20_000,
-    );
+    await vi.waitUntil(() => countOpenFiles() === 1, 20_000);
     upload.destroy();
     await expectNothingLeft();
   });

@@ -26,6 +26,14 @@ function ProgressRing({ percent }: { percent: number }) {
         cy={RING_CENTER}
         r={RING_RADIUS}
         fill="none"
+        stroke={colors.infoSurface}
+        strokeWidth={RING_STROKE_WIDTH}
+      />
+      <Circle
+        cx={RING_CENTER}
+        cy={RING_CENTER}
+        r={RING_RADIUS}
+        fill="none"
         stroke={colors.accentFill}
         strokeWidth={RING_STROKE_WIDTH}
         strokeLinecap="round"

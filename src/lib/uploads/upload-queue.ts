@@ -8,6 +8,8 @@ import { createSerialQueue } from '../serial-queue';
 
 export type UploadRequest = Pick<MediaUpload, 'id' | 'workspaceId' | 'brandId' | 'file'> & {
   onUploaded: (asset: Asset) => Promise<void>;
+  /** Not called for a cancelled upload. */
+  onFailed?: () => void;
 };
 
 export interface PendingUpload extends UploadRequest {
@@ -70,6 +72,8 @@ export function createUploadQueue(
         requireUploadable(request.file);
         await enqueue(() => send(request, signal));
       } catch (error) {
+        if (signal.aborted) return;
+        request.onFailed?.();
         updateUpload(request.id, { error: error as Error });
       }
     }

@@ -23,10 +23,12 @@ async function pickAndUpload(mediaPickResult) {
   await pressButton('Upload');
 }
 
-async function expectVersion({ id }, expectedFields) {
-  await waitFor(async () =>
-    expect(await team.owner.client.versions.get({ params: { id } })).toMatchObject(expectedFields),
-  );
+/** A demo client reads the phone's storage once, so each attempt opens a new one. */
+function expectVersion({ id }, expectedFields) {
+  return waitFor(async () => {
+    const { owner } = await createDemoTeam({ services: team.services });
+    expect(await owner.client.versions.get({ params: { id } })).toMatchObject(expectedFields);
+  });
 }
 
 describe('Library', () => {

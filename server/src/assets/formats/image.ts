@@ -1,5 +1,6 @@
 import { requirePixelCount } from '@yonkoma/domain/assets/upload-limits';
 import { DomainError } from '@yonkoma/domain/common/errors';
+import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
 import type { ImageLimits } from '../publish-media';
@@ -18,6 +19,9 @@ const RESIZED_QUALITY = 82;
 const THUMBNAIL_LIMITS = { maxPixels: 560 * 560, maxBytes: 100_000 };
 /** Aims below `maxBytes`, because a JPEG's size falls more slowly than its pixel count. */
 const SHRINK_MARGIN = 0.85;
+
+/** Decoding the largest image takes 400 MB and one of the four threads that file I/O shares. */
+const limitDecoding = pLimit(2);
 
 // Each image is processed once, so libvips's cache would only hold memory.
 sharp.cache(false);
@@ -52,7 +56,9 @@ async function createNormalizingPipeline(bytes: Buffer, mimeType: string): Promi
 export async function normalizeImage(bytes: Buffer): Promise<Image> {
   const { mimeType } = await requireMediaType(bytes);
   try {
-    return await renderImage(await createNormalizingPipeline(bytes, mimeType));
+    return await limitDecoding(async () =>
+      renderImage(await createNormalizingPipeline(bytes, mimeType)),
+    );
   } catch (error) {
     throw error instanceof DomainError ? error : createCorruptMediaError((error as Error).message);
   }
