@@ -72,11 +72,9 @@ function StackNavigator() {
       screenOptions={{ headerShown: false }}
       // A sheet renders in its screen's host, where it has the screen's contexts.
       screenLayout={({ navigation, children }) => (
-        <SheetHost>
-          <CrashBoundary onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
-            {children}
-          </CrashBoundary>
-        </SheetHost>
+        <CrashBoundary onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
+          <SheetHost>{children}</SheetHost>
+        </CrashBoundary>
       )}
     >
       {routes.map(([name, { component, presentation }]) => (

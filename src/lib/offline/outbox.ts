@@ -34,7 +34,8 @@ interface Slot {
   mayBeSent: boolean;
   /** Set while a caller waits in `submit`, and so reports the outcome itself. */
   isAwaited: boolean;
-  isFromEarlierLaunch: boolean;
+  /** The caller was told of the refusal, so its next edit still includes this text. */
+  isRejectionReported?: boolean;
   reply?: ChangeReply;
   rejection?: DomainError;
 }
@@ -71,7 +72,7 @@ export class Outbox {
     const { records, unreadableKeys } = await options.recordStore.load();
     const slots = [...records.values()]
       .sort((left, right) => left.sequence - right.sequence)
-      .map((entry) => ({ entry, mayBeSent: true, isAwaited: false, isFromEarlierLaunch: true }));
+      .map((entry) => ({ entry, mayBeSent: true, isAwaited: false }));
     const sequences = [...records.keys(), ...unreadableKeys].map((key) => Number(key) || 0);
     return new Outbox(options, slots, Math.max(0, ...sequences), unreadableKeys.length);
   }
@@ -107,6 +108,7 @@ export class Outbox {
     if (slot.rejection) {
       // The form that creates a record is still open and has the text.
       if (change.kind !== 'update_version') await this.remove([slot]);
+      slot.isRejectionReported = true;
       throw slot.rejection;
     }
     await storing;
@@ -157,7 +159,7 @@ export class Outbox {
     }
     this.lastSequence += 1;
     const entry = { ...newChange, sequence: this.lastSequence, rejectionCode: null };
-    const slot = { entry, mayBeSent: false, isAwaited: false, isFromEarlierLaunch: false };
+    const slot = { entry, mayBeSent: false, isAwaited: false };
     this.slots.push(slot);
     return slot;
   }
@@ -226,7 +228,7 @@ export class Outbox {
     const { entry } = slot;
     const supersededSlots = this.slots.filter(
       (other) =>
-        !other.isFromEarlierLaunch &&
+        other.isRejectionReported &&
         !isPending(other.entry) &&
         other.entry.kind === 'update_version' &&
         entry.kind === 'update_version' &&

@@ -6,7 +6,11 @@ import type {
 } from '@yonkoma/domain/campaigns/schemas';
 import type { Page } from '@yonkoma/domain/common/schemas';
 import { getExcerpt } from '@yonkoma/domain/versions/content';
-import type { Version, VersionSummary } from '@yonkoma/domain/versions/schemas';
+import {
+  type Version,
+  type VersionSummary,
+  versionSummarySchema,
+} from '@yonkoma/domain/versions/schemas';
 
 import type { Change, VersionCreation } from './outbox-entry';
 
@@ -97,13 +101,15 @@ export function addPendingVersions(
 ): Page<VersionSummary> {
   const newItems = listVersionCreations(changes, campaignId)
     .filter(({ version }) => !page.nextCursor && !page.items.some(({ id }) => id === version.id))
-    .map(({ version, campaignName }) => ({
-      ...version,
-      ...getSummaryContent(version),
-      campaignName: campaignName ?? '',
-      brandId: null,
-      authorName: null,
-      commentCount: 0,
-    }));
+    .map(({ version, campaignName }) =>
+      versionSummarySchema.parse({
+        ...version,
+        ...getSummaryContent(version),
+        campaignName: campaignName ?? '',
+        brandId: null,
+        authorName: null,
+        commentCount: 0,
+      }),
+    );
   return applyPendingEdits({ ...page, items: [...page.items, ...newItems] }, changes);
 }
