@@ -25,7 +25,8 @@ export interface CaptureOptions {
 }
 
 interface PreviewWindow {
-  preview: { settings: { setState: (settings: { theme: string }) => void } };
+  /** Absent on a page that the server renders. */
+  preview?: { settings: { setState: (settings: { theme: string }) => void } };
 }
 
 /** Longer than the slowest animation and than the search field's delay. */
@@ -131,7 +132,7 @@ export async function captureScene(
     for (const themeName of options.themeNames) {
       await page.emulateMedia({ colorScheme: themeName === 'dark' ? 'dark' : 'light' });
       await page.evaluate(
-        (settings) => (window as unknown as PreviewWindow).preview.settings.setState(settings),
+        (settings) => (window as unknown as PreviewWindow).preview?.settings.setState(settings),
         {
           theme: themeName === 'manga' ? 'manga' : 'standard',
           locale: options.locale,

@@ -120,7 +120,7 @@ export function createDateFormat(i18n: I18n, timeZone: string, getNow: () => Ins
         ? i18n._(msg`just now`)
         : formatRelativeTime(new Date(instant), new Date(getNow()), i18n.locale as Locale),
     /** The time since `instant` in its largest unit: "5 min", "2 h" or "3 d". */
-    formatAge(instant: Instant): string {
+    formatAge: (instant: Instant): string => {
       const minutes = Math.max(1, getElapsedMinutes(instant));
       const hours = Math.floor(minutes / 60);
       const days = Math.floor(hours / 24);

@@ -15,7 +15,7 @@ export function createNumberFormat(i18n: I18n) {
   return {
     formatNumber,
     /** "18.4k" from `threshold` on, else as `formatNumber`. Hermes on iOS has no compact notation. */
-    formatCompact(value: number | null, threshold = 10_000): string {
+    formatCompact: (value: number | null, threshold = 10_000): string => {
       if (value === null || Math.abs(value) < threshold) return formatNumber(value);
       const isMillions = Math.abs(value) >= 999_950;
       const amount = formatDecimal(value / (isMillions ? 1_000_000 : 1_000));
@@ -26,7 +26,7 @@ export function createNumberFormat(i18n: I18n) {
     /** 0.24 is "24%". */
     formatPercent: (ratio: number) => i18n.number(ratio, { style: 'percent' }),
     /** "2.5 MB" or "120 KB". */
-    formatBytes(byteCount: number): string {
+    formatBytes: (byteCount: number): string => {
       const isMegabytes = byteCount >= MEGABYTE;
       const size = formatDecimal(isMegabytes ? byteCount / MEGABYTE : Math.ceil(byteCount / 1024));
       return isMegabytes ? i18n._(msg`${size} MB`) : i18n._(msg`${size} KB`);

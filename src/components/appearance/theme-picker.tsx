@@ -102,7 +102,7 @@ export function ThemePicker({
       >
         <ThemeOption
           label={t`Standard`}
-          description={t`Light or dark, like your phone`}
+          description={t`Light or dark`}
           isSelected={value === 'standard'}
           slant={{ end: 6 }}
           onPress={() => onChange('standard')}

@@ -63,7 +63,7 @@ const MAX_BADGE_COUNT = 99;
 
 export function CountBadge({ count, isAlert }: { count: number; isAlert?: boolean }) {
   const { i18n } = useLingui();
-  const countText = Math.min(count, MAX_BADGE_COUNT).toLocaleString(i18n.locale);
+  const countText = i18n.number(Math.min(count, MAX_BADGE_COUNT));
   return (
     <View
       className={mergeClasses(

@@ -56,6 +56,7 @@ export function List<Item>({
   query,
   items,
   getKey,
+  getItemType,
   renderItem,
   empty,
   header,
@@ -95,6 +96,8 @@ export function List<Item>({
         ref={listRef}
         data={data}
         keyExtractor={getKey}
+        // A row is recycled for one with the same slant, so its manga frame is not drawn again.
+        getItemType={(item, index) => `${getItemType?.(item, index) ?? ''}:${index % 2}`}
         renderItem={({ item, index }) => (
           <RowIndexContext value={index}>{renderItem(item, index)}</RowIndexContext>
         )}

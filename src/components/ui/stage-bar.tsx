@@ -69,6 +69,9 @@ function FillingSegment({ stage, isFilled }: { stage: Stage; isFilled: boolean }
   );
 }
 
+/** The room for a count and its spacing, in characters. */
+const COUNT_LENGTH = 3;
+
 function StageCounts({ counts, className }: { counts: StatusCounts; className?: string }) {
   const { t, i18n } = useLingui();
   const { isManga } = useTheme();
@@ -77,8 +80,14 @@ function StageCounts({ counts, className }: { counts: StatusCounts; className?: 
     <View className={mergeClasses('flex-row', isManga ? 'gap-0' : 'gap-0.5', className)}>
       {STAGES.map((stage) => {
         const isFilled = stageCounts[stage] > 0;
+        const label = t(STAGE_LABELS[stage]);
         return (
-          <View key={stage} className={mergeClasses('shrink grow', isManga ? 'gap-1' : 'gap-1.5')}>
+          // The width ignores the count, so that the segments of all rows line up.
+          <View
+            key={stage}
+            className={isManga ? 'gap-1' : 'gap-1.5'}
+            style={{ flex: label.length + COUNT_LENGTH }}
+          >
             {isManga ? (
               <MangaSegment stage={stage} isFilled={isFilled} />
             ) : (
@@ -92,9 +101,9 @@ function StageCounts({ counts, className }: { counts: StatusCounts; className?: 
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               <Text weight={isFilled ? 'bold' : undefined} color={isFilled ? 'text' : undefined}>
-                {stageCounts[stage].toLocaleString(i18n.locale)}
+                {i18n.number(stageCounts[stage])}
               </Text>{' '}
-              {t(STAGE_LABELS[stage])}
+              {label}
             </Text>
           </View>
         );

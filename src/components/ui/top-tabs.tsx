@@ -54,7 +54,7 @@ export function TopTabs<Key extends string>({ tabs, value, onChange }: TopTabsPr
   return (
     <View
       role="tablist"
-      className={mergeClasses('flex-row', isManga ? 'mx-3 mb-2 mt-1' : 'border-b border-border')}
+      className={mergeClasses('flex-row', isManga ? 'mx-3 mb-2 mt-1.5' : 'border-b border-border')}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {tabs.map(({ key, label, count = 0 }, index) => {
@@ -96,7 +96,11 @@ export function TopTabs<Key extends string>({ tabs, value, onChange }: TopTabsPr
             >
               {label}
             </Text>
-            {count > 0 && <CountBadge count={count} isAlert={isManga} />}
+            {count > 0 && (
+              <View className={isManga ? 'absolute -top-1.5 end-1' : undefined}>
+                <CountBadge count={count} isAlert={isManga} />
+              </View>
+            )}
           </Touchable>
         );
       })}

@@ -82,6 +82,34 @@ const FACES = {
 
 export type Mood = keyof typeof FACES;
 
+const TORSO = (
+  <>
+    <Path d={BODY} fill={INK} />
+    <Ellipse rx={28} ry={26} fill={PAPER} />
+  </>
+);
+
+/** A paper-colored margin that separates the figure from the texture behind it. */
+const HALO = (
+  <G fill={PAPER} stroke={PAPER} strokeWidth={10}>
+    <Path d={BODY} />
+    <Ellipse cy={-2} rx={31} ry={29} />
+  </G>
+);
+
+const RAISED_ARMS = (
+  <>
+    <Path d={ARMS} fill="none" stroke={PAPER} strokeWidth={17} />
+    <Path d={ARMS} fill="none" strokeWidth={10} />
+    <Circle cx={-41} cy={8} r={6} fill={PAPER} />
+    <Circle cx={41} cy={8} r={6} fill={PAPER} />
+  </>
+);
+
+const BLUSH = (
+  <Path d="M-22 15l2-3M-18 15.5l2-3M13 15.5l2-3M17 15l2-3" stroke={RED} strokeWidth={1.4} />
+);
+
 interface FigureProps {
   /** Selects the hair, so that a member always has the same figure. */
   memberId: string;
@@ -93,30 +121,13 @@ export function Figure({ memberId, mood = 'ask', size = 96 }: FigureProps) {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="-50 -42 100 100">
-        <G strokeLinecap="round" strokeLinejoin="round">
-          <G fill={PAPER} stroke={PAPER} strokeWidth={10}>
-            <Path d={BODY} />
-            <Ellipse cy={-2} rx={31} ry={29} />
-          </G>
-          <G stroke={INK} strokeWidth={2.4}>
-            {mood === 'approve' && (
-              <>
-                <Path d={ARMS} fill="none" stroke={PAPER} strokeWidth={17} />
-                <Path d={ARMS} fill="none" strokeWidth={10} />
-                <Circle cx={-41} cy={8} r={6} fill={PAPER} />
-                <Circle cx={41} cy={8} r={6} fill={PAPER} />
-              </>
-            )}
-            <Path d={BODY} fill={INK} />
-            <Ellipse rx={28} ry={26} fill={PAPER} />
-            {FACES[mood]}
-            {selectById(HAIR_STYLES, memberId)}
-            <Path
-              d="M-22 15l2-3M-18 15.5l2-3M13 15.5l2-3M17 15l2-3"
-              stroke={RED}
-              strokeWidth={1.4}
-            />
-          </G>
+        <G stroke={INK} strokeWidth={2.4} strokeLinecap="round" strokeLinejoin="round">
+          {HALO}
+          {mood === 'approve' && RAISED_ARMS}
+          {TORSO}
+          {FACES[mood]}
+          {selectById(HAIR_STYLES, memberId)}
+          {BLUSH}
         </G>
       </Svg>
     </View>

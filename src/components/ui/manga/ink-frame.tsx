@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { Path } from 'react-native-svg';
+import { shallow } from 'zustand/shallow';
 
 import { useTheme } from '@/theme/theme';
 import { type ColorName, PANEL_BORDER_WIDTH } from '@/theme/tokens';
@@ -15,8 +17,16 @@ interface InkFrameProps {
   isDashed?: boolean;
 }
 
+/** A recycled list row passes a new but equal `slant`, which must not draw the frame again. */
+function arePropsEqual(
+  { slant, ...props }: InkFrameProps,
+  { slant: nextSlant, ...nextProps }: InkFrameProps,
+): boolean {
+  return shallow(slant, nextSlant) && shallow(props, nextProps);
+}
+
 /** A slanted, inked panel behind its later siblings. SVG, because Android ignores skew transforms. */
-export function InkFrame({
+export const InkFrame = memo(function InkFrame({
   slant = {},
   fill = 'background',
   texture,
@@ -43,10 +53,10 @@ export function InkFrame({
       }}
     />
   );
-}
+}, arePropsEqual);
 
 /** Crops its earlier siblings, such as a photo, to a slanted panel by covering the corners. */
-export function InkMask({ slant = {} }: { slant?: Slant }) {
+export const InkMask = memo(function InkMask({ slant = {} }: Pick<InkFrameProps, 'slant'>) {
   const { colors } = useTheme();
   return (
     <Canvas
@@ -65,4 +75,4 @@ export function InkMask({ slant = {} }: { slant?: Slant }) {
       }}
     />
   );
-}
+}, arePropsEqual);

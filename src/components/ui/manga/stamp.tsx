@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { type PropsWithChildren, useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -14,35 +14,41 @@ interface StampProps {
   className?: string;
 }
 
+function Impression({ children }: PropsWithChildren) {
+  const scale = useSharedValue(1.4);
+  useEffect(() => scale.set(withTiming(1, { duration: DURATIONS.stamp })), [scale]);
+  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  return <Animated.View style={animatedStyle}>{children}</Animated.View>;
+}
+
 export function Stamp({ label, size = 'large', className }: StampProps) {
   const isSmall = size === 'small';
-  const scale = useSharedValue(isSmall ? 1 : 1.4);
-  useEffect(() => scale.set(withTiming(1, { duration: DURATIONS.stamp })), [scale]);
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: '-7deg' }, { scale: scale.get() }],
-  }));
+  const mark = (
+    <View
+      className="rounded-[4px] border-2 border-accent bg-background p-[1.5px]"
+      style={{ transform: [{ rotate: '-7deg' }] }}
+    >
+      <View
+        className={mergeClasses(
+          'rounded-[2px] border border-accent',
+          isSmall ? 'px-1.5' : 'px-2 py-0.5',
+        )}
+      >
+        <Text
+          variant={isSmall ? 'caption' : 'label'}
+          weight="display"
+          color="accentText"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
   return (
     <View className={mergeClasses('shrink', className)}>
-      <Animated.View style={animatedStyle}>
-        <View className="rounded-[4px] border-2 border-accent bg-background p-[1.5px]">
-          <View
-            className={mergeClasses(
-              'rounded-[2px] border border-accent',
-              isSmall ? 'px-1.5' : 'px-2 py-0.5',
-            )}
-          >
-            <Text
-              variant={isSmall ? 'caption' : 'label'}
-              weight="display"
-              color="accentText"
-              align="center"
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            >
-              {label}
-            </Text>
-          </View>
-        </View>
-      </Animated.View>
+      {isSmall ? mark : <Impression>{mark}</Impression>}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { Circle, ClipPath, Defs, Path, Pattern, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/theme/theme';
@@ -67,7 +67,13 @@ export function TextureFill({ texture, path, size, color = 'text' }: TextureFill
 }
 
 /** Fills its parent with a texture. Text above it needs a solid fill of its own. */
-export function Screentone({ texture = 'light', color }: { texture?: Texture; color?: ColorName }) {
+export const Screentone = memo(function Screentone({
+  texture = 'light',
+  color,
+}: {
+  texture?: Texture;
+  color?: ColorName;
+}) {
   return (
     <Canvas
       draw={(size) => (
@@ -80,4 +86,4 @@ export function Screentone({ texture = 'light', color }: { texture?: Texture; co
       )}
     />
   );
-}
+});
