@@ -5,6 +5,7 @@ import { MAX_ASSETS_PER_VERSION } from '@yonkoma/domain/common/limits';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import type { z } from 'zod';
+import { shallow } from 'zustand/shallow';
 
 import { BrandPicker } from '@/components/brands/brand-picker';
 import { AssetPickerSheet } from '@/components/media/asset-picker-sheet';
@@ -25,14 +26,27 @@ import { playHaptic } from '@/theme/haptics';
 const ideaSchema = updateCampaignInputSchema.required();
 export type Idea = z.output<typeof ideaSchema>;
 
+interface IdeaSubmission {
+  idea: Idea;
+  /** Only the fields that the user changed, so that a teammate's edit of another one survives. */
+  changes: Partial<Idea>;
+  /** Must be called after a successful save and before navigating. */
+  allowLeaving: () => void;
+}
+
+function findChanges(idea: Idea, initialValues: Record<string, unknown> = {}): Partial<Idea> {
+  return Object.fromEntries(
+    Object.entries(idea).filter(([field, value]) => !shallow(value, initialValues[field])),
+  );
+}
+
 interface IdeaFormProps {
   initialIdea: Idea;
   submitLabel: string;
   isSaving: boolean;
   /** Why the idea cannot be saved now. */
   disabledReason?: string;
-  /** Must call `allowLeaving` after a successful save and before it navigates. */
-  onSubmit: (idea: Idea, allowLeaving: () => void) => void;
+  onSubmit: (submission: IdeaSubmission) => void;
 }
 
 export function IdeaForm({
@@ -55,7 +69,7 @@ export function IdeaForm({
   const setAssetIds = (ids: string[]) =>
     setValue('ideaAssetIds', ids, { shouldDirty: true, shouldValidate: true });
   const submit = handleSubmit(
-    (idea) => onSubmit(idea, allowLeaving),
+    (idea) => onSubmit({ idea, changes: findChanges(idea, formState.defaultValues), allowLeaving }),
     () => playHaptic('error'),
   );
   const limit = MAX_ASSETS_PER_VERSION;

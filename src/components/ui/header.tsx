@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useNavigation } from '@react-navigation/native';
+import { NavigationRouteContext, useNavigation } from '@react-navigation/native';
 import { createContext, type ReactNode, use, useState } from 'react';
 import { View } from 'react-native';
 
@@ -49,10 +49,13 @@ export function Header({
   const navigation = useNavigation();
   const banners = use(HeaderBannersContext);
   const isTabScreen = useIsTabScreen();
+  // `canGoBack` is also true for the first screen while another one covers it.
+  const route = use(NavigationRouteContext);
+  const isPushed = route && !isTabScreen && navigation.getState()?.routes[0]?.key !== route.key;
   // The start side copies the end side's width, which keeps the title centered.
   const [endWidth, setEndWidth] = useState(MIN_TARGET_SIZE);
 
-  const backButton = (onBack !== undefined || (!isTabScreen && navigation.canGoBack())) && (
+  const backButton = (onBack !== undefined || isPushed) && (
     <IconButton
       icon={isModal ? 'close' : 'arrow-back'}
       accessibilityLabel={isModal ? t`Close` : t`Back`}
@@ -95,7 +98,7 @@ export function Header({
       <View
         className={mergeClasses(
           'min-h-12 flex-row items-center gap-1 px-1.5',
-          hasBorder && !isManga && 'border-b border-border',
+          isManga ? 'mb-0.5' : hasBorder && 'border-b border-border',
         )}
       >
         <View

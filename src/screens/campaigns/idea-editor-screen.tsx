@@ -22,7 +22,7 @@ function NewIdea({ onCreated }: { onCreated: (campaign: Campaign) => void }) {
       initialIdea={EMPTY_IDEA}
       submitLabel={t`Create campaign`}
       isSaving={isPending}
-      onSubmit={(idea, allowLeaving) =>
+      onSubmit={({ idea, allowLeaving }) =>
         mutate(
           { ...idea, id },
           {
@@ -48,8 +48,8 @@ function ExistingIdea({ campaignId, onSaved }: { campaignId: string; onSaved: ()
       submitLabel={t`Save`}
       isSaving={isPending}
       disabledReason={offlineReason}
-      onSubmit={(idea, allowLeaving) =>
-        mutate(idea, {
+      onSubmit={({ changes, allowLeaving }) =>
+        mutate(changes, {
           onSuccess: () => {
             allowLeaving();
             onSaved();
