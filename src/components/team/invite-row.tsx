@@ -1,15 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Invite } from '@yonkoma/domain/team/schemas';
 
-import {
-  Badge,
-  IconCircle,
-  MenuSheet,
-  Row,
-  showToast,
-  useConfirm,
-  useSheet,
-} from '@/components/ui';
+import { IconCircle, MenuSheet, Row, showToast, useConfirm, useSheet } from '@/components/ui';
 import { useResendInviteMutation, useRevokeInviteMutation } from '@/hooks/mutation/team';
 import { useNow } from '@/hooks/use-now';
 import { ROLE_LABELS } from '@/i18n/labels';
@@ -24,6 +16,7 @@ export function InviteRow({ invite, canManage }: { invite: Invite; canManage: bo
   const { id, invitedEmail: email, expiresAt } = invite;
   const isExpired = expiresAt <= useNow();
   const date = useDateFormat().formatDate(expiresAt);
+  const expiry = isExpired ? t`Expired` : t`Expires ${date}`;
 
   function resend() {
     resendMutation.mutate(id, {
@@ -45,7 +38,7 @@ export function InviteRow({ invite, canManage }: { invite: Invite; canManage: bo
     <>
       <Row
         title={email}
-        subtitle={isExpired ? t`Expired` : t`Expires ${date}`}
+        subtitle={`${t(ROLE_LABELS[invite.role])} · ${expiry}`}
         leading={
           <IconCircle
             icon={isExpired ? 'time-outline' : 'mail-outline'}
@@ -53,7 +46,6 @@ export function InviteRow({ invite, canManage }: { invite: Invite; canManage: bo
             size={40}
           />
         }
-        trailing={<Badge label={t(ROLE_LABELS[invite.role])} />}
         hasChevron={canManage}
         onPress={canManage ? sheet.open : undefined}
       />

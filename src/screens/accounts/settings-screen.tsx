@@ -34,7 +34,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <ScrollArea className="pb-4">
         <ThemePicker value={theme} onChange={changeTheme} />
         {hasWorkspace && (
-          <Section title={t`Notifications`}>
+          <Section>
             <Row
               title={t`Notifications`}
               icon="notifications-outline"

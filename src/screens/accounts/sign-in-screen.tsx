@@ -59,7 +59,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
           onPress={() => requestLink('magic-link')}
         />
       </View>
-      <View className="grow flex-row flex-wrap content-end items-center justify-center gap-x-2">
+      <View className="grow items-center justify-end">
         <Text color="textSecondary">{t`New to Yonkoma?`}</Text>
         <Button
           label={t`Create account`}

@@ -56,6 +56,7 @@ export function WorkspaceScreen({ navigation }: TabProps<'Workspace'>) {
           <Row
             title={t`Settings`}
             icon="settings-outline"
+            value={t`Theme, alerts, account`}
             onPress={() => navigation.navigate('Settings')}
           />
           {canManage && (
