@@ -76,7 +76,7 @@ export function createSceneContext(
     openLink: app.openLink,
     waitUntilSettled,
     getCampaignId,
-    async findVersionId(campaignName: string, status: VersionStatus): Promise<string> {
+    findVersionId: async (campaignName: string, status: VersionStatus): Promise<string> => {
       const { items } = await client.versions.listByCampaign({
         params: { id: getCampaignId(campaignName) },
         query: {},
@@ -85,7 +85,7 @@ export function createSceneContext(
       return requireFound(version, `version (campaignName=${campaignName}, status=${status})`).id;
     },
     /** Presses the control with this accessibility label: of several, the first of the top layer. */
-    async press(label: string | RegExp): Promise<void> {
+    press: async (label: string | RegExp): Promise<void> => {
       await waitUntilSettled();
       const dialog = page
         .locator('[role=dialog], [role=alertdialog]')
@@ -106,7 +106,7 @@ export function createSceneContext(
     intercept: (path: RegExp, outcome: Outcome) =>
       interceptRequests(page, server.url, path, outcome),
     /** Disconnects the phone once the current screen has loaded, so that it shows cached data. */
-    async goOffline(): Promise<void> {
+    goOffline: async (): Promise<void> => {
       await waitUntilSettled();
       await page.context().setOffline(true);
     },

@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, Icon, InkFrame, mergeClasses, Text, Touchable } from '@/components/ui';
+import { Icon, InkFrame, mergeClasses, Text, Touchable } from '@/components/ui';
 import type { Slant } from '@/components/ui/manga/geometry';
 import { getSlotSlant } from '@/components/ui/top-tabs';
 import { usePermission } from '@/contexts/workspace';
@@ -50,7 +50,7 @@ function TabSlot({
       accessibilityLabel={label}
       aria-selected={isSelected}
       onPress={onPress}
-      className={mergeClasses('flex-1 items-center justify-center gap-0.5', isManga && 'px-1')}
+      className={mergeClasses('flex-1 items-center justify-center gap-0.5', isManga && 'px-0.5')}
     >
       {isManga && (
         <InkFrame
@@ -67,7 +67,7 @@ function TabSlot({
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        allowFontScaling={false}
       >
         {label}
       </Text>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import {
   CheckMark,
+  COMPACT_FONT_SCALE,
   InkMask,
   mergeClasses,
   Screentone,
@@ -65,10 +66,10 @@ function ThemeOption({
       <View className="grow flex-row items-center gap-2 px-3 py-2.5">
         <CheckMark isChecked={isSelected} />
         <View className="flex-1">
-          <Text variant="panelTitle" maxFontSizeMultiplier={1.3}>
+          <Text variant="panelTitle" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {label}
           </Text>
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {description}
           </Text>
         </View>

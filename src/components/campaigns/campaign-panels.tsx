@@ -72,8 +72,8 @@ export function CampaignPanel({ campaign, onPress }: CampaignRowProps) {
         <Text variant="panelTitle" numberOfLines={2}>
           {campaign.name}
         </Text>
-        <View className="flex-row items-center gap-1">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-1">
+          <View className="min-w-32 flex-1">
             <Text variant="caption" numberOfLines={2}>
               {summary}
             </Text>
@@ -106,7 +106,7 @@ export function CampaignSplashPanel({ campaign, onPress }: CampaignRowProps) {
         </View>
         <View className="flex-1 items-end gap-1.5">
           <View className="gap-1 self-stretch border-2 border-text bg-background px-3 py-2">
-            <Text variant="title" numberOfLines={3}>
+            <Text variant="title" numberOfLines={3} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {campaign.name}
             </Text>
             <Text variant="caption">{summary}</Text>

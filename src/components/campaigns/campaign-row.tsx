@@ -25,21 +25,20 @@ export function CampaignRow({ campaign, onPress }: CampaignRowProps) {
     >
       <AssetThumbnail assetId={campaign.coverAssetId} size={48} />
       <View className="flex-1">
-        <View className="flex-row items-start justify-between gap-2">
-          <Text variant="panelTitle" numberOfLines={2} className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="panelTitle" numberOfLines={2} className="shrink">
             {campaign.name}
           </Text>
-          <View className="max-w-[50%] pt-0.5">
-            {nextDate ? (
-              <IconLabel
-                icon="time-outline"
-                label={nextDate}
-                color={isDueToday ? 'accentText' : 'textTertiary'}
-              />
-            ) : (
-              <Text variant="meta" color="textTertiary" align="end">{t`No next date`}</Text>
-            )}
-          </View>
+
+          {nextDate ? (
+            <IconLabel
+              icon="time-outline"
+              label={nextDate}
+              color={isDueToday ? 'accentText' : 'textTertiary'}
+            />
+          ) : (
+            <Text variant="meta" color="textTertiary" align="end">{t`No next date`}</Text>
+          )}
         </View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="meta" color="textTertiary" numberOfLines={2} className="shrink">

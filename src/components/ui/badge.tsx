@@ -10,7 +10,7 @@ import { type ColorName, type Tone, TONES } from '@/theme/tokens';
 import { Icon, type IconName } from './icon';
 import { Stamp } from './manga/stamp';
 import { mergeClasses } from './merge-classes';
-import { COMPACT_FONT_SCALE, Text } from './text';
+import { COMPACT_FONT_SCALE, CONTROL_FONT_SCALE, Text } from './text';
 
 interface BadgeProps {
   label: string;
@@ -39,8 +39,8 @@ export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps) 
         variant="caption"
         weight="semibold"
         color={text}
-        maxFontSizeMultiplier={1.5}
-        className="shrink"
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+        className="min-w-0 shrink"
       >
         {label}
       </Text>
@@ -101,7 +101,7 @@ export function IconLabel({ icon, label, color = 'textTertiary', numberOfLines }
         color={color}
         weight={color === 'textTertiary' ? undefined : 'medium'}
         numberOfLines={numberOfLines}
-        className="shrink"
+        className="min-w-0 shrink"
       >
         {label}
       </Text>

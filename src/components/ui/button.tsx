@@ -8,7 +8,7 @@ import { CountBadge } from './badge';
 import { Icon, type IconName } from './icon';
 import { mergeClasses } from './merge-classes';
 import { Spinner } from './spinner';
-import { Text } from './text';
+import { CONTROL_FONT_SCALE, Text } from './text';
 import { getHitSlop, Touchable } from './touchable';
 
 const getButtonClasses = cva('flex-row items-center justify-center rounded-lg', {
@@ -96,7 +96,13 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={isSmall ? 16 : 20} color={color} />
       )}
-      <Text variant={isSmall ? 'label' : 'button'} color={color} align="center" className="shrink">
+      <Text
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+        variant={isSmall ? 'label' : 'button'}
+        color={color}
+        align="center"
+        className="shrink"
+      >
         {label}
       </Text>
     </Touchable>

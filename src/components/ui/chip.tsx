@@ -8,7 +8,7 @@ import { useTheme } from '@/theme/theme';
 import { Canvas } from './canvas';
 import { Icon, type IconName } from './icon';
 import { mergeClasses } from './merge-classes';
-import { Text } from './text';
+import { CONTROL_FONT_SCALE, Text } from './text';
 import { getHitSlop, Touchable } from './touchable';
 
 interface ChipProps {
@@ -59,6 +59,7 @@ export function Chip({
       {leading}
       {icon && <Icon name={icon} size={15} color={color} />}
       <Text
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
         variant="meta"
         weight={isManga ? 'bold' : isSelected ? 'semibold' : 'medium'}
         color={color}

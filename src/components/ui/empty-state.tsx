@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '@/theme/theme';
 import type { Tone } from '@/theme/tokens';
@@ -8,7 +8,7 @@ import { IconCircle } from './avatar';
 import { Button, type ButtonProps } from './button';
 import type { IconName } from './icon';
 import { SpeechPanel } from './manga/speech-bubble';
-import { Text } from './text';
+import { COMPACT_FONT_SCALE, CONTROL_FONT_SCALE, Text } from './text';
 
 export interface EmptyStateProps {
   title: string;
@@ -32,8 +32,14 @@ export function EmptyState({
   children,
 }: PropsWithChildren<EmptyStateProps>) {
   const { isManga } = useTheme();
+  const { width: windowWidth } = useWindowDimensions();
   const heading = (
-    <Text role="heading" variant="title" align="center">
+    <Text
+      role="heading"
+      variant="title"
+      align="center"
+      maxFontSizeMultiplier={isManga ? COMPACT_FONT_SCALE : CONTROL_FONT_SCALE}
+    >
       {title}
     </Text>
   );
@@ -43,7 +49,7 @@ export function EmptyState({
         <SpeechPanel
           memberId={title}
           mood={tone === 'danger' ? 'alert' : 'ask'}
-          figureSize={108}
+          figureSize={Math.min(108, windowWidth / 4)}
           className="self-stretch pt-6"
         >
           {heading}

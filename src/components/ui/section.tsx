@@ -26,11 +26,11 @@ export function SectionHeader({ title, detail, variant = 'filled' }: SectionHead
   return (
     <View
       className={mergeClasses(
-        'flex-row items-center justify-between gap-3',
-        isManga ? 'bg-background px-3 pt-2' : standardClasses,
+        'flex-row items-center justify-between gap-x-3',
+        isManga ? 'flex-wrap-reverse bg-background px-3 pt-2' : ['flex-wrap', standardClasses],
       )}
     >
-      <View className={mergeClasses('shrink', isManga && 'self-end bg-text px-3 py-1')}>
+      <View className={mergeClasses('shrink', isManga && 'self-start bg-text px-3 py-1')}>
         <Text role="heading" variant="section" color={isManga ? 'background' : 'textSecondary'}>
           {title}
         </Text>

@@ -98,6 +98,7 @@ function StageCounts({ counts, className }: { counts: StatusCounts; className?: 
               weight={isManga ? 'medium' : undefined}
               color={isFilled ? 'textSecondary' : 'textTertiary'}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               <Text weight={isFilled ? 'bold' : undefined} color={isFilled ? 'text' : undefined}>
@@ -144,6 +145,7 @@ function StageProgress({ status, className }: { status: VersionStatus; className
                 weight={isCurrent ? 'bold' : undefined}
                 color={isCurrent ? currentColor : 'textTertiary'}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 className="shrink"
               >

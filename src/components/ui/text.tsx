@@ -29,6 +29,17 @@ export interface TextProps extends NativeTextProps {
 const ALIGNMENT_CLASSES = { start: 'text-left', center: 'text-center', end: 'text-right' };
 
 const MAX_FONT_SCALE = 2;
+const MAX_FONT_SIZE = 32;
+const MAX_DISPLAY_FONT_SCALE = 1.4;
+
+/** Body text doubles. Headings grow less, as the system's do, or single words would overflow a line. */
+function getMaxFontScale({ fontSize, weight }: Typography[TextVariant]): number {
+  const fontLimit = weight === 'display' ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE;
+  return Math.max(COMPACT_FONT_SCALE, Math.min(fontLimit, MAX_FONT_SIZE / fontSize));
+}
+
+/** The cap for the labels of buttons and chips, which stay on screen beside the content. */
+export const CONTROL_FONT_SCALE = 1.5;
 
 /** The cap for text in bars and tiles whose width cannot grow with it. */
 export const COMPACT_FONT_SCALE = 1.2;
@@ -62,7 +73,9 @@ export function Text({
   return (
     <IsNestedContext value>
       <NativeText
-        maxFontSizeMultiplier={isNested ? undefined : MAX_FONT_SCALE}
+        maxFontSizeMultiplier={
+          isNested ? undefined : getMaxFontScale(typography[variant ?? 'body'])
+        }
         className={`${ALIGNMENT_CLASSES[align]} ${className}`}
         style={[textStyle, style]}
         {...textProps}

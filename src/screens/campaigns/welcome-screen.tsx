@@ -61,11 +61,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       <ScrollArea isPadded>
         <WelcomePanels />
         <View className="gap-2">
-          <Text
-            role="heading"
-            variant="display"
-            maxFontSizeMultiplier={1.4}
-          >{t`One idea,\nevery network.`}</Text>
+          <Text role="heading" variant="display">{t`One idea,\nevery network.`}</Text>
           <Text
             variant="input"
             color="textSecondary"
