@@ -1,3 +1,5 @@
+import { createOutboundFetch } from '@yonkoma/server/http/outbound-fetch';
+import { createNetworkClients } from '@yonkoma/server/publishers/network-clients';
 import { pino } from 'pino';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
@@ -108,6 +110,18 @@ describe('a server address', () => {
       await getRefusalCode({ network: 'feed_a', serverUrl: 'not a server', accessToken: 'token' }),
     ).toBe('invalid_request');
   });
+});
+
+test('a token that the server echoes is removed from its error', async () => {
+  const echo = await startLoopbackServer((request, response) =>
+    response.writeHead(400).end(JSON.stringify({ error: `Bad ${request.headers.authorization}` })),
+  );
+  const { connectors } = createNetworkClients(createOutboundFetch([echo.host]), {});
+  const verification = connectors.feed_a.verify({
+    serverUrl: echo.url,
+    accessToken: 'secret-token',
+  });
+  await expect(verification).rejects.toMatchObject({ networkMessage: 'Bad Bearer …' });
 });
 
 test('limits are read from the server', async () => {

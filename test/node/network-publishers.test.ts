@@ -9,6 +9,7 @@ import { z } from 'zod';
 import { LINE_GROUP } from '../../dev/networks/fake-line';
 import { startTemporaryServer } from '../../dev/temporary-server';
 import { createConnection, createScheduledVersion, createTeam } from '../support/fixtures';
+import { postFile } from '../support/media';
 import {
   connectAccount,
   getJob,
@@ -47,16 +48,9 @@ afterEach(async () => {
 });
 
 async function uploadAsset(path) {
-  const body = new FormData();
-  body.set('altText', ALT_TEXT);
-  body.set('file', new Blob([await readFile(path)]), path.split('/').at(-1));
+  const url = `${server.url}/assets/upload?workspaceId=${team.workspaceId}`;
   const headers = { authorization: `Bearer ${team.editor.token}` };
-  const response = await fetch(`${server.url}/assets/upload?workspaceId=${team.workspaceId}`, {
-    method: 'POST',
-    headers,
-    body,
-  });
-  return response.json();
+  return (await postFile(url, headers, await readFile(path), { altText: ALT_TEXT })).json();
 }
 
 async function scheduleOn(
@@ -127,6 +121,19 @@ describe('media', () => {
       await server.advanceClock(MINUTES_UNTIL_LAST_ATTEMPT);
       expect(account.listPosts()).toHaveLength(1);
       expect(networks[network].requestCounts.upload).toBe(uploadCount + 1);
+    },
+  );
+
+  test.each(['feed_a', 'feed_b'])(
+    'a token that %s refuses during an upload expires the connection',
+    async (network) => {
+      const { account, version } = await schedule(network, { paths: [PHOTO_PATH] });
+      networks[network].revokeAccount(account.name);
+      await server.advanceClock(MINUTES_UNTIL_DUE);
+      expect(await getJob(team, version)).toMatchObject({
+        state: 'failed',
+        error: 'reconnect_required',
+      });
     },
   );
 

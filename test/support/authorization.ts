@@ -1,6 +1,6 @@
 /**
  * Does what a browser does with an authorization URL: submits the fake network's consent page as
- * `account` (none denies access) and follows the redirects. Returns the app link that they end in.
+ * `account` (none denies access) and loads the page that it redirects to. Returns that page's app link.
  */
 export async function approveInBrowser(url, account) {
   const consent = await fetch(url, {
@@ -8,6 +8,6 @@ export async function approveInBrowser(url, account) {
     body: new URLSearchParams(account ? { account } : {}),
     redirect: 'manual',
   });
-  const callback = await fetch(consent.headers.get('location'), { redirect: 'manual' });
-  return callback.headers.get('location');
+  const callbackPage = await (await fetch(consent.headers.get('location'))).text();
+  return /href="(yonkoma:[^"]+)"/.exec(callbackPage)[1].replaceAll('&#38;', '&');
 }

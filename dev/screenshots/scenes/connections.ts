@@ -6,7 +6,7 @@ import type { Scene, SceneContext } from '../scene';
 
 const CONNECTION_LIST = /^\/workspaces\/[^/]+\/connections$/;
 const PREVIEW_TEXT =
-  'Winter Ember is back tomorrow! Toffee, dark cherry and a little smoke. #coffee\nhttps://emberlark.example/winter';
+  'Winter Ember is back tomorrow! Toffee, dark cherry and a little smoke. #coffee\nhttps://example.com/winter';
 
 const openList = ({ navigate }: SceneContext) => navigate('Connections');
 

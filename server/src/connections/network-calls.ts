@@ -31,6 +31,7 @@ const ERROR_CODE_BY_FAILURE: Partial<Record<FailureCode, ErrorCode>> = {
 };
 
 function toDomainError({ code, message, cause, networkMessage }: PublishError): DomainError {
+  if (cause instanceof DomainError) return cause;
   if (cause instanceof AddressNotAllowedError)
     return new DomainError('address_not_allowed', cause.message);
   const errorCode = ERROR_CODE_BY_FAILURE[code];

@@ -7,6 +7,10 @@ import { z } from 'zod';
 
 import type { Dependencies } from '../dependencies';
 import { addRoute } from '../http/add-route';
+import { getRequestLocale } from '../i18n/request-locale';
+import { getTranslator } from '../i18n/translator';
+import { html } from '../pages/html';
+import { sendPage } from '../pages/page';
 import { beginAuthorization, completeAuthorization } from './authorizations';
 import { AUTHORIZATION_CALLBACK_PATH, VIBER_WEBHOOK_PATH } from './network-calls';
 import { getConnection, listConnections, listScheduledVersions } from './repository';
@@ -26,9 +30,16 @@ function registerNetworkCallbacks(app: FastifyInstance): void {
   app.get(AUTHORIZATION_CALLBACK_PATH, { config }, (request, reply) => {
     const { state, session, code = session } = parseInput(callbackQuerySchema, request.query);
     const query = new URLSearchParams(code ? { state, code } : { state, error: 'access_denied' });
-    return reply
-      .header('cache-control', 'no-store')
-      .redirect(`${AUTHORIZATION_RETURN_URL}?${query.toString()}`);
+    const appLink = `${AUTHORIZATION_RETURN_URL}?${query.toString()}`;
+    const locale = getRequestLocale(request);
+    const i18n = getTranslator(locale);
+    // The button is for browsers that open an app only after a tap.
+    return sendPage(reply, {
+      locale,
+      title: i18n._('Continue in the app'),
+      head: html`<meta http-equiv="refresh" content="0; url=${appLink}" />`,
+      body: html`<a class="button" href="${appLink}">${i18n._('Open in the app')}</a>`,
+    });
   });
 
   // Viber refuses to post until a webhook has answered 200. It sends nothing that we use.

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { DomainError } from '@yonkoma/domain/common/errors';
+import type { Instant } from '@yonkoma/domain/common/instants';
 import type { Actor } from '@yonkoma/domain/common/permissions';
 import { createConnectionEvent } from '@yonkoma/domain/connections/events';
 import type {
@@ -51,7 +52,7 @@ async function reactivateConnection(
   transaction: Transaction,
   connection: Connection,
   actor: Actor,
-  now: string,
+  now: Instant,
 ): Promise<Connection> {
   if (connection.status === 'active') return connection;
   await recordEvent(

@@ -34,7 +34,8 @@ interface ConnectFormProps<Values extends FieldValues, Output> extends Pick<
   'onConnected'
 > {
   form: UseFormReturn<Values, unknown, Output>;
-  steps: string[];
+  /** False entries are skipped, for steps that a reconnect does not have. */
+  steps: (string | false)[];
   /** Resolves to null when the owner cancelled, or has another step to take. */
   connect: (values: Output) => Promise<Connection | null>;
   /** The field beside which each error shows; the others show below the fields. */
@@ -93,7 +94,7 @@ export function ConnectForm<Values extends FieldValues, Output>({
   return (
     <>
       <ScrollArea isPadded>
-        <Steps steps={steps} />
+        <Steps steps={steps.filter((step) => step !== false)} />
         {children}
       </ScrollArea>
       {formError && <Banner tone="danger" icon="alert-circle-outline" message={formError} />}

@@ -18,6 +18,7 @@ import {
   Text,
   Touchable,
 } from '@/components/ui';
+import { useIsDemo } from '@/contexts/session';
 import { getDestinationName } from '@/i18n/labels';
 
 import { CATEGORIES } from './categories';
@@ -63,10 +64,15 @@ function PresetGrid({ onSelect }: DestinationPickerProps) {
 
 export function DestinationPicker({ onSelect }: DestinationPickerProps) {
   const { t } = useLingui();
+  const isDemo = useIsDemo();
   return (
     <ScrollArea>
       {CATEGORIES.map(({ category, title, detail }) => (
-        <Section key={category} title={t(title)} detail={t(detail)}>
+        <Section
+          key={category}
+          title={t(title)}
+          detail={isDemo && category !== 'manual' ? t`Simulated` : t(detail)}
+        >
           {category === 'manual' && <PresetGrid onSelect={onSelect} />}
           {NETWORKS.filter(({ network }) => CATEGORY_BY_NETWORK[network] === category).map(
             ({ network, description }) => (

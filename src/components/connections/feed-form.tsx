@@ -14,7 +14,7 @@ import { SERVER_ERROR_FIELDS, ServerAddressField } from './server-address-field'
 const tokenFormSchema = mastodonInputSchema.pick({ serverUrl: true, accessToken: true });
 const browserFormSchema = tokenFormSchema.extend({ accessToken: z.string() });
 
-/** The networks' own names for the permissions, as their settings pages list them. */
+/** Scope names, which are not translated. */
 const PERMISSIONS = {
   feed_a: 'read:accounts, read:statuses, write:statuses, write:media',
   feed_b: 'read:account, write:notes, write:drive',
@@ -39,7 +39,7 @@ export function FeedForm({
     <ConnectForm
       form={form}
       steps={[
-        t`Enter the address of the server that your account is on.`,
+        !connection && t`Enter the address of the server that your account is on.`,
         usesToken
           ? t`In that server’s settings, create an access token with these permissions: ${permissions}`
           : t`Sign in there and allow Yonkoma to post.`,
@@ -70,7 +70,6 @@ export function FeedForm({
       <Button
         label={usesToken ? t`Use the browser instead` : t`Use an access token instead`}
         variant="link"
-        className="self-start"
         onPress={() => setUsesToken(!usesToken)}
       />
     </ConnectForm>

@@ -83,7 +83,7 @@ export function PeerTubeForm({ connection, onConnected }: NetworkFormProps) {
       form={form}
       steps={[
         t`Sign in with your PeerTube account. Yonkoma doesn’t keep your password.`,
-        t`Choose the channel that gets the videos.`,
+        !connection && t`Choose the channel that gets the videos.`,
       ]}
       connect={connect}
       errorFields={{

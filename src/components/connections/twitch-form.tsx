@@ -23,7 +23,7 @@ export function TwitchForm({ connection, onConnected }: NetworkFormProps) {
     <ConnectForm
       form={form}
       steps={[
-        t`Enter the channel whose chat gets the announcements.`,
+        !connection && t`Enter the channel whose chat gets the announcements.`,
         t`Sign in to Twitch as its broadcaster or as a moderator.`,
       ]}
       connect={({ channelId }) =>

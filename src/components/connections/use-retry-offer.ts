@@ -5,7 +5,7 @@ import { showToast, useConfirm } from '@/components/ui';
 import { useRetryAfterReconnectMutation } from '@/hooks/mutation/jobs';
 import { useJobsQuery } from '@/hooks/query/jobs';
 
-/** Returns a function that offers to retry the posts that failed for want of the connection. */
+/** Returns a function that offers to retry the posts that failed with `reconnect_required`. */
 export function useRetryOffer(connectionId: string): () => Promise<void> {
   const { t } = useLingui();
   const confirm = useConfirm();

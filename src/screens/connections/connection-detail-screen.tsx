@@ -38,7 +38,12 @@ function ConnectionOverview({ connection }: { connection: Connection }) {
   const navigation = useNavigation();
   const { formatNumber } = useNumberFormat();
   const slots = useSlotsQuery(connection.id).data?.slots;
-  const { label, ...statusStyle } = getStatusStyle(connection, useIsDemo());
+  const isDemo = useIsDemo();
+  const canManage = usePermission('manage');
+  const isOffline = useOfflineReason() !== undefined;
+  const hasActiveCredential =
+    !isDemo && connection.network !== 'manual' && connection.status === 'active';
+  const { label, ...statusStyle } = getStatusStyle(connection, isDemo);
   const destination = getDestination(connection);
   const { serverUrl } = connection;
   return (
@@ -71,6 +76,14 @@ function ConnectionOverview({ connection }: { connection: Connection }) {
           value={slots && formatNumber(slots.length)}
           onPress={() => navigation.navigate('PostingSlots', { connectionId: connection.id })}
         />
+        {canManage && hasActiveCredential && (
+          <Row
+            icon="key-outline"
+            title={t`Sign in again`}
+            isDisabled={isOffline}
+            onPress={() => navigation.navigate('AddConnection', { connectionId: connection.id })}
+          />
+        )}
       </Section>
       <ConnectionLimits connection={connection} />
     </>

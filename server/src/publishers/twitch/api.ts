@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import type { CredentialStore } from '../../connections/credential-store';
 import type { FailureReader, NetworkApi, NetworkRequest } from '../network-api';
+import { PublishError } from '../publish-error';
 import { tokenPairReplySchema } from '../reply-schemas';
 import { openTokenSession, REFRESH_TIMEOUT_MS } from '../token-refresh';
 import { isRefusedUnhandled } from '../unverifiable-send';
@@ -51,12 +52,11 @@ export const readTwitchFailure: FailureReader = ({ status, headers, body }) => {
 
 export function createTwitchClient(api: NetworkApi, { app, identityUrl, apiUrl }: TwitchSettings) {
   function getApp(): TwitchApp {
-    if (!app)
-      throw new DomainError(
-        'network_not_configured',
-        'TWITCH_CLIENT_ID and TWITCH_CLIENT_SECRET must be set',
-      );
-    return app;
+    if (app) return app;
+    const message = 'TWITCH_CLIENT_ID and TWITCH_CLIENT_SECRET must be set';
+    throw new PublishError('internal_error', message, {
+      cause: new DomainError('network_not_configured', message),
+    });
   }
 
   async function requestTokens(grant: Record<string, string>) {
