@@ -4,6 +4,7 @@ import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 
 import { startTemporaryServer } from '../../dev/temporary-server';
 import { createScheduledVersion, createTeam } from '../support/fixtures';
+import { postFile, readMediaFixture } from '../support/media';
 import { connectAccount, getVersion, MINUTES_UNTIL_DUE, schedulePost } from '../support/publishing';
 
 const MINUTES_UNTIL_FIRST_READ = 16;
@@ -18,9 +19,20 @@ describe('metrics', () => {
   // A deleted workspace leaves no read to use up another test's injected fault.
   afterEach(() => server.database.deleteFrom('workspaces').execute());
 
+  async function uploadVideo({ workspaceId, editor }) {
+    const url = `${server.url}/assets/upload?workspaceId=${workspaceId}`;
+    const response = await postFile(
+      url,
+      { authorization: `Bearer ${editor.token}` },
+      await readMediaFixture('located.mp4'),
+    );
+    return (await response.json()).id;
+  }
+
   async function publishPost(metrics, network = 'feed_a') {
     const team = await createTeam(server);
-    const { account, version } = await schedulePost(server, team, { network });
+    const assetIds = network === 'video' ? [await uploadVideo(team)] : [];
+    const { account, version } = await schedulePost(server, team, { network, assetIds });
     await server.advanceClock(MINUTES_UNTIL_DUE + 1);
     const [post] = account.listPosts();
     post.metrics = metrics;
@@ -35,6 +47,7 @@ describe('metrics', () => {
   test.each([
     ['feed_a', { reach: null, reactions: 12, clicks: null }],
     ['feed_b', { reach: null, reactions: 12, clicks: null }],
+    ['video', { reach: 340, reactions: 12, clicks: null }],
     ['line', { reach: 340, reactions: null, clicks: 56 }],
   ])('that are set on the fake %s appear in Results', async (network, expectedTotals) => {
     const { team } = await publishPost({ reach: 340, reactions: 12, clicks: 56 }, network);

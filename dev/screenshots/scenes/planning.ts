@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '@yonkoma/domain/common/instants';
 import { addDays } from '@yonkoma/domain/time/local-date';
 import { toWallClock } from '@yonkoma/domain/time/time-zone';
 
@@ -53,6 +56,26 @@ async function dragEntry(
   });
 }
 
+/** Adds text-only posts beside each post of the week, some in the same hour and some in the next. */
+async function openCrowdedWeek(context: SceneContext) {
+  const { client, workspaceId, server } = context;
+  const now = server.clock.now();
+  const query = { from: addMilliseconds(now, -7 * DAY_MS), to: addMilliseconds(now, 7 * DAY_MS) };
+  const { items } = await client.calendar.list({ params: { id: workspaceId }, query });
+  const textPosts = items.flatMap((entry) =>
+    [0, 20, 75].map((minutes) => ({
+      ...entry,
+      id: randomUUID(),
+      coverAssetId: null,
+      startsAt: addMilliseconds(entry.startsAt, minutes * MINUTE_MS),
+    })),
+  );
+  await context.intercept(CALENDAR, {
+    json: { items: [...items, ...textPosts], nextCursor: null },
+  });
+  await openWeek(context);
+}
+
 async function openResults({ navigate }: SceneContext) {
   await navigate('Tabs', { screen: 'Publish', params: { tab: 'results' } });
 }
@@ -99,6 +122,8 @@ export const scenes: Scene[] = [
     await selectTomorrow(context);
     await dragEntry(context, { x: 40, y: -130 });
   }),
+  createScene('week-crowded', openCrowdedWeek),
+  createScene('week-crowded-hour', openCrowdedWeek, /, \d+ posts$/),
   createScene('results', openResults),
   createScene(
     'schedule-sheet',

@@ -4,7 +4,11 @@ import type { WallClock } from '@yonkoma/domain/time/time-zone';
 import { type PropsWithChildren, type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useRefreshControl } from '@/components/ui/use-refresh-control';
@@ -46,7 +50,10 @@ export function CalendarSurface({
   const [contentHeight, setContentHeight] = useState(0);
   const hasScrolledInitially = useRef(false);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    scrollOffset.set(contentOffset.y),
+  );
   const refreshControl = useRefreshControl(onRefresh);
 
   const swipe = useSwipeGesture(viewport.width, onShift);
@@ -82,6 +89,7 @@ export function CalendarSurface({
               <Animated.ScrollView
                 ref={scrollRef}
                 scrollEnabled={!isDragging}
+                onScroll={handleScroll}
                 showsVerticalScrollIndicator={false}
                 refreshControl={refreshControl}
                 contentContainerStyle={{ flexGrow: 1 }}

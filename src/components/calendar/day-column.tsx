@@ -78,7 +78,7 @@ export function DayColumn({ date, now, entries, ...clusterProps }: DayColumnProp
     >
       {date <= now.date && (
         <View
-          className={mergeClasses('absolute inset-x-0 top-0', !isManga && 'opacity-40')}
+          className="absolute inset-x-0 top-0 opacity-50"
           style={{ height: isToday ? nowOffset : DAY_HEIGHT }}
         >
           <Screentone texture={isManga ? 'fine' : 'hatch'} color="border" />

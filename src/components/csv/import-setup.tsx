@@ -1,18 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
-import { hasErrorCode } from '@yonkoma/domain/common/errors';
 import { MAX_NAME_LENGTH } from '@yonkoma/domain/common/limits';
 import { type Connection, getDestination } from '@yonkoma/domain/connections/schemas';
-import {
-  type DateOrder,
-  importInputSchema,
-  MAX_IMPORT_CONNECTIONS,
-} from '@yonkoma/domain/csv/schemas';
+import { importInputSchema, MAX_IMPORT_CONNECTIONS } from '@yonkoma/domain/csv/schemas';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import {
-  Banner,
   Button,
   CheckRow,
   DestinationIcon,
@@ -23,7 +17,6 @@ import {
   Section,
 } from '@/components/ui';
 import { usePermission } from '@/contexts/workspace';
-import { getErrorMessage } from '@/i18n/errors';
 import { getDestinationName } from '@/i18n/labels';
 import { useNumberFormat } from '@/i18n/use-number-format';
 
@@ -131,34 +124,5 @@ export function ImportSetup({ file, form, connections, onChangeFile }: ImportSet
         </Section>
       )}
     </>
-  );
-}
-
-/** Shows why a file was refused or, for ambiguous dates, asks which way to read them. */
-export function ImportError({
-  error,
-  onDateOrder,
-}: {
-  error: Error;
-  onDateOrder: (dateOrder: DateOrder) => void;
-}) {
-  const { t } = useLingui();
-  const message = getErrorMessage(error);
-  if (!hasErrorCode(error, 'csv_date_order_required'))
-    return <Banner tone="danger" icon="alert-circle-outline" message={message} />;
-  return (
-    <Section isPadded>
-      <Banner tone="warning" icon="help-circle-outline" isInset message={message} />
-      <Button
-        label={t`Day first, as in 31/12`}
-        variant="secondary"
-        onPress={() => onDateOrder('day_first')}
-      />
-      <Button
-        label={t`Month first, as in 12/31`}
-        variant="secondary"
-        onPress={() => onDateOrder('month_first')}
-      />
-    </Section>
   );
 }

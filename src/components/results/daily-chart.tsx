@@ -148,13 +148,18 @@ export function DailyChart({ days, metric }: { days: PeriodResults['days']; metr
             />
           </View>
         </GestureDetector>
-        <View className="flex-row justify-between">
-          {axisDates.map((date) => (
-            <Text key={date} {...AXIS_TEXT_PROPS}>
+        <View className="flex-row">
+          {axisDates.map((date, index) => (
+            <Text
+              key={date}
+              align={index === 0 ? 'start' : 'center'}
+              className="flex-1"
+              {...AXIS_TEXT_PROPS}
+            >
               {formatLocalDate(date, 'dayMonth')}
             </Text>
           ))}
-          <Text {...AXIS_TEXT_PROPS}>{t`Today`}</Text>
+          <Text align="end" className="flex-1" {...AXIS_TEXT_PROPS}>{t`Today`}</Text>
         </View>
       </View>
     </View>

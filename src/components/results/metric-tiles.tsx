@@ -50,7 +50,7 @@ function MetricTile({
       variant={onSelect ? 'outline' : 'surface'}
       isSelected={isSelected}
       className={mergeClasses(
-        'grow px-2 py-2',
+        'grow px-3 py-2',
         onSelect && !isSelected && !isManga && 'border-[1.5px] border-transparent',
       )}
     >
@@ -63,19 +63,19 @@ function MetricTile({
       >
         {t(METRIC_LABELS[metric])}
       </Text>
-      <View className="flex-row flex-wrap items-center gap-x-0.5">
+      <View>
         <Text variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {formatCompact(value)}
         </Text>
         {change !== null && (
-          <View className="flex-row items-center pt-1">
+          <View className="flex-row items-center gap-0.5">
             <Icon
               name={isFall ? 'arrow-down' : 'arrow-up'}
-              size={11}
+              size={12}
               color={isFall ? 'danger' : 'success'}
             />
             <Text
-              variant="tabLabel"
+              variant="caption"
               weight="semibold"
               color={isFall ? 'danger' : 'success'}
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}

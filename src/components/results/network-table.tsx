@@ -17,7 +17,13 @@ import { useNumberFormat } from '@/i18n/use-number-format';
 import { METRIC_LABELS, METRIC_NAMES } from './metric-labels';
 import { ResultsFootnote } from './results-footnote';
 
+type NetworkResults = ResultSummary['connections'][number];
+
 const FULL_NUMBER_LIMIT = 1_000_000;
+
+function getScore({ totals }: NetworkResults, metric: MetricName): number {
+  return totals[metric] ?? -1;
+}
 
 function Cell(textProps: TextProps) {
   return (
@@ -33,7 +39,7 @@ function Cell(textProps: TextProps) {
   );
 }
 
-function NetworkRow({ connectionId, totals }: ResultSummary['connections'][number]) {
+function NetworkRow({ connectionId, totals }: NetworkResults) {
   const { t } = useLingui();
   const { formatCompact } = useNumberFormat();
   const { destination, name } = useDestination(connectionId);
@@ -90,7 +96,9 @@ export function NetworkTable({
 }) {
   const { t } = useLingui();
   const rows = [...summary.connections].sort(
-    (a, b) => (b.totals[sortMetric] ?? -1) - (a.totals[sortMetric] ?? -1),
+    (a, b) =>
+      getScore(b, sortMetric) - getScore(a, sortMetric) ||
+      getScore(b, 'reactions') - getScore(a, 'reactions'),
   );
   return (
     <Section isPadded>

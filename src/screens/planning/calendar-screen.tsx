@@ -13,7 +13,7 @@ import { MoveSheet } from '@/components/calendar/move-sheet';
 import { useEntryDrop } from '@/components/calendar/use-entry-drop';
 import type { CalendarViewProps } from '@/components/calendar/view-props';
 import { WeekView } from '@/components/calendar/week-view';
-import { Banner, ErrorState, Screen, SkeletonRows, TopTabs, useSheet } from '@/components/ui';
+import { Banner, ErrorState, Screen, SkeletonRows, useSheet } from '@/components/ui';
 import { useDeviceServices } from '@/contexts/device-services';
 import { useWorkspace } from '@/contexts/workspace';
 import { useCalendarPrefetch, useCalendarQuery } from '@/hooks/query/calendar';
@@ -78,15 +78,8 @@ export function CalendarScreen({ navigation }: TabProps<'Calendar'>) {
         today={now.date}
         filter={filter}
         onSelectDate={setSelectedDate}
+        onViewChange={setView}
         onFilterChange={setFilter}
-      />
-      <TopTabs
-        tabs={[
-          { key: 'month', label: t`Month` },
-          { key: 'week', label: t`Week` },
-        ]}
-        value={view}
-        onChange={setView}
       />
       {view === 'month' ? (
         <MonthView

@@ -3,13 +3,9 @@ import type { DateOrder } from '@yonkoma/domain/csv/schemas';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { ImportError } from '@/components/csv/import-error';
 import { ImportReview } from '@/components/csv/import-review';
-import {
-  getDefaultCampaignName,
-  ImportError,
-  ImportSetup,
-  useImportForm,
-} from '@/components/csv/import-setup';
+import { getDefaultCampaignName, ImportSetup, useImportForm } from '@/components/csv/import-setup';
 import { type CsvFile, useCsvFilePicker } from '@/components/csv/use-csv-file';
 import {
   Button,
@@ -82,7 +78,9 @@ export function CsvImportScreen({ navigation }: ScreenProps<'CsvImport'>) {
   return (
     <Screen>
       <Header title={t`Import posts`} />
-      {error && <ImportError error={error} onDateOrder={requestPreview} />}
+      {error && (
+        <ImportError error={error} onDateOrder={requestPreview} onDismiss={previewMutation.reset} />
+      )}
       <ScrollArea>
         {!canEdit && <ForbiddenState />}
         {canEdit && !file && (

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { normalizeSlots } from '@yonkoma/domain/slots/free-slots';
 import type { Slot } from '@yonkoma/domain/slots/schemas';
 import { DAYS_PER_WEEK, getWeekStart, listDates } from '@yonkoma/domain/time/local-date';
 import { formatUtcOffset, getTimeZoneCity, toWallClock } from '@yonkoma/domain/time/time-zone';
@@ -21,7 +20,7 @@ import {
 } from '@/components/ui';
 import { useDeviceServices } from '@/contexts/device-services';
 import { usePermission, useWorkspace } from '@/contexts/workspace';
-import { useReplaceSlotsMutation } from '@/hooks/mutation/slots';
+import { useUpdateSlotsMutation } from '@/hooks/mutation/slots';
 import { useConnection } from '@/hooks/query/connections';
 import { useSlotsQuery } from '@/hooks/query/slots';
 import { useNow } from '@/hooks/use-now';
@@ -37,7 +36,7 @@ export function PostingSlotsScreen({ route }: ScreenProps<'PostingSlots'>) {
   const offlineReason = useOfflineReason();
   const addSheet = useSheet();
   const slotsQuery = useSlotsQuery(connectionId);
-  const { mutate: saveSlots, isPending } = useReplaceSlotsMutation(connectionId);
+  const { mutate: updateSlots, isPending } = useUpdateSlotsMutation(connectionId);
   const slots = slotsQuery.data?.slots ?? [];
   const firstWeekday = useDeviceServices().getFirstWeekday();
   const weekDates = listDates(
@@ -47,9 +46,15 @@ export function PostingSlotsScreen({ route }: ScreenProps<'PostingSlots'>) {
   const explanation = t`Weekly times that are offered first when you schedule a post.`;
 
   function removeSlot(removedSlot: Slot): void {
-    const undoAction = { label: t`Undo`, onPress: () => saveSlots(slots) };
-    saveSlots(
-      slots.filter((slot) => slot !== removedSlot),
+    const undoAction = {
+      label: t`Undo`,
+      onPress: () => updateSlots((storedSlots) => [...storedSlots, removedSlot]),
+    };
+    updateSlots(
+      (storedSlots) =>
+        storedSlots.filter(
+          ({ weekday, time }) => weekday !== removedSlot.weekday || time !== removedSlot.time,
+        ),
       { onSuccess: () => showToast(t`Time removed`, { action: undoAction }) },
     );
   }
@@ -99,7 +104,7 @@ export function PostingSlotsScreen({ route }: ScreenProps<'PostingSlots'>) {
         weekDates={weekDates}
         isSaving={isPending}
         onAdd={(newSlots) =>
-          saveSlots(normalizeSlots([...slots, ...newSlots]), { onSuccess: addSheet.close })
+          updateSlots((storedSlots) => [...storedSlots, ...newSlots], { onSuccess: addSheet.close })
         }
         {...addSheet.sheetProps}
       />
