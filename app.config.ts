@@ -11,13 +11,14 @@ import { type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
 import { PHOTOS_PERMISSION_TEXT } from './src/platform/permission-texts';
 import { palettes } from './src/theme/tokens';
 
-const { EXPO_PUBLIC_API_URL, APP_ID = 'app.yonkoma', APP_BUILD_NUMBER = '1' } = process.env;
+const appId = process.env.APP_ID ?? 'app.yonkoma';
+const buildNumber = process.env.APP_BUILD_NUMBER ?? '1';
 const isHttpAllowed = process.env.APP_ALLOW_HTTP === '1';
 
 const LOCALE_DIRECTORY = join(__dirname, 'locale');
 
 function readApiUrl(): URL {
-  const url = URL.parse(EXPO_PUBLIC_API_URL ?? '');
+  const url = URL.parse(process.env.EXPO_PUBLIC_API_URL ?? '');
   if (!url) throw new Error('EXPO_PUBLIC_API_URL must be the URL of the Yonkoma server');
   if (url.protocol !== 'https:' && process.env.NODE_ENV === 'production' && !isHttpAllowed) {
     throw new Error(`EXPO_PUBLIC_API_URL must use HTTPS unless APP_ALLOW_HTTP=1 (url=${url.href})`);
@@ -67,8 +68,8 @@ const config: ExpoConfig = {
     ]),
   ),
   ios: {
-    bundleIdentifier: APP_ID,
-    buildNumber: APP_BUILD_NUMBER,
+    bundleIdentifier: appId,
+    buildNumber,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -80,8 +81,8 @@ const config: ExpoConfig = {
     },
   },
   android: {
-    package: APP_ID,
-    versionCode: Number(APP_BUILD_NUMBER),
+    package: appId,
+    versionCode: Number(buildNumber),
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/icons/adaptive-foreground.png',

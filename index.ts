@@ -6,7 +6,7 @@ import { AppRoot } from '@/app-root';
 import { createHttpAuthClient } from '@/lib/api/auth-client';
 import { expoServices } from '@/platform/expo-services';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL as string | undefined;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
 
 void preventAutoHideAsync();

@@ -70,6 +70,9 @@ export const pickTextFile: DeviceServices['pickTextFile'] = async () => {
 export async function createVideoThumbnail(videoUri: string): Promise<LocalFile | null> {
   const video = await loadVideo(videoUri);
   if (!video) return null;
+  // Until it has sought, a video draws as black.
+  video.currentTime = 0.001;
+  await new Promise((resolve) => video.addEventListener('seeked', resolve));
   const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
   canvas.getContext('2d')?.drawImage(video, 0, 0);
   const blob = await canvas.convertToBlob({ type: 'image/jpeg' });

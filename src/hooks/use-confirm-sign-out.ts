@@ -16,10 +16,10 @@ export function useConfirmSignOut(): () => Promise<boolean> {
       message:
         editCount === 0
           ? undefined
-          : t`${plural(editCount, {
+          : plural(editCount, {
               one: '# unsent edit will be deleted from this phone.',
               other: '# unsent edits will be deleted from this phone.',
-            })}`,
+            }),
       confirmLabel: t`Sign out`,
       isDestructive: editCount > 0,
     });

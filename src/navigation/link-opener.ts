@@ -42,6 +42,7 @@ function openPublicLink(link: NonNullable<PendingLinks['publicLink']>): void {
 
 function openInvite({ token }: InviteLink, { sessionStore, linksStore }: LinkContext): void {
   if (sessionStore.getState().user) linksStore.setState({ heldLink: null });
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- A route name.
   pushScreen('Invite', { token });
 }
 

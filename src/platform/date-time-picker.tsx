@@ -25,6 +25,7 @@ export function DateTimePicker(props: DateTimePickerProps) {
   const pickerProps = {
     mode,
     value: toDate(mode, value),
+    // eslint-disable-next-line no-restricted-syntax -- A prop of the native picker, not an Intl option.
     timeZoneName: 'UTC',
     minimumDate: mode === 'date' && minimumDate ? new Date(`${minimumDate}T00:00:00Z`) : undefined,
     onValueChange: (_event: unknown, date: Date) => onChange(toValue(mode, date)),

@@ -132,7 +132,7 @@ export interface DeviceServices {
     selectionLimit: number;
   }): Promise<MediaPickResult>;
   /** Streams the file. Resolves for every HTTP status; rejects with no reply and on abort. */
-  uploadFile(upload: FileUpload): Promise<{ status: number; body: string }>;
+  uploadFile: (upload: FileUpload) => Promise<{ status: number; body: string }>;
   /** Null when no frame can be decoded. */
   createVideoThumbnail(videoUri: string): Promise<LocalFile | null>;
   /** For small files only: the whole file is held in memory. */

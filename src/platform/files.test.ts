@@ -8,7 +8,7 @@ import { mediaFiles, uploadFile } from './files';
 import { createVideoThumbnail, pickMedia } from './media-picker';
 import { shareFile, shareTextFile } from './sharing';
 
-jest.mock('expo-file-system', () => require('../../test/fakes/fake-file-system'));
+jest.mock('expo-file-system', () => jest.requireActual('../../test/fakes/fake-file-system'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({

@@ -22,7 +22,7 @@ function OfflineBanner() {
   const lastSyncedAt = useOfflineStatus((status) => status.lastSyncedAt);
   const unsentCount = useOfflineStatus(({ entries }) => entries.filter(isPending).length);
   const time = lastSyncedAt && formatTimestamp(lastSyncedAt);
-  const label = t`${plural(unsentCount, { one: '# unsent', other: '# unsent' })}`;
+  const label = plural(unsentCount, { one: '# unsent', other: '# unsent' });
   return (
     <Banner
       tone="inverted"
@@ -45,10 +45,10 @@ function RejectedEditsBanner() {
     <Banner
       tone="warning"
       icon="alert-circle-outline"
-      message={t`${plural(editCount, {
+      message={plural(editCount, {
         one: '# edit couldn’t be saved.',
         other: '# edits couldn’t be saved.',
-      })}`}
+      })}
       action={{ label: t`View`, onPress: openUnsentEdits }}
     />
   );
