@@ -81,12 +81,12 @@ function renderComment(context: PageContext, { body, createdAt }: GuestComment):
 function renderForm({ i18n, token, notice }: PageContext, { id, revision }: VersionInReview): Html {
   const text = notice?.refusedForm?.versionId === id ? notice.refusedForm.text : '';
   // prettier-ignore
-  const textarea = html`<textarea id="text-${id}" name="text" rows="2" dir="auto" maxlength="${MAX_COMMENT_LENGTH}">${text}</textarea>`;
+  const textarea = html`<textarea id="text-${id}" aria-labelledby="label-${id} heading-${id}" name="text" rows="2" dir="auto" maxlength="${MAX_COMMENT_LENGTH}">${text}</textarea>`;
   return html`<form method="post" action="${getGuestPagePath(token)}">
     <input type="hidden" name="versionId" value="${id}" />
     <input type="hidden" name="revision" value="${revision}" />
     <input type="hidden" name="commentId" value="${randomUUID()}" />
-    <label for="text-${id}">${i18n._('Your comment')}</label>
+    <label id="label-${id}" for="text-${id}">${i18n._('Your comment')}</label>
     ${textarea}
     <button class="button quiet" name="action" value="comment">${i18n._('Send comment')}</button>
     <div class="actions">
@@ -110,7 +110,7 @@ function renderVersion(context: PageContext, version: VersionInReview): Html {
   const ownComments = comments.filter((comment) => comment.versionId === version.id);
   return html`<article>
     <header>
-      <h2>
+      <h2 id="heading-${version.id}">
         ${destination !== 'custom' && DESTINATION_NAMES[destination]}
         <span class="muted"><bdi>${displayName}</bdi></span>
       </h2>

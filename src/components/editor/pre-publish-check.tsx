@@ -10,6 +10,7 @@ import { useTheme } from '@/theme/theme';
 
 import type { EditorSession } from './editor-session';
 import { type Fix, FIX_BY_FINDING, FIX_LABELS } from './finding-fixes';
+import { useIsCompact } from './use-is-compact';
 
 export type FixHandlers = Record<Fix, (finding: Finding) => void>;
 
@@ -22,7 +23,7 @@ function FindingRow({ finding, fixHandlers }: { finding: Finding; fixHandlers?: 
   const message = t(findingMessages[finding.code](finding.limit ?? 0));
   const fixLabel = t(FIX_LABELS[fix]);
   return (
-    <View className="min-h-9 flex-row items-center gap-2">
+    <View className="min-h-11 flex-row items-center gap-2">
       <Icon name={isError ? 'alert-circle-outline' : 'warning-outline'} size={18} color={color} />
       <Text variant="label" weight="medium" color={color} className="flex-1">
         {message}
@@ -41,6 +42,28 @@ function FindingRow({ finding, fixHandlers }: { finding: Finding; fixHandlers?: 
   );
 }
 
+const TEXT_FIXES: Fix[] = ['editText', 'editTitle', 'replaceBrackets'];
+
+function CheckSummary({ findings }: { findings: Finding[] }) {
+  const { t } = useLingui();
+  const hasTextFinding = findings.some(({ code }) => TEXT_FIXES.includes(FIX_BY_FINDING[code]));
+  const hasMediaFinding = findings.some(
+    ({ code, assetIds }) => assetIds.length > 0 || code === 'media_required',
+  );
+  return (
+    <View
+      className={mergeClasses(
+        'flex-row items-center gap-3 pt-2.5',
+        findings.length === 0 && 'pb-2.5',
+      )}
+    >
+      <Text role="heading" variant="section" className="flex-1">{t`Pre-publish check`}</Text>
+      {!hasTextFinding && <IconLabel icon="checkmark" color="success" label={t`Text`} />}
+      {!hasMediaFinding && <IconLabel icon="checkmark" color="success" label={t`Media`} />}
+    </View>
+  );
+}
+
 interface PrePublishCheckProps {
   session: EditorSession;
   /** Absent while the content is read-only; the check then shows only if it found something. */
@@ -53,30 +76,20 @@ export function PrePublishCheck({
 }: PrePublishCheckProps) {
   const { t } = useLingui();
   const { isManga } = useTheme();
+  const isCompact = useIsCompact();
   const findings = validator.validate(useStore(draft.store, (state) => state.content));
-  if (!fixHandlers && findings.length === 0) return null;
+  if (findings.length === 0 && (isCompact || !fixHandlers)) return null;
 
-  const isClearOf = (...fixes: Fix[]) =>
-    !findings.some(({ code }) => fixes.includes(FIX_BY_FINDING[code]));
   return (
     <View
       testID="pre-publish-check"
-      className={mergeClasses(
-        isManga ? 'mx-3 mb-2 border-[3px] border-text px-3' : 'border-t border-border px-4',
-        findings.length > 0 ? 'pb-1 pt-2.5' : 'py-2.5',
-      )}
+      className={
+        isManga ? 'mx-3 mb-2 border-[3px] border-text px-3' : 'border-t border-border px-4'
+      }
     >
-      <View className="flex-row flex-wrap items-center gap-x-3">
-        <Text role="heading" variant="section" className="grow">{t`Pre-publish check`}</Text>
-        {isClearOf('editText', 'editTitle', 'replaceBrackets') && (
-          <IconLabel icon="checkmark" color="success" label={t`Text`} />
-        )}
-        {findings.every(
-          ({ code, assetIds }) => assetIds.length === 0 && code !== 'media_required',
-        ) && <IconLabel icon="checkmark" color="success" label={t`Media`} />}
-      </View>
+      {!isCompact && <CheckSummary findings={findings} />}
       <ScrollView
-        className="max-h-24 grow-0"
+        className={isCompact ? 'max-h-12 grow-0' : 'max-h-28 grow-0'}
         keyboardShouldPersistTaps="handled"
         aria-live="polite"
       >

@@ -39,6 +39,7 @@ import { ScheduleFooter } from './schedule-footer';
 import { SubmitButton } from './submit-button';
 import { useDraft } from './use-draft';
 import { useEditLock } from './use-edit-lock';
+import { useIsCompact } from './use-is-compact';
 import { useStatusRefetch } from './use-status-refetch';
 import { useValidator } from './use-validator';
 import { useVersionActions } from './use-version-actions';
@@ -55,6 +56,7 @@ export function VersionEditor({ version, connection, tab, onTabChange }: Version
   const isOnline = useIsOnline();
   const queryClient = useQueryClient();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isCompact = useIsCompact();
   const campaign = useCampaignQuery(version.campaignId).data;
   const history = useVersionHistoryQuery(version.id).data;
   const commentCount = useCommentsQuery(version.id).data?.length;
@@ -78,7 +80,7 @@ export function VersionEditor({ version, connection, tab, onTabChange }: Version
   const tabs: Tab<EditorTab>[] = [
     { key: 'write', label: editLock.isEditing ? t`Write` : readLabel },
     { key: 'preview', label: t`Preview` },
-    { key: 'comments', label: t`Comments`, count: isManga ? 0 : commentCount },
+    { key: 'comments', label: t`Comments`, count: commentCount },
   ];
 
   const refresh = () => queryClient.refetchQueries({ type: 'active' });
@@ -144,7 +146,7 @@ export function VersionEditor({ version, connection, tab, onTabChange }: Version
         }
       />
       <View className={isManga ? 'gap-1 px-3 py-1' : 'gap-1 px-4 pt-2'}>
-        <StageBar status={version.status} />
+        {!isCompact && <StageBar status={version.status} />}
         {!isOnline && <UnsentBadge id={version.id} className="self-start" />}
       </View>
       <TopTabs tabs={tabs} value={tab} onChange={showTab} />

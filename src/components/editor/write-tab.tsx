@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { Pressable, type TextInput, View } from 'react-native';
+import { Pressable, ScrollView, type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { BrandKitSheet } from '@/components/brands/brand-kit-sheet';
@@ -122,35 +122,41 @@ export function WriteTab({
             : 'border-t border-border pe-4 ps-1.5',
         )}
       >
-        {validator.rules.media.maxAssetCount > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          className="flex-1"
+        >
+          {validator.rules.media.maxAssetCount > 0 && (
+            <IconButton
+              icon="images-outline"
+              color={toolColor}
+              accessibilityLabel={t`Add media`}
+              onPress={() => openSheet('media')}
+            />
+          )}
           <IconButton
-            icon="images-outline"
+            icon="link-outline"
             color={toolColor}
-            accessibilityLabel={t`Add media`}
-            onPress={() => openSheet('media')}
+            accessibilityLabel={t`Add link`}
+            onPress={() => openSheet('link')}
           />
-        )}
-        <IconButton
-          icon="link-outline"
-          color={toolColor}
-          accessibilityLabel={t`Add link`}
-          onPress={() => openSheet('link')}
-        />
-        <IconButton
-          icon="pricetag-outline"
-          color={toolColor}
-          accessibilityLabel={t`Brand kit`}
-          onPress={() => openSheet('brand')}
-        />
-        {version.status !== 'failed' && (
           <IconButton
-            icon={version.scheduledAt ? 'time' : 'time-outline'}
+            icon="pricetag-outline"
             color={toolColor}
-            accessibilityLabel={t`Planned time`}
-            onPress={onPlanTime}
+            accessibilityLabel={t`Brand kit`}
+            onPress={() => openSheet('brand')}
           />
-        )}
-        <View className="flex-1" />
+          {version.status !== 'failed' && (
+            <IconButton
+              icon={version.scheduledAt ? 'time' : 'time-outline'}
+              color={toolColor}
+              accessibilityLabel={t`Planned time`}
+              onPress={onPlanTime}
+            />
+          )}
+        </ScrollView>
         <CharacterCounter draft={draft} rules={validator.rules} />
       </View>
       <AssetPickerSheet {...getSheetProps('media')} attachedIds={assetIds} onInsert={insert} />

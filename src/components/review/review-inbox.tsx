@@ -12,11 +12,11 @@ import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { ReviewRow } from './review-row';
 import { useBulkApproval } from './use-bulk-approval';
 
-type InboxItem = VersionSummary | { id: string; title: string; detail: ReactNode };
+type InboxItem = VersionSummary | { id: string; sectionTitle: string; detail: ReactNode };
 
 function createSection(title: string, versions: VersionSummary[], action?: ReactNode): InboxItem[] {
   if (versions.length === 0) return [];
-  return [{ id: title, title, detail: action ?? versions.length }, ...versions];
+  return [{ id: title, sectionTitle: title, detail: action ?? versions.length }, ...versions];
 }
 
 export function ReviewInbox(filter: VersionFilter) {
@@ -55,7 +55,8 @@ export function ReviewInbox(filter: VersionFilter) {
   ];
 
   function renderItem(item: InboxItem) {
-    if ('title' in item) return <SectionHeader title={item.title} detail={item.detail} />;
+    if ('sectionTitle' in item)
+      return <SectionHeader title={item.sectionTitle} detail={item.detail} />;
     const toggle = canDecide(item, actor) ? () => bulkApproval.toggleVersion(item) : undefined;
     return isSelecting && toggle ? (
       <ReviewRow version={item} isSelected={bulkApproval.isSelected(item)} onPress={toggle} />
@@ -79,7 +80,7 @@ export function ReviewInbox(filter: VersionFilter) {
         }
         items={items}
         getKey={(item) => item.id}
-        getItemType={(item) => ('title' in item ? 'header' : 'row')}
+        getItemType={(item) => ('sectionTitle' in item ? 'header' : 'row')}
         renderItem={renderItem}
         onRefresh={() => Promise.all([inReviewQuery.refetch(), returnedQuery.refetch()])}
         empty={
