@@ -1,11 +1,12 @@
 import { type Instant, SECOND_MS } from '@yonkoma/domain/common/instants';
 import { setLiveness } from '@yonkoma/domain/jobs/attempts';
 import type { PublishJob } from '@yonkoma/domain/jobs/schemas';
-import { sql, type Updateable } from 'kysely';
+import type { Updateable } from 'kysely';
 
 import type { Dependencies } from '../dependencies';
 import type { Attempt, Checkpoint } from '../publishers/publisher';
 import { type Claim, updateClaimedJob } from './claims';
+import { IS_NOT_PAUSED } from './repository';
 import type { JobTables } from './tables';
 
 const PROGRESS_WRITE_INTERVAL_MS = 500;
@@ -69,9 +70,7 @@ export function createAttemptRecorder(
         pendingCheckpoint: checkpointIfSent,
         hasUnsentParts: checkpointIfSent !== null,
       })
-      .where(
-        sql<boolean>`(select "pausedAt" is null from workspaces where id = ${job.workspaceId})`,
-      )
+      .where(IS_NOT_PAUSED)
       .executeTakeFirstOrThrow();
     if (numUpdatedRows === 0n) throw new SendRefusedError(job.id);
     return performance.now() - startTime < MAX_SEND_RECORD_AGE_MS ? sendAt : null;

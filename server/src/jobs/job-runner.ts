@@ -67,7 +67,7 @@ export class JobRunner {
 
   /** Ends the claims of dead workers, and those of this worker whose outcome was not stored. */
   async recoverJobs(): Promise<void> {
-    const { database, clock } = this.dependencies;
+    const { database, clock, logger } = this.dependencies;
     const claims = await database
       .selectFrom('publish_jobs')
       .select(['versionId', 'claimId'])
@@ -80,7 +80,7 @@ export class JobRunner {
         state.job.receipt
           ? succeedAttempt(state, state.job.receipt, clock.now())
           : interruptAttempt(state, state.job.lastSendAt, clock.now()),
-      );
+      ).catch((error: unknown) => logger.error({ err: error, versionId }, 'job was not recovered'));
     }
   }
 

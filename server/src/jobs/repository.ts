@@ -65,11 +65,12 @@ export function selectDueJobs(database: Database, now: Instant) {
     .where('runAt', '<=', now);
 }
 
-/** Due jobs outside paused workspaces. */
+/** A subquery and no join, so that the planner cannot start from all of a workspace's jobs. */
+export const IS_NOT_PAUSED = sql<boolean>`(
+  select "pausedAt" is null from workspaces where id = publish_jobs."workspaceId")`;
+
 export function selectRunnableJobs(database: Database, now: Instant) {
-  return selectDueJobs(database, now)
-    .innerJoin('workspaces', 'workspaces.id', 'publish_jobs.workspaceId')
-    .where('workspaces.pausedAt', 'is', null);
+  return selectDueJobs(database, now).where(IS_NOT_PAUSED);
 }
 
 export function countJobs(

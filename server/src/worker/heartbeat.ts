@@ -6,7 +6,8 @@ import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import type { Dependencies } from '../dependencies';
 
-const HEARTBEAT_INTERVAL_MS = 3 * SECOND_MS;
+const HEARTBEAT_INTERVAL_MS = 2 * SECOND_MS;
+const OUTAGE_THRESHOLD_MS = 20 * SECOND_MS;
 
 /** A worker that is silent for this long counts as dead. */
 const SILENCE_LIMIT = sql`interval '30 seconds'`;
@@ -37,25 +38,34 @@ async function removeSilentWorkers(database: Database): Promise<void> {
   `.execute(database);
 }
 
-/** Reports that this worker is alive and recovers after those that are not, until `signal` aborts. */
+/**
+ * Reports that this worker is alive and recovers after those that are not, until `signal` aborts.
+ * The two run apart, so that a long recovery cannot make this worker look dead.
+ */
 export async function runHeartbeat(
   { database, logger }: Pick<Dependencies, 'database' | 'logger'>,
   worker: WorkerIdentity,
   recoverJobs: () => Promise<void>,
   signal: AbortSignal,
 ): Promise<void> {
-  let isAfterOutage = false;
-  while (!signal.aborted) {
-    try {
-      await recordHeartbeat(database, worker);
-      // A database outage silences every worker, so the others get one interval to report again.
-      if (!isAfterOutage) await removeSilentWorkers(database);
-      isAfterOutage = false;
-      await recoverJobs();
-    } catch (error) {
-      isAfterOutage = true;
-      logger.error({ err: error, workerId: worker.id }, 'heartbeat failed');
+  async function repeatAction(action: () => Promise<void>, failureMessage: string): Promise<void> {
+    while (!signal.aborted) {
+      await action().catch((error: unknown) => logger.error({ err: error }, failureMessage));
+      await setTimeout(HEARTBEAT_INTERVAL_MS, undefined, { signal }).catch(() => {});
     }
-    await setTimeout(HEARTBEAT_INTERVAL_MS, undefined, { signal }).catch(() => {});
   }
+
+  let lastBeatTime = performance.now();
+  async function sendHeartbeat(): Promise<void> {
+    await recordHeartbeat(database, worker);
+    // A database outage silences every worker, so after one the others get time to report again.
+    const isAfterOutage = performance.now() - lastBeatTime > OUTAGE_THRESHOLD_MS;
+    lastBeatTime = performance.now();
+    if (!isAfterOutage) await removeSilentWorkers(database);
+  }
+
+  await Promise.all([
+    repeatAction(sendHeartbeat, 'heartbeat failed'),
+    repeatAction(recoverJobs, 'job recovery failed'),
+  ]);
 }

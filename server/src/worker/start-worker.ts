@@ -88,7 +88,7 @@ export async function startWorker(dependencies: Dependencies): Promise<Worker> {
       crontab: '',
       noHandleSignals: true,
       logger: new Logger(
-        () => (level, message) => logger[level === 'error' ? 'error' : 'debug'](message),
+        () => (level, message) => logger[String(level) === 'error' ? 'error' : 'debug'](message),
       ),
       preset: {
         worker: {

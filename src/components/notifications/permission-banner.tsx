@@ -9,14 +9,14 @@ import { PushPrompt } from './push-prompt';
 /** Asks for the phone's permission or, after a refusal, leads to the phone's settings. */
 export function PermissionBanner() {
   const { t } = useLingui();
-  const { openSettings } = useDeviceServices();
+  const services = useDeviceServices();
   if (useNotificationPermissionQuery().data !== 'denied') return <PushPrompt />;
   return (
     <Banner
       tone="warning"
       icon="notifications-off-outline"
       message={t`Notifications are off on this phone.`}
-      action={{ label: t`Open settings`, onPress: () => void openSettings() }}
+      action={{ label: t`Open settings`, onPress: () => void services.openSettings() }}
     />
   );
 }

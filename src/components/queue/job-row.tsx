@@ -22,7 +22,7 @@ const THUMBNAIL_SIZE = 42;
 /** The time of the job, above its progress, its countdown or the link to its post. */
 function JobTiming({ job }: { job: JobSummary }) {
   const { t } = useLingui();
-  const { openUrl } = useDeviceServices();
+  const services = useDeviceServices();
   const { formatTime, formatRelative, isToday } = useDateFormat();
   const { formatPercent } = useNumberFormat();
   const { state, attempts, runAt, progress, publishedUrl } = job;
@@ -42,7 +42,7 @@ function JobTiming({ job }: { job: JobSummary }) {
           role="link"
           accessibilityLabel={t`View post`}
           hitSlop={13}
-          onPress={() => void openUrl(publishedUrl)}
+          onPress={() => void services.openUrl(publishedUrl)}
         >
           <Text variant="meta" weight="semibold" color="accentText" align="end">
             {t`View post`}

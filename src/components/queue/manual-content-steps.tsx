@@ -5,11 +5,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { MediaGrid } from '@/components/media/media-grid';
-import { IconButton, Panel, Text } from '@/components/ui';
+import { IconButton, Panel, showToast, Text } from '@/components/ui';
 import { useDeviceServices } from '@/contexts/device-services';
 import { useAssetsByIdsQuery } from '@/hooks/query/assets';
 import { useCopyText } from '@/hooks/use-copy-text';
 import { useShareAsset } from '@/hooks/use-share-asset';
+import { getErrorMessage } from '@/i18n/errors';
 
 import { ManualStep } from './manual-step';
 
@@ -60,7 +61,7 @@ export function CopyTextStep({ version: { title, text } }: { version: Version })
 /** A phone shares either text or one file, so the files go one by one and the text is copied. */
 export function ShareStep({ version: { text, assetIds, altTexts } }: { version: Version }) {
   const { t } = useLingui();
-  const { copyText, shareText } = useDeviceServices();
+  const services = useDeviceServices();
   const assetsQuery = useAssetsByIdsQuery(assetIds);
   const shareAsset = useShareAsset();
   const [shareCount, setShareCount] = useState(0);
@@ -71,8 +72,8 @@ export function ShareStep({ version: { text, assetIds, altTexts } }: { version: 
 
   async function share(): Promise<void> {
     const asset = assets[assetIndex];
-    if (!asset) return shareText(text);
-    await copyText(text);
+    if (!asset) return services.shareText(text);
+    await services.copyText(text);
     shareAsset.mutate(asset, { onSuccess: () => setShareCount(shareCount + 1) });
   }
 
@@ -84,7 +85,8 @@ export function ShareStep({ version: { text, assetIds, altTexts } }: { version: 
         label: assetIndex > 0 ? t`Share ${assetNumber} of ${assetCount}` : t`Share to app`,
         icon: 'share-outline',
         isLoading: shareAsset.isPending || (assetIds.length > 0 && assetsQuery.isPending),
-        onPress: () => void share(),
+        onPress: () =>
+          void share().catch((error) => showToast(getErrorMessage(error), { tone: 'danger' })),
       }}
     >
       {assetIds.length > 0 && <MediaGrid assetIds={assetIds} altTexts={altTexts} />}

@@ -57,7 +57,7 @@ interface ManualPublishSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'>
 /** The form lives outside the sheet, so a typed link is still there when it is opened again. */
 export function ManualPublishSheet({ job, isOpen, onClose }: ManualPublishSheetProps) {
   const { t } = useLingui();
-  const { pasteText } = useDeviceServices();
+  const services = useDeviceServices();
   const offlineReason = useOfflineReason();
   const versionQuery = useVersionQuery(job.versionId);
   const { control, handleSubmit, setValue } = useForm({
@@ -72,7 +72,8 @@ export function ManualPublishSheet({ job, isOpen, onClose }: ManualPublishSheetP
   const submit = handleSubmit(({ postUrl }) =>
     complete.mutate({ id: job.id, postUrl: postUrl || null }),
   );
-  const paste = async () => setValue('postUrl', await pasteText(), { shouldValidate: true });
+  const paste = async () =>
+    setValue('postUrl', await services.pasteText(), { shouldValidate: true });
 
   return (
     <Sheet

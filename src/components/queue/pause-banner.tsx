@@ -44,7 +44,7 @@ export function PauseBanner() {
         {...overdueSheet.sheetProps}
         title={
           count > 0 && count < MAX_BADGE_COUNT
-            ? t`${plural(count, { one: '# post is overdue', other: '# posts are overdue' })}`
+            ? plural(count, { one: '# post is overdue', other: '# posts are overdue' })
             : t`Overdue posts`
         }
         items={[

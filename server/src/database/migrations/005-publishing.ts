@@ -27,7 +27,8 @@ export const publishingMigration = `
   create index on publish_jobs ("workspaceId", "runAt", id) where state in ('failed', 'awaiting_manual');
   create index on publish_jobs ("workspaceId", "runAt", id) where state in ('queued', 'uploading', 'posting');
   create index on publish_jobs ("connectionId", "runAt", id) where state = 'queued';
-  create index on publish_jobs ("runAt") where state = 'queued';
+  -- With statistics from before a burst, the planner may pick this index for one connection's jobs.
+  create index on publish_jobs ("runAt", "connectionId") where state = 'queued';
   create index on publish_jobs ("workerId") where "workerId" is not null;
 
   create table workers (
