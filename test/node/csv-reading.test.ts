@@ -116,6 +116,7 @@ test.each([
   ['invalid_link', 'Hello,latte.jpg,'],
   ['empty_post', ',,2027-03-15 09:30'],
   ['extra_cells', 'Hello,,2027-03-15 09:30,world'],
+  ['cell_too_long', `Hello,${'https://media.example/a.jpg '.repeat(36)},`],
   ['cell_too_long', `${'x'.repeat(100_001)},,`],
 ])('a row with the problem %s is reported by its spreadsheet row', (code, row) => {
   const posts = read(`Text,Image URL,Posting Time\n"Two\nlines",,\n\n${row}`);
