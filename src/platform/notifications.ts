@@ -1,3 +1,4 @@
+import { ANDROID_CHANNEL_ID } from '@yonkoma/domain/notifications/schemas';
 import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -5,9 +6,6 @@ import { Platform } from 'react-native';
 import { createSerialQueue } from '@/lib/serial-queue';
 
 import type { NotificationService, PermissionStatus, PushToken } from './device-services';
-
-/** The server names this channel in each Android push. */
-const CHANNEL_ID = 'default';
 
 // Without a handler, a notification that arrives while the app is open is not shown.
 Notifications.setNotificationHandler({
@@ -22,7 +20,7 @@ Notifications.setNotificationHandler({
 /** Android 13 and later show no permission prompt until the app has a channel. */
 async function createChannel(name: string): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
     name,
     importance: Notifications.AndroidImportance.HIGH,
   });
@@ -71,7 +69,7 @@ export const notifications: NotificationService = {
           trigger: {
             type: Notifications.SchedulableTriggerInputTypes.DATE,
             date: new Date(at),
-            channelId: CHANNEL_ID,
+            channelId: ANDROID_CHANNEL_ID,
           },
         });
       }

@@ -78,8 +78,9 @@ describe('the cache', () => {
   });
 
   test('answers a read that times out, and goes offline', async () => {
-    await openDraft({ timeoutMs: 2_000 });
     phone.proxy.mode = 'hang';
+    await phone.restart({ timeoutMs: 100 });
+    await phone.readVersion(draft.id);
     expect(await phone.readVersion(draft.id)).toEqual(draft);
     expect(phone.getStatus().isOnline).toBe(false);
   });
@@ -263,6 +264,19 @@ describe('device storage', () => {
     await expect(phone.saveText(draft, 'Only in memory')).rejects.toThrow(StorageWriteError);
     await phone.reconnect();
     expect(await listServerTexts(team, draft.id)).toEqual(['Only in memory']);
+  });
+
+  test('that was full keeps the text of the second try at a new idea', async () => {
+    const params = { id: team.workspaceId };
+    const id = crypto.randomUUID();
+    phone.disconnect();
+    phone.services.storage.isFull = true;
+    const firstTry = phone.client.campaigns.create({ params, body: { id, name: 'First' } });
+    await expect(firstTry).rejects.toThrow(StorageWriteError);
+    phone.services.storage.isFull = false;
+    await phone.client.campaigns.create({ params, body: { id, name: 'Second' } });
+    await phone.reconnect();
+    expect(await listCampaignNames(team.owner.client)).toEqual(['Second', 'Winter Ember launch']);
   });
 
   test('with a corrupt entry reports it, keeps it and sends the rest', async () => {

@@ -8,7 +8,7 @@ import { createFakeDeviceServices } from '../fakes/fake-device-services';
 import { startFaultyProxy } from './faulty-proxy';
 
 /** The app's data layer for one signed-in user, without screens, behind a faulty proxy. */
-export async function startPhone(server, user, { clockErrorMs = 0, timeoutMs = 60_000 } = {}) {
+export async function startPhone(server, user, { clockErrorMs = 0 } = {}) {
   const proxy = await startFaultyProxy(server.url);
   const clock = { now: () => addMilliseconds(server.clock.now(), clockErrorMs) };
   const services = createFakeDeviceServices({ clock });
@@ -27,7 +27,7 @@ export async function startPhone(server, user, { clockErrorMs = 0, timeoutMs = 6
       return runtime.offline;
     },
     getStatus: () => runtime.offline.store.getState(),
-    async restart() {
+    async restart({ timeoutMs = 60_000 } = {}) {
       stopRuntime();
       let isRunning = true;
       const getToken = () => (isRunning ? phone.token : null);

@@ -123,7 +123,10 @@ export class Outbox {
 
   async retry(sequence: number): Promise<void> {
     const slots = this.slots.filter(({ entry }) => entry.sequence === sequence);
-    for (const slot of slots) slot.entry = { ...slot.entry, rejectionCode: null };
+    for (const slot of slots) {
+      slot.entry = { ...slot.entry, rejectionCode: null };
+      slot.rejection = undefined;
+    }
     await this.store(slots);
     await this.flush();
   }
@@ -147,7 +150,11 @@ export class Outbox {
     const lastSlot = this.slots.findLast(
       ({ entry }) => isPending(entry) && getTargetId(entry) === getTargetId(change),
     );
-    if (lastSlot && newChange.kind !== 'update_version') return lastSlot;
+    if (lastSlot && newChange.kind !== 'update_version') {
+      // A repeated create, whose form may have changed after a write to storage failed.
+      if (!lastSlot.mayBeSent) lastSlot.entry = { ...lastSlot.entry, ...newChange };
+      return lastSlot;
+    }
     if (
       newChange.kind === 'update_version' &&
       lastSlot?.entry.kind === 'update_version' &&
