@@ -62,7 +62,8 @@ export function findLayoutProblems(): string[] {
   /** False when an opaque layer, such as a sticky header or a toast, lies between the two. */
   function areBothVisible(elements: Element[], { x, y, width, height }: DOMRect): boolean {
     const stack = document.elementsFromPoint(x + width / 2, y + height / 2);
-    const depths = elements.map((element) => stack.indexOf(element));
+    // Text that overflows its own box is not hit, so its nearest ancestor gives its depth.
+    const depths = elements.map((element) => stack.findIndex((layer) => layer.contains(element)));
     if (depths.includes(-1)) return false;
     return stack
       .slice(Math.min(...depths), Math.max(...depths))
@@ -85,8 +86,11 @@ export function findLayoutProblems(): string[] {
     }
   });
 
-  for (const control of root.querySelectorAll(CONTROLS)) {
-    const label = control.getAttribute('aria-label') ?? control.textContent;
+  for (const control of root.querySelectorAll<HTMLElement & { labels?: NodeList | null }>(
+    CONTROLS,
+  )) {
+    const label =
+      control.getAttribute('aria-label') ?? control.labels?.[0]?.textContent ?? control.textContent;
     if (isExposed(control) && !/[\p{L}\p{N}]/u.test(label))
       problems.add(`unlabelled control: ${control.outerHTML.slice(0, 120)}`);
   }
