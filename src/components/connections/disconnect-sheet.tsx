@@ -40,7 +40,10 @@ function AffectedVersions({ items, totalCount }: ScheduledVersions) {
       <Banner
         tone="warning"
         icon="warning-outline"
-        message={t`${plural(totalCount, { one: '# scheduled post will fail unless you reconnect.', other: '# scheduled posts will fail unless you reconnect.' })}`}
+        message={plural(totalCount, {
+          one: '# scheduled post will fail unless you reconnect.',
+          other: '# scheduled posts will fail unless you reconnect.',
+        })}
       />
       {items.map(({ id, campaignName, scheduledAt, coverAssetId }) => (
         <Row
@@ -50,7 +53,7 @@ function AffectedVersions({ items, totalCount }: ScheduledVersions) {
           leading={<AssetThumbnail assetId={coverAssetId} size={40} />}
         />
       ))}
-      {count > 0 && <Note text={t`${plural(count, { one: 'And # more', other: 'And # more' })}`} />}
+      {count > 0 && <Note text={plural(count, { one: 'And # more', other: 'And # more' })} />}
     </>
   );
 }

@@ -25,6 +25,6 @@ export function useRetryOffer(connectionId: string): () => Promise<void> {
     const result = await retry.mutateAsync(connectionId).catch(() => null);
     if (!result) return;
     const count = result.retriedCount;
-    showToast(t`${plural(count, { one: 'Retrying # post', other: 'Retrying # posts' })}`);
+    showToast(plural(count, { one: 'Retrying # post', other: 'Retrying # posts' }));
   };
 }
