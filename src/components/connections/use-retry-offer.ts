@@ -9,10 +9,12 @@ import { useJobsQuery } from '@/hooks/query/jobs';
 export function useRetryOffer(connectionId: string): () => Promise<void> {
   const { t } = useLingui();
   const confirm = useConfirm();
-  const jobs = useJobsQuery('needs_user', connectionId).data;
+  const jobsQuery = useJobsQuery('needs_user', connectionId);
   const retry = useRetryAfterReconnectMutation();
 
   return async () => {
+    // A post can fail while the owner is signing in.
+    const { data: jobs } = await jobsQuery.refetch();
     if (!jobs?.some(({ error }) => error === 'reconnect_required')) return;
     const isConfirmed = await confirm({
       title: t`Retry the posts that failed?`,
