@@ -30,11 +30,16 @@ const openAsset =
   (file: AssetKey): Step =>
   ({ navigate, sample }) =>
     navigate('AssetDetail', { assetId: sample.assetIds[file] });
-const openDraft: Step = async ({ navigate, findVersionId }) =>
-  navigate('VersionEditor', { versionId: await findVersionId('Winter Ember launch', 'draft') });
+const openDraft: Step = async (context) =>
+  context.navigate('VersionEditor', {
+    versionId: await context.findVersionId('Winter Ember launch', 'draft'),
+  });
 
-const pickPhoto: Step = async ({ page, press }) => {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press('Upload')]);
+const pickPhoto: Step = async (context) => {
+  const [chooser] = await Promise.all([
+    context.page.waitForEvent('filechooser'),
+    context.press('Upload'),
+  ]);
   await chooser.setFiles(SAMPLE_PHOTO);
 };
 
@@ -53,7 +58,7 @@ export const scenes: Scene[] = [
   { name: 'library-empty', session: 'demo', open: openLibrary },
   { name: 'library-loading', intercept: [ASSET_LIST, 'loading'], open: openLibrary },
   { name: 'library-error', intercept: [ASSET_LIST, 'internal_error'], open: openLibrary },
-  { name: 'library-offline', open: runSteps(openLibrary, ({ goOffline }) => goOffline()) },
+  { name: 'library-offline', open: runSteps(openLibrary, (context) => context.goOffline()) },
   {
     name: 'library-no-match',
     open: runSteps(openLibrary, 'Search', ({ fill }) => fill('Search the Library', 'summer')),

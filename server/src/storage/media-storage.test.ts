@@ -11,11 +11,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createMediaStorage } from './create-media-storage';
 import { createS3Client } from './s3-storage';
 
-const {
-  TEST_S3_ENDPOINT,
-  TEST_S3_ACCESS_KEY_ID = 'yonkoma',
-  TEST_S3_SECRET_ACCESS_KEY = 'yonkoma-secret',
-} = process.env;
+const TEST_S3_ENDPOINT = process.env.TEST_S3_ENDPOINT;
 /** More than two parts of an S3 multipart upload. */
 const LARGE_FILE_BYTES = 11 * 1024 * 1024;
 
@@ -32,8 +28,8 @@ async function openBucket() {
     bucket: `test-${randomUUID()}`,
     region: 'us-east-1',
     endpoint: TEST_S3_ENDPOINT,
-    accessKeyId: TEST_S3_ACCESS_KEY_ID,
-    secretAccessKey: TEST_S3_SECRET_ACCESS_KEY,
+    accessKeyId: process.env.TEST_S3_ACCESS_KEY_ID ?? 'yonkoma',
+    secretAccessKey: process.env.TEST_S3_SECRET_ACCESS_KEY ?? 'yonkoma-secret',
   };
   const client = createS3Client(s3);
   await client.send(new CreateBucketCommand({ Bucket: s3.bucket }));

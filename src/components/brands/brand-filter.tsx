@@ -24,7 +24,7 @@ export function BrandFilter({ brandId, onChange, end }: BrandFilterProps) {
     if (isBrandDeleted) onChange(undefined);
   }, [isBrandDeleted, onChange]);
 
-  if (!end && !brands?.length) return null;
+  if (!brands?.length) return end ? <ChipRow>{end}</ChipRow> : null;
   return (
     <ChipRow end={end}>
       <Chip
@@ -33,7 +33,7 @@ export function BrandFilter({ brandId, onChange, end }: BrandFilterProps) {
         isSelected={brandId === undefined}
         onPress={() => onChange(undefined)}
       />
-      {brands?.map((brand) => (
+      {brands.map((brand) => (
         <Chip
           key={brand.id}
           label={brand.name}

@@ -11,6 +11,7 @@ import {
   Button,
   Footer,
   FormTextField,
+  mergeClasses,
   Row,
   ScrollArea,
   Section,
@@ -23,6 +24,7 @@ import { useDeleteAssetMutation, useUpdateAssetMutation } from '@/hooks/mutation
 import { useNow } from '@/hooks/use-now';
 import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
+import { useTheme } from '@/theme/theme';
 
 import { AssetFacts } from './asset-facts';
 import { AssetNotice } from './asset-notice';
@@ -40,6 +42,7 @@ export function AssetDetail({
   onRefresh: () => Promise<unknown>;
 }) {
   const { t } = useLingui();
+  const { isManga } = useTheme();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const now = useNow();
@@ -81,7 +84,7 @@ export function AssetDetail({
   return (
     <>
       <ScrollArea onRefresh={onRefresh}>
-        <View className="gap-4 p-4">
+        <View className={mergeClasses('gap-4 py-4', isManga ? 'px-3' : 'px-4')}>
           <AssetPreview asset={asset} now={now} />
           <AssetNotice asset={asset} now={now} />
           {canEdit ? (

@@ -48,7 +48,7 @@ function AttachmentTile({
         <MediaFrame className="size-28">
           <AttachedCover assetId={assetId} now={now} />
           <View className="absolute inset-1.5 items-start justify-between">
-            <View>
+            <View className="pe-7">
               {altText !== undefined && (altText !== '' || onRemove) && (
                 <Badge
                   tone="overlay"

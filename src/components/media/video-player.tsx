@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect } from 'react';
 
 import { EmptyState } from '@/components/ui';
 import type { MediaSource } from '@/lib/api/media-client';
@@ -8,7 +9,8 @@ import type { MediaSource } from '@/lib/api/media-client';
 /** Starts when it mounts. The player reads the file in ranges, so it can seek without downloading it. */
 export function VideoPlayer({ source }: { source: MediaSource }) {
   const { t } = useLingui();
-  const player = useVideoPlayer(source, (newPlayer) => newPlayer.play());
+  const player = useVideoPlayer(source);
+  useEffect(() => player.play(), [player]);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   if (status === 'error') {
     return (
