@@ -76,8 +76,13 @@ export function createAttemptRecorder(
     return performance.now() - startTime < MAX_SEND_RECORD_AGE_MS ? sendAt : null;
   }
 
-  function writeProgress(): void {
+  function cancelProgressWrite(): void {
+    clearTimeout(progressTimer);
     progressTimer = undefined;
+  }
+
+  function writeProgress(): void {
+    cancelProgressWrite();
     writeJob(getProgress()).catch((error: unknown) =>
       logger.warn({ err: error, jobId: job.id }, 'progress could not be stored'),
     );
@@ -88,6 +93,8 @@ export function createAttemptRecorder(
       saveCheckpoint: (checkpoint) => writeJob({ checkpoint }),
 
       async beginSend(checkpointIfSent) {
+        // The record of the send stores the progress too.
+        cancelProgressWrite();
         pendingSendAt = null;
         while (pendingSendAt === null) {
           pendingSendAt = await limitDatabaseUse(() => recordSend(checkpointIfSent ?? null));
@@ -113,6 +120,6 @@ export function createAttemptRecorder(
     },
     getUnsettledSince: (isLastOutcomeUnknown) =>
       job.unsettledSince ?? (isLastOutcomeUnknown ? pendingSendAt : null),
-    close: () => clearTimeout(progressTimer),
+    close: cancelProgressWrite,
   };
 }
