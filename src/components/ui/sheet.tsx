@@ -33,7 +33,7 @@ import { useIsSheetCovered } from './sheet-host';
 import { COMPACT_FONT_SCALE, Text } from './text';
 
 const DISMISS_DISTANCE = 96;
-const TOP_GAP = 24;
+const TOP_GAP = 8;
 
 export interface SheetProps {
   isOpen: boolean;

@@ -77,7 +77,7 @@ function StageCounts({ counts, className }: { counts: StatusCounts; className?: 
   const { isManga } = useTheme();
   const stageCounts = countByStage(counts);
   return (
-    <View className={mergeClasses('flex-row', isManga ? 'gap-0' : 'gap-0.5', className)}>
+    <View className={mergeClasses('flex-row gap-0.5', className)}>
       {STAGES.map((stage) => {
         const isFilled = stageCounts[stage] > 0;
         const label = t(STAGE_LABELS[stage]);
@@ -123,7 +123,7 @@ function StageProgress({ status, className }: { status: VersionStatus; className
     <View
       accessible
       accessibilityLabel={t`Status: ${statusLabel}`}
-      className={mergeClasses('flex-row', !isManga && 'gap-0.5', className)}
+      className={mergeClasses('flex-row gap-0.5', className)}
     >
       {STAGES.map((stage, index) => {
         const isCurrent = index === currentIndex;
