@@ -12,7 +12,6 @@ import { commonErrorMessages, type ErrorMessages } from './common';
 import { connectionErrorMessages } from './connections';
 import { csvErrorMessages } from './csv';
 import { guestReviewErrorMessages } from './guest-reviews';
-import { jobErrorMessages } from './jobs';
 import { teamErrorMessages } from './team';
 import { versionErrorMessages } from './versions';
 
@@ -22,7 +21,6 @@ const errorMessages: ErrorMessages<typeof errorStatuses> = {
   ...teamErrorMessages,
   ...versionErrorMessages,
   ...connectionErrorMessages,
-  ...jobErrorMessages,
   ...assetErrorMessages,
   ...calendarErrorMessages,
   ...csvErrorMessages,
