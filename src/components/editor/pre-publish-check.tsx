@@ -74,7 +74,6 @@ export function PrePublishCheck({
   session: { draft, validator },
   fixHandlers,
 }: PrePublishCheckProps) {
-  const { t } = useLingui();
   const { isManga } = useTheme();
   const isCompact = useIsCompact();
   const findings = validator.validate(useStore(draft.store, (state) => state.content));
