@@ -120,6 +120,8 @@ export const scenes: Scene[] = [
   }),
   createScene('month-drag', async (context) => {
     await selectTomorrow(context);
+    // A drag locks scrolling, so the audit would report rows below the fold as clipped.
+    for (const label of ['Filters', 'Kitefoot', 'Done']) await context.press(label);
     await dragEntry(context, { x: 40, y: -130 });
   }),
   createScene('week-crowded', openCrowdedWeek),

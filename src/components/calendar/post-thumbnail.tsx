@@ -34,7 +34,7 @@ export function useDestination(connectionId: string): {
 /** A text-only post in miniature. It stands for a picture, so it does not follow the font scale. */
 export function ExcerptTile({ excerpt, height }: { excerpt: string; height: number }) {
   return (
-    <View aria-hidden className="overflow-hidden bg-surface p-1" style={{ height }}>
+    <View aria-hidden className="overflow-hidden bg-surface px-0.5 py-1" style={{ height }}>
       <Text
         weight="semibold"
         color="textSecondary"
