@@ -7,14 +7,17 @@ import type { VersionStatus } from '@yonkoma/domain/versions/schemas';
 import type { Stage } from '@yonkoma/domain/versions/stages';
 
 export const STATUS_LABELS: Record<VersionStatus, MessageDescriptor> = {
-  draft: msg`Draft`,
+  draft: msg({ message: 'Draft', comment: 'Noun: status of a version.' }),
   in_review: msg`In review`,
   changes_requested: msg`Changes requested`,
-  approved: msg`Approved`,
-  scheduled: msg`Scheduled`,
-  publishing: msg`Publishing`,
-  published: msg`Published`,
-  failed: msg`Failed`,
+  approved: msg({ message: 'Approved', comment: 'Status of a version.' }),
+  scheduled: msg({ message: 'Scheduled', comment: 'Status of a version.' }),
+  publishing: msg({
+    message: 'Publishing',
+    comment: 'Status of a version that is being posted now.',
+  }),
+  published: msg({ message: 'Published', comment: 'Status of a version.' }),
+  failed: msg({ message: 'Failed', comment: 'Status of a version that could not be posted.' }),
 };
 
 export const STAGE_LABELS: Record<Stage, MessageDescriptor> = {
