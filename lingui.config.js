@@ -5,7 +5,10 @@ module.exports = {
   sourceLocale: 'en',
   locales: fs.readdirSync(`${__dirname}/locale`),
   fallbackLocales: { default: 'en' },
-  format: formatter({ lineNumbers: false }),
+  // Without origins, moving a message to another file leaves the catalogs unchanged.
+  format: formatter({ origins: false }),
+  // The default sorts by `message`, which server messages lack: their id is their English text.
+  orderBy: 'messageId',
   catalogs: [
     {
       path: '<rootDir>/locale/{locale}/messages',
