@@ -50,7 +50,7 @@ function TabSlot({
       accessibilityLabel={label}
       aria-selected={isSelected}
       onPress={onPress}
-      className={mergeClasses('flex-1 items-center justify-center gap-0.5', isManga && 'px-0.5')}
+      className={mergeClasses('flex-1 items-center justify-center gap-0.5', isManga && 'px-1')}
     >
       {isManga && (
         <InkFrame
