@@ -66,7 +66,12 @@ function ThemeOption({
       <View className="grow flex-row items-center gap-2 px-3 py-2.5">
         <CheckMark isChecked={isSelected} />
         <View className="flex-1">
-          <Text variant="panelTitle" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          <Text
+            variant="panelTitle"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {label}
           </Text>
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
