@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
 import { createUploadAsset } from '@yonkoma/domain/assets/create';
@@ -7,6 +6,7 @@ import type { Asset, MediaProperties } from '@yonkoma/domain/assets/schemas';
 import type { Actor } from '@yonkoma/domain/common/permissions';
 
 import type { Dependencies } from '../dependencies';
+import type { FileContent } from '../storage/media-storage';
 import { createPoster, createThumbnail, normalizeImage } from './formats/image';
 import { readVideoProperties } from './formats/video';
 import { removeVideoLocation } from './formats/video-location';
@@ -23,7 +23,7 @@ import {
 interface PreparedMedia {
   properties: MediaProperties;
   thumbnail: Buffer;
-  readOriginal: () => Readable | Buffer;
+  readOriginal: () => FileContent;
 }
 
 async function prepareImage({ file }: ReceivedUpload): Promise<PreparedMedia> {
@@ -46,7 +46,7 @@ async function prepareVideo(upload: ReceivedUpload): Promise<PreparedMedia> {
     thumbnail: thumbnail
       ? await createThumbnail((await normalizeImage(thumbnail)).bytes)
       : await createPoster(properties.width, properties.height),
-    readOriginal: () => file.createReadStream({ start: 0 }),
+    readOriginal: () => ({ stream: file.createReadStream({ start: 0 }), sizeBytes }),
   };
 }
 

@@ -32,7 +32,9 @@ export function createDirectoryStorage(rootDirectory: string): MediaStorage {
       const partialPath = `${path}.${randomUUID()}.partial`;
       await mkdir(dirname(path), { recursive: true });
       try {
-        await writeFile(partialPath, content, { flush: true });
+        await writeFile(partialPath, 'stream' in content ? content.stream : content, {
+          flush: true,
+        });
         await rename(partialPath, path);
       } finally {
         await rm(partialPath, { force: true });

@@ -6,6 +6,8 @@ export interface ByteRange {
   end: number;
 }
 
+export type FileContent = Buffer | { stream: Readable; sizeBytes: number };
+
 export interface StoredFile {
   key: string;
   modifiedAt: Date;
@@ -14,7 +16,7 @@ export interface StoredFile {
 /** Holds uploaded files. A key is a path whose segments are separated by `/`. */
 export interface MediaStorage {
   /** The file appears under `key` whole or not at all. */
-  write(key: string, content: Readable | Buffer): Promise<void>;
+  write(key: string, content: FileContent): Promise<void>;
   /** Rejects when the file does not exist. */
   read(key: string, range?: ByteRange): Promise<Readable>;
   /** Returns null when the file does not exist. */

@@ -6,9 +6,9 @@ import {
   HeadObjectCommand,
   NotFound,
   paginateListObjectsV2,
+  PutObjectCommand,
   S3Client,
 } from '@aws-sdk/client-s3';
-import { Upload } from '@aws-sdk/lib-storage';
 
 import type { MediaStorage, StoredFile } from './media-storage';
 
@@ -23,14 +23,14 @@ export interface S3Settings {
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const SOCKET_TIMEOUT_MS = 60_000;
-/** Each part in flight holds 5 MB in memory. */
-const CONCURRENT_PART_COUNT = 2;
 
 export function createS3Client({ region, endpoint, accessKeyId, secretAccessKey }: S3Settings) {
   return new S3Client({
     region,
     endpoint,
     forcePathStyle: endpoint !== undefined,
+    // The default sends a stream in the aws-chunked encoding, which not every S3 server reads.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
     credentials: { accessKeyId, secretAccessKey },
     requestHandler: { connectionTimeout: CONNECTION_TIMEOUT_MS, socketTimeout: SOCKET_TIMEOUT_MS },
   });
@@ -49,9 +49,22 @@ export function createS3Storage(settings: S3Settings): MediaStorage {
   }
 
   return {
-    async write(Key, Body) {
-      const params = { Bucket, Key, Body };
-      await new Upload({ client, params, queueSize: CONCURRENT_PART_COUNT }).done();
+    // One streamed request, because the SDK's multipart upload buffers the file's parts in memory.
+    async write(Key, content) {
+      if (!('stream' in content)) {
+        await client.send(new PutObjectCommand({ Bucket, Key, Body: content }));
+        return;
+      }
+      // The SDK does not notice a body that fails, and would wait for the rest of it.
+      const controller = new AbortController();
+      content.stream.on('error', (error) => controller.abort(error));
+      const command = new PutObjectCommand({
+        Bucket,
+        Key,
+        Body: content.stream,
+        ContentLength: content.sizeBytes,
+      });
+      await client.send(command, { abortSignal: controller.signal });
     },
     async read(Key, range) {
       const Range = range && `bytes=${range.start}-${range.end}`;
