@@ -50,7 +50,8 @@ function DropLabel({ campaignName }: { campaignName: string }) {
         {target.isAllowed
           ? t({
               message: `Move ${campaignName} to`,
-              comment: 'The new date and time follow on the next line.',
+              comment:
+                'The new date and time follow on the next line. If the grammar forbids that, write “New time for …:”.',
             })
           : t`Choose a time at least 5 minutes from now.`}
       </Text>

@@ -33,7 +33,7 @@ const ROW_FILTERS = {
   problems: { label: msg`Problems`, matches: (row) => row.problem !== null },
   warnings: { label: msg`Warnings`, matches: (row) => row.warnings.length > 0 },
   duplicates: {
-    label: msg`Duplicates`,
+    label: msg({ message: 'Duplicates', comment: 'Noun: rows that were imported before.' }),
     matches: (row) => row.problem === null && row.draftCount === 0,
   },
 } satisfies Record<string, { label: MessageDescriptor; matches: (row: RowReport) => boolean }>;

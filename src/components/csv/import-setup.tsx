@@ -100,7 +100,9 @@ export function ImportSetup({ file, form, connections, onChangeFile }: ImportSet
       {connections.length === 0 ? (
         <NoConnections />
       ) : (
-        <Section title={t`Create drafts for`}>
+        <Section
+          title={t({ message: 'Create drafts for', comment: 'Heading of a list of connections.' })}
+        >
           {connections.map((connection) => {
             const isChosen = connectionIds.includes(connection.id);
             return (

@@ -52,7 +52,8 @@ function NetworkRow({ connectionId, totals }: NetworkResults) {
       ? siblings.find(({ id }) => id === connectionId)?.displayName
       : undefined;
   const values = METRIC_NAMES.map(
-    (metric) => `${t(METRIC_LABELS[metric])} ${totals[metric] ?? t`Not reported`}`,
+    (metric) =>
+      `${t(METRIC_LABELS[metric])} ${totals[metric] ?? t({ message: 'Not reported', comment: 'The network gives no such number.' })}`,
   );
   return (
     <View
@@ -104,7 +105,7 @@ export function NetworkTable({
     <Section isPadded>
       <View className="flex-row items-center">
         <Text role="heading" variant="section" color="textSecondary" className="flex-1">
-          {t`By network`}
+          {t({ message: 'By network', comment: 'Heading: results for each network.' })}
         </Text>
         {METRIC_NAMES.map((metric) => (
           <Cell key={metric} aria-hidden variant="caption" color="textTertiary">

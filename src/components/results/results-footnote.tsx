@@ -12,7 +12,8 @@ export function ResultsFootnote({ readAt }: { readAt: Instant | null }) {
   return (
     <Text variant="caption" color="textTertiary">
       {t`A dash means the network does not report that number.`}
-      {relativeTime && ` ${t`Updated ${relativeTime}.`}`}
+      {relativeTime &&
+        ` ${t({ message: `Updated ${relativeTime}.`, comment: 'The time is like “2 hours ago”.' })}`}
     </Text>
   );
 }

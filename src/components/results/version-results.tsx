@@ -18,7 +18,7 @@ function MissingResultsNote({ network }: Pick<Connection, 'network'>) {
   const { t } = useLingui();
   const isDemo = useIsDemo();
   function getReason(): string {
-    if (network === 'manual') return t`Results of a post by hand are typed in.`;
+    if (network === 'manual') return t`This was posted by hand, so you enter its results yourself.`;
     if (!reportsMetrics(network)) return t`This network doesn’t report results.`;
     return isDemo
       ? t`A simulated post has no results.`

@@ -97,7 +97,15 @@ export function ScheduleAllSheet({
   );
 
   return (
-    <Sheet title={t`Schedule all approved`} isOpen={isOpen} onClose={onClose} footer={footer}>
+    <Sheet
+      title={t({
+        message: 'Schedule all approved',
+        comment: 'All approved versions of a campaign.',
+      })}
+      isOpen={isOpen}
+      onClose={onClose}
+      footer={footer}
+    >
       <QueryBoundary query={previewQuery} skeleton={<SkeletonRows rowCount={3} />}>
         {(assignments) =>
           assignments.length === 0 ? (

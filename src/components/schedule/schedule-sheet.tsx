@@ -109,7 +109,14 @@ export function ScheduleSheet({ version, isOpen, onClose, onPlan }: ScheduleShee
         <Button label={t`Remove time`} variant="secondary" onPress={() => plan(null)} />
       )}
       <Button
-        label={isPlan ? t`Plan for ${time}` : t`Schedule for ${time}`}
+        label={
+          isPlan
+            ? t({
+                message: `Plan for ${time}`,
+                comment: 'Verb: note a time on a draft, which does not schedule it.',
+              })
+            : t({ message: `Schedule for ${time}`, comment: 'Verb.' })
+        }
         isDisabled={disabledReason !== undefined}
         isLoading={scheduleMutation.isPending}
         onPress={isPlan ? () => plan(scheduledAt) : schedule}

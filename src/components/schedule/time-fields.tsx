@@ -63,7 +63,7 @@ export function TimeFields({ value, today, onChange }: TimeFieldsProps) {
       </View>
       <Divider />
       <PickerRow
-        label={t`Time`}
+        label={t({ message: 'Time', comment: 'Time of day.' })}
         mode="time"
         value={value.time}
         onChange={(pickedTime) => onChange({ ...value, time: pickedTime })}
