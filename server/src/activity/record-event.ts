@@ -1,16 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
 import { createEvent, getHandledFields } from '@yonkoma/domain/activity/lifecycle';
-import type { NewActivityEvent } from '@yonkoma/domain/activity/schemas';
+import {
+  type ActivityEvent,
+  activityEventSchema,
+  type NewActivityEvent,
+} from '@yonkoma/domain/activity/schemas';
 import { sql } from 'kysely';
 
 import type { Transaction } from '../database/database';
+import { pickColumns, prepareQuery } from '../database/prepared';
 import { isNotifiedEventType, NOTIFY_TASK_NAME } from '../notifications/topics';
 import { enqueueTask } from '../worker/tasks';
 import { IS_UNHANDLED_FAILURE } from './repository';
 
 function selectDetails({ targetType, targetId, details }: NewActivityEvent) {
-  if (targetType !== 'version') return details;
   return sql<NewActivityEvent['details']>`coalesce((
     select jsonb_build_object(
       'targetName', campaigns.name,
@@ -20,9 +24,24 @@ function selectDetails({ targetType, targetId, details }: NewActivityEvent) {
     from versions
     join campaigns on campaigns.id = versions."campaignId"
     join connections on connections.id = versions."connectionId"
-    where versions.id = ${targetId}
+    where ${targetType} = 'version' and versions.id = ${targetId}
   ), '{}') || ${details}::jsonb`;
 }
+
+const insertEvent = prepareQuery((database, event: ActivityEvent) =>
+  database.insertInto('activity_events').values({
+    ...pickColumns(event, activityEventSchema.keyof().options),
+    details: selectDetails(event),
+  }),
+);
+
+const handleFailures = prepareQuery((database, { actorId, targetId }: ActivityEvent) =>
+  database
+    .updateTable('activity_events')
+    .set(getHandledFields(actorId))
+    .where('targetId', '=', targetId)
+    .where(IS_UNHANDLED_FAILURE),
+);
 
 /**
  * Stores the event and enqueues the notifications that it causes. An event about a version takes
@@ -33,18 +52,8 @@ export async function recordEvent(
   newEvent: NewActivityEvent,
 ): Promise<void> {
   const event = createEvent(randomUUID(), newEvent);
-  await transaction
-    .insertInto('activity_events')
-    .values({ ...event, details: selectDetails(event) })
-    .execute();
-  if (event.type === 'version_published') {
-    await transaction
-      .updateTable('activity_events')
-      .set(getHandledFields(event.actorId))
-      .where('targetId', '=', event.targetId)
-      .where(IS_UNHANDLED_FAILURE)
-      .execute();
-  }
+  await insertEvent(transaction, event);
+  if (event.type === 'version_published') await handleFailures(transaction, event);
   if (isNotifiedEventType(event.type)) {
     const runAt = event.createdAt;
     await enqueueTask(transaction, NOTIFY_TASK_NAME, { eventId: event.id }, { runAt });
