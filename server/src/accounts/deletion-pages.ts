@@ -18,7 +18,7 @@ function createDeletionPage(locale: Locale, renderBody: (i18n: I18n) => Html): P
 
 function renderConsequences(i18n: I18n): Html {
   return html`<p class="muted">
-    ${i18n._('Your name, address and sign-in details are deleted for good. What you wrote in other people’s workspaces stays there, without your name.')}
+    ${i18n._('Your name, e-mail address and sign-in details are deleted for good. What you wrote in other people’s workspaces stays there, without your name.')}
   </p>`;
 }
 

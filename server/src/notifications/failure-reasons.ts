@@ -11,7 +11,7 @@ export function getFailureReason(i18n: I18n, code: FailureCode): string {
     unexpected_reply: i18n._('The network sent an unexpected reply'),
     rate_limited: i18n._('The network is busy'),
     quota_exceeded: i18n._('The account has reached its limit'),
-    not_permitted: i18n._('The account may not post this'),
+    not_permitted: i18n._('The account isn’t allowed to post this'),
     content_rejected: i18n._('The post was refused'),
     media_rejected: i18n._('The media was refused'),
     media_processing: i18n._('The media is still being processed'),

@@ -65,7 +65,14 @@ export function createEventMessage(
   { event, timeZone, quote }: MessageContext,
 ): Notification {
   const { name, connection } = getPostNames(event.details);
-  const actor = event.actorName ?? event.details.guestName ?? i18n._('A former member');
+  const actor =
+    event.actorName ??
+    event.details.guestName ??
+    i18n._(
+      'A former member',
+      {},
+      { comment: 'Stands in for a name, as the subject of a sentence.' },
+    );
   const eventLink = createAppLink('activity', event.id);
   const versionLink = createAppLink('version', event.targetId);
   switch (type) {
@@ -96,7 +103,7 @@ export function createEventMessage(
     case 'version_changes_requested':
       return {
         title: i18n._('Changes requested: {name}', { name }),
-        body: i18n._('{actor} asked for changes to the version for {connection}.', {
+        body: i18n._('{actor} requested changes to the version for {connection}.', {
           actor,
           connection,
         }),

@@ -45,7 +45,7 @@ export function DeleteAccountForm({ account }: { account: Account }) {
             {account.email}
           </Text>
           <Text color="textSecondary" align="center">
-            {t`Your name, address and sign-in details are deleted for good. What you wrote in other people’s workspaces stays there, without your name.`}
+            {t`Your name, e-mail address and sign-in details are deleted for good. What you wrote in other people’s workspaces stays there, without your name.`}
           </Text>
         </View>
         {account.hasPassword && (

@@ -43,7 +43,11 @@ function GuestList({ campaignId }: { campaignId: string }) {
     <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={1} />}>
       {(reviews) => (
         <>
-          {reviews.length > 0 && <SectionHeader title={t`Invited`} />}
+          {reviews.length > 0 && (
+            <SectionHeader
+              title={t({ message: 'Invited', comment: 'Heading of the list of guests.' })}
+            />
+          )}
           {reviews.map((review) => (
             <GuestRow key={review.id} review={review} />
           ))}
@@ -102,7 +106,12 @@ function GuestInviteSheet({ campaignId, ...sheetProps }: GuestReviewSheetProps) 
         <Text color="textSecondary">
           {t`A client approves this campaign’s posts from a link, with no account. They see only the versions in review, and none of your team’s comments.`}
         </Text>
-        <FormTextField control={control} name="guestName" label={t`Name`} autoCapitalize="words" />
+        <FormTextField
+          control={control}
+          name="guestName"
+          label={t({ message: 'Name', context: 'person' })}
+          autoCapitalize="words"
+        />
         <FormTextField
           control={control}
           name="email"

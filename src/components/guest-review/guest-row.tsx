@@ -15,8 +15,8 @@ export function GuestRow({ review }: { review: GuestReview }) {
   const date = useDateFormat().formatDate(review.expiresAt);
   const statusText = {
     active: t`Link works until ${date}`,
-    expired: t`Expired`,
-    revoked: t`Revoked`,
+    expired: t({ message: 'Expired', context: 'link' }),
+    revoked: t({ message: 'Revoked', comment: 'Of a link.' }),
   }[status];
 
   async function revokeLink() {

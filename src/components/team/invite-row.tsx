@@ -16,7 +16,7 @@ export function InviteRow({ invite, canManage }: { invite: Invite; canManage: bo
   const { id, invitedEmail: email, expiresAt } = invite;
   const isExpired = expiresAt <= useNow();
   const date = useDateFormat().formatDate(expiresAt);
-  const expiry = isExpired ? t`Expired` : t`Expires ${date}`;
+  const expiry = isExpired ? t({ message: 'Expired', context: 'invite' }) : t`Expires ${date}`;
 
   function resend() {
     resendMutation.mutate(id, {

@@ -9,7 +9,13 @@ import { ROLE_LABELS } from '@/i18n/labels';
 const ROLE_DETAILS: Record<Role, { icon: IconName; description: MessageDescriptor }> = {
   owner: { icon: 'key-outline', description: msg`Can do everything` },
   editor: { icon: 'create-outline', description: msg`Writes and schedules` },
-  approver: { icon: 'checkmark-circle-outline', description: msg`Comments and approves` },
+  approver: {
+    icon: 'checkmark-circle-outline',
+    description: msg({
+      message: 'Comments and approves',
+      comment: 'What a person in this role does.',
+    }),
+  },
   viewer: { icon: 'eye-outline', description: msg`Reads only` },
 };
 

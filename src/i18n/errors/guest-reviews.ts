@@ -4,5 +4,5 @@ import type { guestReviewErrorStatuses } from '@yonkoma/domain/guest-reviews/err
 import type { ErrorMessages } from './common';
 
 export const guestReviewErrorMessages: ErrorMessages<typeof guestReviewErrorStatuses> = {
-  guest_is_member: () => msg`This address belongs to a member. Members review in the app.`,
+  guest_is_member: () => msg`This e-mail address belongs to a member. Members review in the app.`,
 };

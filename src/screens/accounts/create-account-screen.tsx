@@ -33,7 +33,7 @@ export function CreateAccountScreen({ navigation, route }: ScreenProps<'CreateAc
   const { control, setFocus } = form;
 
   return (
-    <AuthLayout title={t`Create account`} message={t`Plan, review and publish with your team.`}>
+    <AuthLayout title={t`Create account`} message={t`Plan, review and publish as a team.`}>
       <DisplayNameField
         control={control}
         name="displayName"

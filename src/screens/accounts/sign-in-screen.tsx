@@ -27,7 +27,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
     navigation.navigate('RequestLink', { purpose, email: form.getValues('email') });
 
   return (
-    <AuthLayout title={t`Sign in`} message={t`Plan, review and publish with your team.`}>
+    <AuthLayout title={t`Sign in`} message={t`Plan, review and publish as a team.`}>
       <EmailField
         control={form.control}
         name="email"

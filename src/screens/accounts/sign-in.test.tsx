@@ -52,7 +52,7 @@ test('registering a taken address shows the error and keeps what was typed', asy
   await fillField('Your name', 'Mika');
   await fillField('Password', PASSWORD);
   await pressButton('Create account');
-  await screen.findByText('This e-mail already has an account. Sign in instead.');
+  await screen.findByText('This e-mail address already has an account. Sign in instead.');
   expect(screen.getByDisplayValue('Mika')).toBeTruthy();
 });
 

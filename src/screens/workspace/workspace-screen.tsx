@@ -56,7 +56,7 @@ export function WorkspaceScreen({ navigation }: TabProps<'Workspace'>) {
           <Row
             title={t`Settings`}
             icon="settings-outline"
-            value={t`Theme, alerts, account`}
+            value={t`Language, theme, account`}
             onPress={() => navigation.navigate('Settings')}
           />
           {canManage && (
