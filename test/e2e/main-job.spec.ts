@@ -21,7 +21,7 @@ async function submitVersion(page) {
   await expect(findField(page, 'Post text')).toHaveValue('Winter Ember is back.');
   await findField(page, 'Post text').fill(POST_TEXT);
   await pressControl(page, 'Submit for review');
-  await expect(findText(page, 'Sent for review')).toBeVisible();
+  await expect(findText(page, 'Submitted for review')).toBeVisible();
   await pressControl(page, 'Back');
   await pressControl(page, 'Back');
 }

@@ -38,7 +38,7 @@ async function registerFromInvite(page) {
 async function submitText(page, text) {
   await findField(page, 'Post text').fill(text);
   await pressControl(page, 'Submit for review');
-  await expect(findText(page, 'Sent for review')).toBeVisible();
+  await expect(findText(page, 'Submitted for review')).toBeVisible();
 }
 
 async function writeVersion(page) {

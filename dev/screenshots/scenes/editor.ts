@@ -86,7 +86,7 @@ export const scenes: Scene[] = [
     labels: ['More actions', 'History'],
     finish: ({ page }) =>
       page
-        .getByLabel(/^Sent for review/)
+        .getByLabel(/^Submitted for review/)
         .last()
         .click(),
   }),

@@ -99,7 +99,11 @@ export function CommentEntry({ comment, members, canResolve, isReply }: CommentE
 
   const resolveButton = canResolve && (
     <Button
-      label={resolved ? t`Reopen` : t`Resolve`}
+      label={
+        resolved
+          ? t({ message: 'Reopen', comment: 'Verb: open a resolved comment again.' })
+          : t({ message: 'Resolve', comment: 'Verb: close a comment.' })
+      }
       variant={isManga ? 'outline' : 'link'}
       size="small"
       className={isManga ? undefined : '-my-2'}
@@ -112,7 +116,7 @@ export function CommentEntry({ comment, members, canResolve, isReply }: CommentE
     <EntryFrame
       {...comment}
       mood={isReply ? 'reply' : 'ask'}
-      stamp={resolved ? t`Resolved` : undefined}
+      stamp={resolved ? t({ message: 'Resolved', comment: 'Of a comment.' }) : undefined}
       trailing={resolveButton}
     >
       <Text

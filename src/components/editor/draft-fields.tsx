@@ -21,7 +21,7 @@ export function TitleField({ draft, ref }: FieldProps) {
   return (
     <Input
       ref={ref}
-      accessibilityLabel={t`Title`}
+      accessibilityLabel={t({ message: 'Title', comment: 'Of a video.' })}
       placeholder={t`Title`}
       variant="header"
       multiline
@@ -44,7 +44,7 @@ export function PostTextField({
   return (
     <Input
       ref={ref}
-      accessibilityLabel={t`Post text`}
+      accessibilityLabel={t({ message: 'Post text', comment: 'Noun: the text of a post.' })}
       placeholder={t`Write your post`}
       multiline
       scrollEnabled={false}

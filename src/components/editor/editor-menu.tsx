@@ -28,7 +28,7 @@ export function EditorMenu({ session: { version, actions, draft }, onEdit }: Edi
   async function confirmDeletion() {
     const isConfirmed = await confirm({
       title: t`Delete this version?`,
-      message: t`Its comments and history are deleted too. A live post stays on its network.`,
+      message: t`Its comments and history are deleted too. A published post stays on its network.`,
       confirmLabel: t`Delete`,
       isDestructive: true,
     });

@@ -3,7 +3,7 @@ import { msg } from '@lingui/core/macro';
 import type { FindingCode } from '@yonkoma/domain/validation/findings';
 
 export const FIX_LABELS = {
-  editText: msg`Edit`,
+  editText: msg({ message: 'Edit', comment: 'Verb.' }),
   editTitle: msg`Edit`,
   editAltText: msg`Edit`,
   replaceBrackets: msg`Replace`,

@@ -14,7 +14,11 @@ export function PostTime({ version: { status, scheduledAt, publishedAt } }: { ve
   return (
     <IconLabel
       icon="time-outline"
-      label={publishedAt ? t`Published ${time}` : t`Planned for ${time}`}
+      label={
+        publishedAt
+          ? t({ message: `Published ${time}`, comment: 'The time is like “Today, 12:00”.' })
+          : t`Planned for ${time}`
+      }
     />
   );
 }

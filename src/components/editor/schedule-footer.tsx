@@ -30,7 +30,10 @@ function ScheduleSummary({
         <Text variant="rowTitle">
           {connection.network === 'manual'
             ? t`Post by hand: ${time}`
-            : t`Posts automatically: ${time}`}
+            : t({
+                message: `Posts automatically: ${time}`,
+                comment: 'Yonkoma will publish the post at this time.',
+              })}
         </Text>
         {actions.canEdit && (
           <Text

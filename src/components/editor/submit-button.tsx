@@ -29,7 +29,7 @@ export function SubmitButton({
     try {
       if (!(await draft.flush())) return;
       await submitMutation.mutateAsync(version.id);
-      showToast(t`Sent for review`, { tone: 'success' });
+      showToast(t`Submitted for review`, { tone: 'success' });
     } catch {
       // The mutation shows the reason.
       playHaptic('error');
@@ -40,7 +40,7 @@ export function SubmitButton({
 
   return (
     <Button
-      label={t`Submit`}
+      label={t({ message: 'Submit', comment: 'Short for “Submit for review”.' })}
       accessibilityLabel={t`Submit for review`}
       accessibilityHint={offlineReason}
       size="small"

@@ -76,10 +76,17 @@ export function VersionEditor({ version, connection, tab, onTabChange }: Version
   const baseline = isInReview && history ? findBaseline(history) : null;
   const showsThread = tab === 'comments' || (tab === 'write' && isInReview && !isWriting);
   const showsFooter = !isWriting && !isKeyboardVisible;
-  const readLabel = baseline ? t`Changes` : t({ message: 'Post', context: 'noun' });
+  const readLabel = baseline
+    ? t({ message: 'Changes', comment: 'Noun: tab that shows what was edited.' })
+    : t({ message: 'Post', context: 'noun' });
   const tabs: Tab<EditorTab>[] = [
-    { key: 'write', label: editLock.isEditing ? t`Write` : readLabel },
-    { key: 'preview', label: t`Preview` },
+    {
+      key: 'write',
+      label: editLock.isEditing
+        ? t({ message: 'Write', comment: 'Tab in which the text is written.' })
+        : readLabel,
+    },
+    { key: 'preview', label: t({ message: 'Preview', comment: 'Noun.' }) },
     { key: 'comments', label: t`Comments`, count: commentCount },
   ];
 

@@ -49,7 +49,7 @@ function RejectedEditsBanner() {
         one: '# edit couldn’t be saved.',
         other: '# edits couldn’t be saved.',
       })}
-      action={{ label: t`View`, onPress: openUnsentEdits }}
+      action={{ label: t({ message: 'View', comment: 'Verb.' }), onPress: openUnsentEdits }}
     />
   );
 }

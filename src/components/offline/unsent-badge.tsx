@@ -12,6 +12,11 @@ export function UnsentBadge({ id, className }: { id: string; className?: string 
   );
   if (!isUnsent) return null;
   return (
-    <Badge label={t`Unsent`} icon="cloud-upload-outline" tone="warning" className={className} />
+    <Badge
+      label={t({ message: 'Unsent', comment: 'Of an edit made offline.' })}
+      icon="cloud-upload-outline"
+      tone="warning"
+      className={className}
+    />
   );
 }

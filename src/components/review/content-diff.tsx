@@ -23,7 +23,7 @@ export function ContentDiff({ title, subtitle, before, after }: ContentDiffProps
   const titleDiff = diffWords(before.title, after.title);
   const addedCount = textDiff.addedWordCount + titleDiff.addedWordCount;
   const removedCount = textDiff.removedWordCount + titleDiff.removedWordCount;
-  const countsLabel = t`${plural(addedCount, { one: '# word added', other: '# words added' })}, ${removedCount} removed`;
+  const countsLabel = t`${plural(addedCount, { one: '# word added', other: '# words added' })}, ${plural(removedCount, { one: '# removed', other: '# removed' })}`;
   return (
     <View className="gap-3">
       <View className="flex-row items-start gap-3">

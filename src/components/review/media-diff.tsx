@@ -13,9 +13,21 @@ import { DiffText } from './diff-text';
 const THUMBNAIL_SIZE = 64;
 
 const CHANGE_BADGES = {
-  added: { label: msg`Added`, tone: 'success', icon: 'add' },
-  removed: { label: msg`Removed`, tone: 'danger', icon: 'remove' },
-  moved: { label: msg`Moved`, tone: 'info', icon: 'swap-horizontal' },
+  added: {
+    label: msg({ message: 'Added', comment: 'Of an attachment.' }),
+    tone: 'success',
+    icon: 'add',
+  },
+  removed: {
+    label: msg({ message: 'Removed', comment: 'Of an attachment.' }),
+    tone: 'danger',
+    icon: 'remove',
+  },
+  moved: {
+    label: msg({ message: 'Moved', comment: 'Of an attachment.' }),
+    tone: 'info',
+    icon: 'swap-horizontal',
+  },
 } as const;
 
 export function MediaDiff({ before, after }: { before: Content; after: Content }) {

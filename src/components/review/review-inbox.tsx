@@ -40,7 +40,7 @@ export function ReviewInbox(filter: VersionFilter) {
       variant="link"
       size="small"
       className="-my-2"
-      label={isSelecting ? t`Select all` : t`Select`}
+      label={isSelecting ? t`Select all` : t({ message: 'Select', comment: 'Verb.' })}
       onPress={() => setSelection(isSelecting ? decidable : [])}
     />
   );

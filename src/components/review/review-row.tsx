@@ -34,7 +34,7 @@ export function ReviewRow({ version, isSelected, onPress, onLongPress }: ReviewR
   const connection = useConnection(version.connectionId);
   const { campaignName, excerpt, authorName, commentCount, coverAssetId, status } = version;
   const connectionTitle = connection && getConnectionTitle(connection);
-  const commentsLabel = plural(commentCount, { one: '# comment', other: '# comments' });
+  const commentsLabel = plural({ count: commentCount }, { one: '# comment', other: '# comments' });
   const labelParts = [campaignName, connectionTitle, t(STATUS_LABELS[status]), authorName, excerpt];
   return (
     <ListItem

@@ -27,7 +27,7 @@ export function SnapshotRow({ snapshot, approvals, isCurrent, onPress }: Snapsho
           />
         </View>
       }
-      title={isConflict ? t`Replaced by another edit` : t`Sent for review`}
+      title={isConflict ? t`Replaced by another edit` : t`Submitted for review`}
       subtitle={[snapshot.authorName, formatDayTime(snapshot.createdAt)]
         .filter(Boolean)
         .join(' · ')}

@@ -120,7 +120,7 @@ describe('writing', () => {
     await openEditor('editor', version);
     await pressButton('More actions');
     await pressButton('History');
-    await pressButton(/^Sent for review/);
+    await pressButton(/^Submitted for review/);
     await pressButton('Restore');
     await pressButton('Replace');
     await screen.findByText('Current text');
