@@ -80,7 +80,12 @@ function ThemeOption({
         </View>
       </View>
       {isManga && <InkMask slant={slant} />}
-      {isManga && isSelected && <Stamp label={t`In use`} className="absolute end-3 top-3" />}
+      {isManga && isSelected && (
+        <Stamp
+          label={t({ message: 'In use', comment: 'Marks the selected theme.' })}
+          className="absolute end-3 top-3"
+        />
+      )}
     </Touchable>
   );
 }
@@ -108,7 +113,7 @@ export function ThemePicker({
       >
         <ThemeOption
           label={t`Standard`}
-          description={t`Light or dark`}
+          description={t({ message: 'Light or dark', comment: 'Describes the standard theme.' })}
           isSelected={value === 'standard'}
           slant={{ end: 6 }}
           onPress={() => onChange('standard')}

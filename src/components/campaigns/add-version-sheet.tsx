@@ -101,7 +101,10 @@ export function AddVersionSheet({
         connections.length > 0 && (
           <Footer>
             <Button
-              label={plural(Math.max(count, 1), { one: 'Add # version', other: 'Add # versions' })}
+              label={plural(
+                { count: Math.max(count, 1) },
+                { one: 'Add # version', other: 'Add # versions' },
+              )}
               isDisabled={count === 0}
               isLoading={createVersions.isPending}
               onPress={addVersions}

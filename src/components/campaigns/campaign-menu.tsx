@@ -82,7 +82,7 @@ export function CampaignMenu({ campaign: { id, name } }: { campaign: Campaign })
             ...availability,
           },
           canEdit && {
-            label: t`Duplicate`,
+            label: t({ message: 'Duplicate', comment: 'Verb.' }),
             icon: 'copy-outline',
             onPress: duplicateCampaign,
             ...availability,

@@ -56,7 +56,9 @@ export function GettingStarted({ campaigns }: { campaigns: CampaignSummary[] }) 
       title={t`Getting started`}
       detail={
         <View className="flex-row items-center gap-2">
-          <Text variant="meta" color="textSecondary">{t`${doneCount} of ${stepCount}`}</Text>
+          <Text variant="meta" color="textSecondary">
+            {t({ message: `${doneCount} of ${stepCount}`, comment: 'Steps completed.' })}
+          </Text>
           <ProgressBar
             percent={(100 * doneCount) / stepCount}
             accessibilityLabel={t`Getting started`}
@@ -71,7 +73,7 @@ export function GettingStarted({ campaigns }: { campaigns: CampaignSummary[] }) 
             key={title}
             title={title}
             titleColor="textTertiary"
-            value={t`Done`}
+            value={t({ message: 'Done', context: 'status' })}
             leading={<Icon name="checkmark-circle-outline" size={24} color="stageResults" />}
           />
         ) : (

@@ -91,7 +91,10 @@ export function IdeaForm({
           control={control}
           name="ideaTitle"
           label={t`Idea title`}
-          placeholder={t`The message in one line`}
+          placeholder={t({
+            message: 'The message in one line',
+            comment: 'Placeholder of the idea’s title.',
+          })}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('ideaBody')}

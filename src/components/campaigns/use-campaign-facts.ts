@@ -24,7 +24,9 @@ export function useCampaignFacts({
 
   const isDueToday = nextScheduledAt !== null && isToday(nextScheduledAt);
   const nextDate = nextScheduledAt && (isDueToday ? formatDayTime : formatDay)(nextScheduledAt);
-  const nextLabel = nextDate ? t`Next: ${nextDate}` : t`No next date`;
+  const nextLabel = nextDate
+    ? t({ message: `Next: ${nextDate}`, comment: 'The date of the next scheduled post.' })
+    : t`No next date`;
   const summary = [brand?.name, formatVersionCount(statusCounts)].filter(Boolean).join(' · ');
   const failures =
     failedCount > 0 ? plural(failedCount, { one: '# failed', other: '# failed' }) : null;

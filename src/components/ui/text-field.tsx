@@ -140,7 +140,11 @@ export function TextField({
             icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
             size={20}
             color="textSecondary"
-            accessibilityLabel={isRevealed ? t`Hide` : t`Show`}
+            accessibilityLabel={
+              isRevealed
+                ? t({ message: 'Hide', comment: 'Masks the password.' })
+                : t({ message: 'Show', comment: 'Reveals the password.' })
+            }
             onPress={() => setIsRevealed(!isRevealed)}
             className="-me-3"
           />

@@ -67,7 +67,9 @@ export function CampaignsScreen({ navigation }: TabProps<'Campaigns'>) {
           hasFilters && (
             <IconButton
               icon={isSearching ? 'close' : 'search-outline'}
-              accessibilityLabel={isSearching ? t`Close search` : t`Search`}
+              accessibilityLabel={
+                isSearching ? t`Close search` : t({ message: 'Search', comment: 'Verb.' })
+              }
               onPress={() => setSearchText(isSearching ? null : '')}
             />
           )
