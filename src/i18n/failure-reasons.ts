@@ -11,7 +11,7 @@ const FAILURE_REASONS: Record<FailureCode, MessageDescriptor> = {
   unexpected_reply: msg`The network sent an unexpected reply`,
   rate_limited: msg`The network is busy`,
   quota_exceeded: msg`The account has reached its limit`,
-  not_permitted: msg`The account may not post this`,
+  not_permitted: msg`The account isn’t allowed to post this`,
   content_rejected: msg`The post was refused`,
   media_rejected: msg`The media was refused`,
   media_processing: msg`The media is still being processed`,

@@ -2,7 +2,10 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { Category } from '@yonkoma/domain/connections/schemas';
 
-const POSTS_AUTOMATICALLY = msg`Posts automatically`;
+const POSTS_AUTOMATICALLY = msg({
+  message: 'Posts automatically',
+  comment: 'Yonkoma posts without the user.',
+});
 
 /** In the order that screens list them. */
 export const CATEGORIES: {

@@ -15,7 +15,10 @@ export function ConnectionLimits({ connection }: { connection: Connection }) {
       <Row title={t`Character limit`} value={formatNumber(charLimit)} />
       <Row title={t`Media per post`} value={formatNumber(media.maxAssetCount)} />
       {media.maxVideoBytes !== undefined && (
-        <Row title={t`Largest video`} value={formatBytes(media.maxVideoBytes)} />
+        <Row
+          title={t({ message: 'Largest video', comment: 'Label of the maximum file size.' })}
+          value={formatBytes(media.maxVideoBytes)}
+        />
       )}
     </Section>
   );

@@ -13,11 +13,23 @@ interface StatusStyle {
 
 export function getStatusStyle({ status, network }: Connection, isDemo: boolean): StatusStyle {
   if (status === 'expired')
-    return { label: msg`Expired`, icon: 'alert-circle-outline', color: 'danger' };
+    return {
+      label: msg({ message: 'Expired', context: 'connection' }),
+      icon: 'alert-circle-outline',
+      color: 'danger',
+    };
   if (status === 'revoked')
     return { label: msg`Disconnected`, icon: 'unlink-outline', color: 'textTertiary' };
   if (network === 'manual')
-    return { label: msg`By hand`, icon: 'hand-left-outline', color: 'textTertiary' };
+    return {
+      label: msg({ message: 'By hand', comment: 'Of a connection: the user posts by hand.' }),
+      icon: 'hand-left-outline',
+      color: 'textTertiary',
+    };
   if (isDemo) return { label: msg`Simulated`, icon: 'flask-outline', color: 'textTertiary' };
-  return { label: msg`Active`, icon: 'checkmark-circle-outline', color: 'success' };
+  return {
+    label: msg({ message: 'Active', comment: 'Of a connection.' }),
+    icon: 'checkmark-circle-outline',
+    color: 'success',
+  };
 }

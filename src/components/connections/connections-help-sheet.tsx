@@ -18,7 +18,7 @@ export function ConnectionsHelpSheet(sheetProps: Pick<SheetProps, 'isOpen' | 'on
       />
       <Row
         icon="alert-circle-outline"
-        title={t`Expired`}
+        title={t({ message: 'Expired', context: 'connection' })}
         subtitle={t`Posts fail until the owner reconnects.`}
       />
     </Sheet>

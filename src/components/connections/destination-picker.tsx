@@ -27,7 +27,13 @@ const NETWORKS: { network: AutomaticNetwork; description: MessageDescriptor }[] 
   { network: 'feed_a', description: msg`Text, images and video` },
   { network: 'feed_b', description: msg`Text, images and video` },
   { network: 'line', description: msg`Messages to friends or a group` },
-  { network: 'viber', description: msg`Posts in a channel` },
+  {
+    network: 'viber',
+    description: msg({
+      message: 'Posts in a channel',
+      comment: 'Noun: what this network publishes.',
+    }),
+  },
   { network: 'twitch_chat', description: msg`Announcements in chat` },
   { network: 'video', description: msg`Videos on a channel` },
 ];

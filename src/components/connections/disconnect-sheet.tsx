@@ -95,7 +95,7 @@ export function DisconnectSheet({
       }
     >
       <View className="p-4">
-        <Text color="textSecondary">{t`Your versions and live posts stay as they are.`}</Text>
+        <Text color="textSecondary">{t`Your versions and published posts stay as they are.`}</Text>
       </View>
       <QueryBoundary query={query}>
         {(versions) => <AffectedVersions {...versions} />}

@@ -64,7 +64,9 @@ export function LineForm({ connection, onConnected }: NetworkFormProps) {
       />
       {!connection && (
         <View className="gap-2">
-          <Text variant="section" color="textSecondary">{t`Send to`}</Text>
+          <Text variant="section" color="textSecondary">
+            {t({ message: 'Send to', comment: 'Heading of a choice of recipients.' })}
+          </Text>
           <View className="flex-row flex-wrap gap-2">
             <Chip
               label={t({

@@ -33,7 +33,12 @@ export function MediaPlaceholder({ icon, label }: { icon: IconName; label?: stri
 function ExpiredPlaceholder({ expiresAt }: { expiresAt: Instant }) {
   const { t } = useLingui();
   const date = useDateFormat().formatDate(expiresAt, 'dayMonth');
-  return <MediaPlaceholder icon="image-outline" label={t`Deleted ${date}`} />;
+  return (
+    <MediaPlaceholder
+      icon="image-outline"
+      label={t({ message: `Deleted ${date}`, comment: 'The file was deleted on that date.' })}
+    />
+  );
 }
 
 function KindBadge({ asset: { kind, durationSeconds } }: { asset: Asset }) {
@@ -45,7 +50,7 @@ function KindBadge({ asset: { kind, durationSeconds } }: { asset: Asset }) {
       <Badge
         tone="overlay"
         icon={kind === 'link' ? 'link' : 'play-outline'}
-        label={kind === 'link' ? t`Link` : videoLabel}
+        label={kind === 'link' ? t({ message: 'Link', comment: 'Noun.' }) : videoLabel}
         className="min-h-5 px-1.5"
       />
     </View>

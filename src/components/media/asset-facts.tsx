@@ -32,7 +32,7 @@ export function AssetFacts({ asset, now }: { asset: Asset; now: Instant }) {
       )}
       {fileFacts.length > 0 && <Row title={t`File`} value={fileFacts.join(' · ')} />}
       <Row
-        title={t({ message: 'Added', comment: 'Before the date on which an asset was added.' })}
+        title={t({ message: 'Added', context: 'label of a date' })}
         value={formatDate(createdAt)}
       />
       {expiresAt && (

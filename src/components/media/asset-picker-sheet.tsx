@@ -162,7 +162,7 @@ export function AssetPickerSheet({
             note={pageLinks.length > 0 ? t`A link to a page goes into the text.` : offlineReason}
           >
             <Button
-              label={t`Upload`}
+              label={t({ message: 'Upload', comment: 'Verb.' })}
               icon="cloud-upload-outline"
               variant="secondary"
               isDisabled={offlineReason !== undefined}

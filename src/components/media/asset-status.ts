@@ -18,7 +18,11 @@ export function getAssetStatus(asset: Asset, now: Instant): AssetStatus {
   if (asset.sourceUrl !== null)
     return { label: getLinkHost(asset.sourceUrl), icon: 'link-outline' };
   if (isAssetExpired(asset, now))
-    return { label: t`Expired`, icon: 'close-circle-outline', tone: 'danger' };
+    return {
+      label: t({ message: 'Expired', comment: 'Of an uploaded file.' }),
+      icon: 'close-circle-outline',
+      tone: 'danger',
+    };
   const daysLeft = getDaysLeft(asset, now) ?? 0;
   const label = plural(daysLeft, { one: '# day left', other: '# days left' });
   return isAssetExpiringSoon(asset, now)

@@ -81,7 +81,9 @@ export function AssetUsageSection({ assetId }: { assetId: string }) {
   const { t } = useLingui();
   const query = useAssetUsageQuery(assetId);
   return (
-    <Section title={t`Used in`}>
+    <Section
+      title={t({ message: 'Used in', comment: 'Heading of the list of what uses an asset.' })}
+    >
       <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={2} />}>
         {(usage) => <UsageRows usage={usage} />}
       </QueryBoundary>

@@ -20,14 +20,20 @@ export function AttachmentSheet({ index, total, onMove, ...altTextProps }: Attac
       {total > 1 && (
         <View className="flex-1 gap-2">
           <Button
-            label={t`Move earlier`}
+            label={t({
+              message: 'Move earlier',
+              comment: 'In the order of the attachments, not in time.',
+            })}
             icon="arrow-back"
             variant="secondary"
             isDisabled={index === 0}
             onPress={() => onMove(index - 1)}
           />
           <Button
-            label={t`Move later`}
+            label={t({
+              message: 'Move later',
+              comment: 'In the order of the attachments, not in time.',
+            })}
             icon="arrow-forward"
             variant="secondary"
             isDisabled={position === total}

@@ -54,7 +54,12 @@ export function FailedUploadRow({
               onPress={onRetry}
             />
           )}
-          <IconButton icon="close" size={20} accessibilityLabel={t`Dismiss`} onPress={onDismiss} />
+          <IconButton
+            icon="close"
+            size={20}
+            accessibilityLabel={t({ message: 'Dismiss', comment: 'Hides an error.' })}
+            onPress={onDismiss}
+          />
         </View>
       }
     />

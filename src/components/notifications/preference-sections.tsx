@@ -15,8 +15,17 @@ import { useOfflineReason } from '@/hooks/use-offline-reason';
 
 const TOPICS: Record<NotificationTopic, { label: MessageDescriptor; icon: IconName }> = {
   manualPosts: { label: msg`Time to post by hand`, icon: 'hand-left-outline' },
-  reviewRequests: { label: msg`Review requests`, icon: 'eye-outline' },
-  decisions: { label: msg`Review decisions`, icon: 'checkmark-circle-outline' },
+  reviewRequests: {
+    label: msg({ message: 'Review requests', comment: 'Noun: versions submitted for review.' }),
+    icon: 'eye-outline',
+  },
+  decisions: {
+    label: msg({
+      message: 'Review decisions',
+      comment: 'Noun: approvals and requests for changes.',
+    }),
+    icon: 'checkmark-circle-outline',
+  },
   comments: { label: msg`Comments`, icon: 'chatbubble-outline' },
   expiredConnections: { label: msg`Expired connections`, icon: 'link-outline' },
   expiringUploads: { label: msg`Expiring uploads`, icon: 'hourglass-outline' },

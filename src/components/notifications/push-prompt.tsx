@@ -18,7 +18,7 @@ export function PushPrompt() {
       message={
         isDemo
           ? t`Get a reminder when it’s time to post by hand.`
-          : t`Get an alert when a post fails or needs you.`
+          : t`Get a notification when a post fails or needs you.`
       }
       action={{ label: t`Turn on`, isDisabled: request.isPending, onPress: () => request.mutate() }}
     />

@@ -66,7 +66,10 @@ function getQueuedStatus(job: PublishJob, context: JobStatusContext): JobStatus 
   const countdown = formatCountdown(now, job.runAt);
   return {
     icon: 'timer-outline',
-    label: t`Retry ${retryNumber} of ${retryCount} in ${countdown}`,
+    label: t({
+      message: `Retry ${retryNumber} of ${retryCount} in ${countdown}`,
+      comment: 'Noun: the next automatic attempt. The countdown is like “4:05”.',
+    }),
     color: 'warning',
     barColor: 'stageReview',
     detail: getReason(job),
@@ -86,7 +89,8 @@ export function getJobStatus(job: PublishJob, context: JobStatusContext): JobSta
     case 'done':
       return {
         icon: 'checkmark-done',
-        label: isDemo && !isManual ? t`Done (simulated)` : t`Done`,
+        label:
+          isDemo && !isManual ? t`Done (simulated)` : t({ message: 'Done', context: 'status' }),
         color: 'success',
         barColor: 'stageResults',
       };

@@ -42,7 +42,11 @@ export function CopyTextStep({ version: { title, text } }: { version: Version })
     <ManualStep
       stepNumber={1}
       title={t`Copy the text`}
-      action={{ label: t`Copy`, icon: 'copy-outline', onPress: () => copy(text) }}
+      action={{
+        label: t({ message: 'Copy', comment: 'Verb.' }),
+        icon: 'copy-outline',
+        onPress: () => copy(text),
+      }}
     >
       {title !== '' && <CopyableField label={t`Title`} text={title} />}
       <Panel>
@@ -82,7 +86,13 @@ export function ShareStep({ version: { text, assetIds, altTexts } }: { version: 
       stepNumber={2}
       title={assetIds.length > 0 ? t`Post it with the media` : t`Post it`}
       action={{
-        label: assetIndex > 0 ? t`Share ${assetNumber} of ${assetCount}` : t`Share to app`,
+        label:
+          assetIndex > 0
+            ? t({
+                message: `Share ${assetNumber} of ${assetCount}`,
+                comment: 'Verb: share the next file with another app.',
+              })
+            : t`Share to app`,
         icon: 'share-outline',
         isLoading: shareAsset.isPending || (assetIds.length > 0 && assetsQuery.isPending),
         onPress: () =>

@@ -45,7 +45,13 @@ function DestinationRow({ job }: { job: JobSummary }) {
       leading={<DestinationIcon destination={getDestination(connection)} />}
       title={getConnectionLabel(connection.displayName, getDestination(connection))}
       subtitle={job.campaignName}
-      trailing={<Badge tone="warning" icon="hand-left-outline" label={t`Due ${time}`} />}
+      trailing={
+        <Badge
+          tone="warning"
+          icon="hand-left-outline"
+          label={t({ message: `Due ${time}`, comment: 'When the post is to be posted.' })}
+        />
+      }
     />
   );
 }
@@ -102,7 +108,10 @@ export function ManualPublishSheet({ job, isOpen, onClose }: ManualPublishSheetP
               <FormTextField
                 control={control}
                 name="postUrl"
-                label={t`Post link`}
+                label={t({
+                  message: 'Post link',
+                  comment: 'Noun: the address of the published post.',
+                })}
                 isLabelHidden
                 icon="link-outline"
                 placeholder="https://"

@@ -27,7 +27,7 @@ export function PauseBanner() {
 
   if (!isPaused) return null;
   const resumeAction = {
-    label: t`Resume`,
+    label: t({ message: 'Resume', comment: 'Verb: end the pause of publishing.' }),
     isDisabled: !isOnline || resume.isPending,
     onPress: () => void beginResume(),
   };

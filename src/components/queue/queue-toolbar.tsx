@@ -35,12 +35,12 @@ export function QueueToolbar({ view, onViewChange }: QueueToolbarProps) {
   return (
     <ChipRow end={pauseButton}>
       <Chip
-        label={t`Upcoming`}
+        label={t({ message: 'Upcoming', comment: 'Posts that are not yet published.' })}
         isSelected={view === 'current'}
         onPress={() => onViewChange('current')}
       />
       <Chip
-        label={t`Published`}
+        label={t({ message: 'Published', context: 'list of posts' })}
         isSelected={view === 'done'}
         onPress={() => onViewChange('done')}
       />

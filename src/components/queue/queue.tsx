@@ -31,7 +31,7 @@ function QueueEmptyState({ view }: { view: QueueView }) {
       title={view === 'done' ? t`Nothing published yet` : t`Nothing in the queue`}
       message={t`Schedule an approved version and follow it here.`}
       action={{
-        label: t`Open campaigns`,
+        label: t({ message: 'Open campaigns', comment: 'Verb: go to the Campaigns tab.' }),
         variant: 'secondary',
         onPress: () => navigation.navigate('Tabs', { screen: 'Campaigns' }),
       }}
@@ -73,7 +73,10 @@ export function Queue({ connectionId, onClearFilter }: QueueProps) {
 
   function renderEntry(entry: QueueEntry) {
     if (!isSection(entry)) return <JobRow job={entry} onPostByHand={openManualSheet} />;
-    const title = entry.date === null ? t`Needs you` : formatLocalDay(entry.date);
+    const title =
+      entry.date === null
+        ? t({ message: 'Needs you', comment: 'Heading of the posts that wait for an action.' })
+        : formatLocalDay(entry.date);
     // Until the last page has loaded, a section's count may be too low.
     return <SectionHeader title={title} detail={query.hasNextPage ? null : entry.jobs.length} />;
   }

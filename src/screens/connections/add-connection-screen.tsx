@@ -95,7 +95,12 @@ export function ConnectDestinationScreen({ navigation, route }: ScreenProps<'Con
           destination={destination}
           onConnected={async ({ displayName: name }) => {
             playHaptic('success');
-            showToast(t`Connected ${name}`);
+            showToast(
+              t({
+                message: `Connected ${name}`,
+                comment: 'Confirms that an account is now connected.',
+              }),
+            );
             navigation.pop(FLOW_SCREEN_COUNT);
           }}
         />

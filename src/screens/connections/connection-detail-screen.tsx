@@ -69,7 +69,7 @@ function ConnectionOverview({ connection }: { connection: Connection }) {
           </View>
         </View>
       </Section>
-      <Section title={t`Publishing`}>
+      <Section title={t({ message: 'Publishing', context: 'section title' })}>
         <Row
           icon="time-outline"
           title={t`Posting slots`}

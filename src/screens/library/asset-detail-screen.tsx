@@ -49,7 +49,7 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
           isShareable && (
             <IconButton
               icon="share-outline"
-              accessibilityLabel={t`Share`}
+              accessibilityLabel={t({ message: 'Share', comment: 'Verb.' })}
               isDisabled={!isOnline || shareAsset.isPending}
               onPress={() => shareAsset.mutate(asset)}
             />

@@ -72,7 +72,10 @@ export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>) {
           {total > 1 && (
             <IconButton
               icon="chevron-back"
-              accessibilityLabel={t`Previous`}
+              accessibilityLabel={t({
+                message: 'Previous',
+                comment: 'The previous photo or video.',
+              })}
               isDisabled={isZoomed || index === 0}
               onPress={() => scrollToPage(index - 1, true)}
             />
@@ -81,7 +84,7 @@ export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>) {
           {total > 1 && (
             <IconButton
               icon="chevron-forward"
-              accessibilityLabel={t`Next`}
+              accessibilityLabel={t({ message: 'Next', comment: 'The next photo or video.' })}
               isDisabled={isZoomed || position === total}
               onPress={() => scrollToPage(index + 1, true)}
             />

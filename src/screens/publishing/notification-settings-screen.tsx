@@ -17,7 +17,7 @@ export function NotificationSettingsScreen() {
           <EmptyState
             icon="notifications-outline"
             title={t`Reminders only`}
-            message={t`The demo reminds you to post by hand. Sign in for alerts about failures, reviews and comments.`}
+            message={t`The demo reminds you to post by hand. Sign in for notifications about failures, reviews and comments.`}
           />
         ) : (
           <PreferenceSections />
