@@ -1,7 +1,7 @@
-import helmet from '@fastify/helmet';
 import { DomainError } from '@yonkoma/domain/common/errors';
 import { MAX_JSON_BODY_BYTES } from '@yonkoma/domain/common/limits';
 import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import helmet from 'helmet';
 
 import type { Dependencies } from './dependencies';
 import { enforceAccess } from './http/access';
@@ -27,19 +27,24 @@ export function createServer(dependencies: Dependencies): FastifyInstance {
   });
 
   // The route's pattern is logged in place of the URL, which can hold a token.
-  app.addHook('onResponse', async (request, reply) => {
+  app.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions } = request;
     request.log.info(
       { method, route: routeOptions.url, status: reply.statusCode, elapsedMs: reply.elapsedTime },
       'request completed',
     );
+    done();
   });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request) => {
     throw new DomainError('not_found', `no route matches the request (method=${request.method})`);
   });
   acceptEmptyJsonBody(app);
-  app.register(helmet);
+  // @fastify/helmet would build this middleware again for each request.
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   app.register(async (api) => {
     enforceAccess(api, dependencies);
     await registerOpenApi(api);

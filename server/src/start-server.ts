@@ -13,7 +13,10 @@ import { createNetworkClients } from './publishers/network-clients';
 import { createMediaStorage } from './storage/create-media-storage';
 import { startWorker } from './worker/start-worker';
 
-async function createDependencies(settings: Settings, logger: Logger): Promise<Dependencies> {
+export async function createDependencies(
+  settings: Settings,
+  logger: Logger,
+): Promise<Dependencies> {
   const { config } = settings;
   const database = createDatabase(config.databaseUrl, logger);
   const outboundFetch = createOutboundFetch(settings.outboundAllowedHosts);

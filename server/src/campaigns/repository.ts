@@ -15,6 +15,7 @@ import { splitIntoBatches } from '../database/batches';
 import type { Database, Transaction } from '../database/database';
 import { createContainsPattern } from '../database/like-pattern';
 import { paginate } from '../database/paginate';
+import { prepareQuery } from '../database/prepared';
 
 const statusCounts = sql<StatusCounts>`(
   select coalesce(json_object_agg(status, count), '{}') from (
@@ -29,13 +30,16 @@ const commentCount = sql<number>`(
   select count(*) from comments join versions on versions.id = comments."versionId"
   where versions."campaignId" = campaigns.id)`.as('commentCount');
 
-export async function getCampaign(database: Database, id: string): Promise<Campaign> {
-  const campaign = await database
+const queryCampaign = prepareQuery((database, { id }: { id: string }) =>
+  database
     .selectFrom('campaigns')
     .selectAll()
     .select([statusCounts, nextScheduledAt, commentCount])
-    .where('id', '=', id)
-    .executeTakeFirst();
+    .where('id', '=', id),
+);
+
+export async function getCampaign(database: Database, id: string): Promise<Campaign> {
+  const [campaign] = await queryCampaign(database, { id });
   return requireFound(campaign, 'campaign');
 }
 

@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { createCommentEvent } from '@yonkoma/domain/comments/create';
 import type { Comment, CreateCommentInput } from '@yonkoma/domain/comments/schemas';
+import { requireFound } from '@yonkoma/domain/common/errors';
 import type { Instant } from '@yonkoma/domain/common/instants';
 
 import { recordEvent } from '../activity/record-event';
 import type { Transaction } from '../database/database';
 import { requireReplay } from '../database/replay';
-import { lockVersionState } from '../versions/repository';
+import { lockVersion } from '../versions/repository';
 import { getComment } from './repository';
 
 type CommentAuthor = { authorId: string } | { guestName: string; guestReviewId: string };
@@ -35,7 +36,7 @@ export async function insertComment(
   author: CommentAuthor,
   now: Instant,
 ): Promise<Comment> {
-  const { version } = await lockVersionState(transaction, versionId);
+  const version = requireFound(await lockVersion(transaction, versionId), 'version');
   const row = {
     id,
     workspaceId: version.workspaceId,

@@ -1,7 +1,13 @@
-import { Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
+import {
+  Kysely,
+  PostgresDialect,
+  type PostgresPoolClient,
+  type Transaction as KyselyTransaction,
+} from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+import { getStatementName } from './prepared';
 import type { Tables } from './tables';
 
 /** The pool, or a transaction on it. */
@@ -9,6 +15,9 @@ export type Database = Kysely<Tables>;
 export type Transaction = KyselyTransaction<Tables>;
 
 const POOL_SIZE = 16;
+
+/** PostgreSQL's answer to a named `select *` once a migration has changed the table's columns. */
+const STALE_STATEMENT_CODE = '0A000';
 
 /** Rows carry instants as ISO 8601 strings and counts as numbers, as the domain does. */
 function createTypeParsers(): pg.CustomTypesConfig {
@@ -18,7 +27,24 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return parsers;
 }
 
-export function createDatabase(databaseUrl: string, logger: Logger): Database {
+/** Kysely passes no statement names to pg, so this adds them. */
+function addStatementNames(client: pg.PoolClient): PostgresPoolClient {
+  let hasStaleStatement = false;
+  async function runQuery(text: string, values: unknown[]) {
+    try {
+      return await client.query({ name: getStatementName(text), text, values });
+    } catch (error) {
+      hasStaleStatement ||= (error as pg.DatabaseError).code === STALE_STATEMENT_CODE;
+      throw error;
+    }
+  }
+  return {
+    query: runQuery as unknown as PostgresPoolClient['query'],
+    release: (isBroken?: boolean) => client.release(isBroken || hasStaleStatement),
+  };
+}
+
+export function createDialect(databaseUrl: string, logger: Logger): PostgresDialect {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
@@ -29,5 +55,11 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     logger.error({ err: error }, 'database connection failed');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  return new PostgresDialect({
+    pool: { connect: async () => addStatementNames(await pool.connect()), end: () => pool.end() },
+  });
+}
+
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  return new Kysely<Tables>({ dialect: createDialect(databaseUrl, logger) });
 }

@@ -10,6 +10,7 @@ import { publishingMigration } from './migrations/005-publishing';
 import { activityMigration } from './migrations/006-activity';
 import { planningMigration } from './migrations/007-planning';
 import { guestReviewsMigration } from './migrations/008-guest-reviews';
+import { filterIndexesMigration } from './migrations/009-filter-indexes';
 
 function createMigration(statements: string): Migration {
   return {
@@ -29,6 +30,7 @@ const migrations = {
   '006-activity': createMigration(activityMigration),
   '007-planning': createMigration(planningMigration),
   '008-guest-reviews': createMigration(guestReviewsMigration),
+  '009-filter-indexes': createMigration(filterIndexesMigration),
 };
 
 /** Brings the schema and the task queue up to date. Several processes may call it at once. */

@@ -1,10 +1,13 @@
 import type { Endpoint } from '@yonkoma/domain/common/endpoint';
 import { DomainError } from '@yonkoma/domain/common/errors';
+import type { Instant } from '@yonkoma/domain/common/instants';
 import { type Actor, type Permission, requirePermission } from '@yonkoma/domain/common/permissions';
 import { idInputSchema } from '@yonkoma/domain/common/schemas';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 
+import type { Database } from '../database/database';
+import { prepareQuery } from '../database/prepared';
 import type { Dependencies } from '../dependencies';
 import { hashToken } from '../security/tokens';
 
@@ -37,15 +40,51 @@ const TABLE_BY_RESOURCE: Record<string, string> = {
   'guest-reviews': 'guest_reviews',
 };
 
-/** SQL for the workspace of the path's `:id` or, on a path without one, `?workspaceId=`. */
-function selectWorkspaceId(request: FastifyRequest) {
+interface SessionKey {
+  tokenHash: string;
+  now: Instant;
+}
+
+function selectSession(database: Database, { tokenHash, now }: SessionKey) {
+  return database
+    .selectFrom('sessions')
+    .select('sessions.userId')
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now);
+}
+
+/** `id` names a row of `table` or, without a table, a workspace. */
+function prepareMembershipQuery(table?: string) {
+  return prepareQuery((database, key: SessionKey & { id: string | null }) => {
+    const workspaceId = table
+      ? sql<string>`(select "workspaceId" from ${sql.table(table)} where id = ${key.id})`
+      : sql<string>`${key.id}::uuid`;
+    return selectSession(database, key)
+      .leftJoin('memberships', (join) =>
+        join
+          .onRef('memberships.userId', '=', 'sessions.userId')
+          .on('memberships.workspaceId', '=', workspaceId),
+      )
+      .select(['memberships.workspaceId', 'memberships.role']);
+  });
+}
+
+const querySession = prepareQuery(selectSession);
+const queryMembershipByWorkspace = prepareMembershipQuery();
+const membershipQueryByResource = new Map(
+  Object.entries(TABLE_BY_RESOURCE).map(([resource, table]) => [
+    resource,
+    prepareMembershipQuery(table),
+  ]),
+);
+
+/** Looks in the workspace of the path's `:id` or, on a path without one, of `?workspaceId=`. */
+function queryMembership(database: Database, request: FastifyRequest, key: SessionKey) {
   const { id } = request.params as { id?: string };
   const { workspaceId } = request.query as { workspaceId?: unknown };
-  const validId = idInputSchema.safeParse(id ?? workspaceId).data ?? null;
-  const table = id && TABLE_BY_RESOURCE[request.routeOptions.url?.split('/')[1] ?? ''];
-  return table
-    ? sql<string>`(select "workspaceId" from ${sql.table(table)} where id = ${validId})`
-    : sql<string>`${validId}::uuid`;
+  const resource = id && request.routeOptions.url?.split('/')[1];
+  const query = membershipQueryByResource.get(resource ?? '') ?? queryMembershipByWorkspace;
+  return query(database, { ...key, id: idInputSchema.safeParse(id ?? workspaceId).data ?? null });
 }
 
 function getTokenHash(request: FastifyRequest): string {
@@ -55,43 +94,29 @@ function getTokenHash(request: FastifyRequest): string {
   return hashToken(token);
 }
 
-function selectSession({ database, clock }: AccessDependencies, tokenHash: string) {
-  return database
-    .selectFrom('sessions')
-    .select('sessions.userId')
-    .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', clock.now());
-}
-
 function createSessionError(): DomainError {
   return new DomainError('unauthenticated', 'session token is unknown or expired');
 }
 
 async function authenticate(
-  dependencies: AccessDependencies,
+  { database, clock }: AccessDependencies,
   request: FastifyRequest,
 ): Promise<void> {
   const tokenHash = getTokenHash(request);
-  const session = await selectSession(dependencies, tokenHash).executeTakeFirstOrThrow(
-    createSessionError,
-  );
+  const [session] = await querySession(database, { tokenHash, now: clock.now() });
+  if (!session) throw createSessionError();
   request.session = { userId: session.userId, tokenHash };
 }
 
 async function authorize(
-  dependencies: AccessDependencies,
+  { database, clock }: AccessDependencies,
   request: FastifyRequest,
   permission: Permission,
 ): Promise<void> {
   const tokenHash = getTokenHash(request);
-  const { userId, workspaceId, role } = await selectSession(dependencies, tokenHash)
-    .leftJoin('memberships', (join) =>
-      join
-        .onRef('memberships.userId', '=', 'sessions.userId')
-        .on('memberships.workspaceId', '=', selectWorkspaceId(request)),
-    )
-    .select(['memberships.workspaceId', 'memberships.role'])
-    .executeTakeFirstOrThrow(createSessionError);
+  const [membership] = await queryMembership(database, request, { tokenHash, now: clock.now() });
+  if (!membership) throw createSessionError();
+  const { userId, workspaceId, role } = membership;
   if (!workspaceId || !role) {
     throw new DomainError('not_found', "resource does not exist in any of the caller's workspaces");
   }

@@ -3,9 +3,10 @@ import { setLiveness } from '@yonkoma/domain/jobs/attempts';
 import type { PublishJob } from '@yonkoma/domain/jobs/schemas';
 import type { Updateable } from 'kysely';
 
+import { pickColumns, prepareQuery } from '../database/prepared';
 import type { Dependencies } from '../dependencies';
 import type { Attempt, Checkpoint } from '../publishers/publisher';
-import { type Claim, updateClaimedJob } from './claims';
+import { type Claim, type ClaimKey, updateClaimedJob } from './claims';
 import { IS_NOT_PAUSED } from './repository';
 import type { JobTables } from './tables';
 
@@ -36,6 +37,25 @@ export interface AttemptRecorder {
   close(): void;
 }
 
+const PROGRESS_COLUMNS = ['state', 'progress'] as const;
+const LIVENESS_COLUMNS = ['unsettledSince', 'isPartLive', 'mayBeLive'] as const;
+const SEND_COLUMNS = [
+  ...PROGRESS_COLUMNS,
+  ...LIVENESS_COLUMNS,
+  'lastSendAt',
+  'pendingCheckpoint',
+  'hasUnsentParts',
+] as const;
+
+/** Returns no row when the workspace is paused or the claim has ended. */
+const storeSend = prepareQuery(
+  (database, send: ClaimKey & Pick<JobTables['publish_jobs'], (typeof SEND_COLUMNS)[number]>) =>
+    updateClaimedJob(database, send)
+      .set(pickColumns(send, SEND_COLUMNS))
+      .where(IS_NOT_PAUSED)
+      .returning('id'),
+);
+
 /** Stores what a publisher reports, so that a crash at any point leaves enough to resume safely. */
 export function createAttemptRecorder(
   { database, clock, logger }: Pick<Dependencies, 'database' | 'clock' | 'logger'>,
@@ -47,12 +67,7 @@ export function createAttemptRecorder(
   let pendingSendAt: Instant | null = null;
   let progressTimer: NodeJS.Timeout | undefined;
 
-  const getProgress = () => ({ state: job.state, progress: job.progress });
-  const getLiveness = ({ unsettledSince, isPartLive, mayBeLive }: PublishJob) => ({
-    unsettledSince,
-    isPartLive,
-    mayBeLive,
-  });
+  const getLiveness = (source: PublishJob) => pickColumns(source, LIVENESS_COLUMNS);
 
   async function writeJob(changes: Updateable<JobTables['publish_jobs']>): Promise<void> {
     await limitDatabaseUse(() => updateClaimedJob(database, claim).set(changes).execute());
@@ -62,17 +77,14 @@ export function createAttemptRecorder(
   async function recordSend(checkpointIfSent: Checkpoint | null): Promise<Instant | null> {
     const startTime = performance.now();
     const sendAt = clock.now();
-    const { numUpdatedRows } = await updateClaimedJob(database, claim)
-      .set({
-        ...getProgress(),
-        ...getLiveness(setLiveness(job, { unsettledSince: job.unsettledSince ?? sendAt })),
-        lastSendAt: sendAt,
-        pendingCheckpoint: checkpointIfSent,
-        hasUnsentParts: checkpointIfSent !== null,
-      })
-      .where(IS_NOT_PAUSED)
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows === 0n) throw new SendRefusedError(job.id);
+    const rows = await storeSend(database, {
+      ...setLiveness(job, { unsettledSince: job.unsettledSince ?? sendAt }),
+      claimId: claim.claimId,
+      lastSendAt: sendAt,
+      pendingCheckpoint: checkpointIfSent,
+      hasUnsentParts: checkpointIfSent !== null,
+    });
+    if (rows.length === 0) throw new SendRefusedError(job.id);
     return performance.now() - startTime < MAX_SEND_RECORD_AGE_MS ? sendAt : null;
   }
 
@@ -83,7 +95,7 @@ export function createAttemptRecorder(
 
   function writeProgress(): void {
     cancelProgressWrite();
-    writeJob(getProgress()).catch((error: unknown) =>
+    writeJob(pickColumns(job, PROGRESS_COLUMNS)).catch((error: unknown) =>
       logger.warn({ err: error, jobId: job.id }, 'progress could not be stored'),
     );
   }

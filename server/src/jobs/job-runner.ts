@@ -5,7 +5,7 @@ import { SECOND_MS } from '@yonkoma/domain/common/instants';
 import { interruptAttempt, succeedAttempt } from '@yonkoma/domain/jobs/attempts';
 import type { PublishJob } from '@yonkoma/domain/jobs/schemas';
 import { sql } from 'kysely';
-import pLimit from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 
 import type { Dependencies } from '../dependencies';
 import type { LimitDatabaseUse } from './attempt-recorder';
@@ -32,7 +32,7 @@ interface ConnectionLoops {
 /** Runs the publish jobs of one worker process. */
 export class JobRunner {
   private readonly loopsByConnection = new Map<string, ConnectionLoops>();
-  private readonly limitsByWorkspace = new Map<string, LimitDatabaseUse>();
+  private readonly limitsByWorkspace = new Map<string, LimitFunction>();
   private readonly activeClaimIds = new Set<string>();
   private readonly abortController = new AbortController();
   private isStopping = false;
@@ -90,18 +90,26 @@ export class JobRunner {
     setTimeout(() => this.abortController.abort(), SHUTDOWN_GRACE_MS).unref();
   }
 
-  private getDatabaseLimit(workspaceId: string): LimitDatabaseUse {
+  private async limitDatabaseUse<Result>(
+    workspaceId: string,
+    operation: () => Promise<Result>,
+  ): Promise<Result> {
     const limit =
       this.limitsByWorkspace.get(workspaceId) ?? pLimit(MAX_DATABASE_OPERATIONS_PER_WORKSPACE);
     this.limitsByWorkspace.set(workspaceId, limit);
-    return limit;
+    try {
+      return await limit(operation);
+    } finally {
+      if (limit.activeCount + limit.pendingCount === 0) this.limitsByWorkspace.delete(workspaceId);
+    }
   }
 
   /** Resolves to false when the connection has no due job. */
   private async runNextJob({ workspaceId, connectionId }: PublishTarget): Promise<boolean> {
     const { dependencies, workerId } = this;
     const { database, clock } = dependencies;
-    const limitDatabaseUse = this.getDatabaseLimit(workspaceId);
+    const limitDatabaseUse: LimitDatabaseUse = (operation) =>
+      this.limitDatabaseUse(workspaceId, operation);
     const claimId = randomUUID();
     this.activeClaimIds.add(claimId);
     try {

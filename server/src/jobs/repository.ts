@@ -13,6 +13,8 @@ import { sql } from 'kysely';
 import { countUpToLimit } from '../activity/count-up-to-limit';
 import type { Database } from '../database/database';
 import { paginate } from '../database/paginate';
+import { prepareQuery } from '../database/prepared';
+import { coverAssetId } from '../versions/summaries';
 import { JOB_COLUMNS } from './save-job';
 
 function selectJobSummaries(database: Database) {
@@ -21,11 +23,7 @@ function selectJobSummaries(database: Database) {
     .innerJoin('versions', 'versions.id', 'publish_jobs.versionId')
     .innerJoin('campaigns', 'campaigns.id', 'versions.campaignId')
     .select(JOB_COLUMNS.map((column) => `publish_jobs.${column}` as const))
-    .select([
-      'campaigns.name as campaignName',
-      'versions.publishedUrl',
-      sql<string | null>`versions."assetIds"[1]`.as('coverAssetId'),
-    ]);
+    .select(['campaigns.name as campaignName', 'versions.publishedUrl', coverAssetId]);
 }
 
 function isInGroup(group: JobGroup) {
@@ -48,20 +46,23 @@ export async function listJobs(
   return createPage(rows, query.limit, ({ runAt, id }) => ({ instant: runAt, id }));
 }
 
+const queryJobSummary = prepareQuery((database, { versionId }: { versionId: string }) =>
+  selectJobSummaries(database).where('versionId', '=', versionId),
+);
+
 export async function findJobSummary(
   database: Database,
   versionId: string,
 ): Promise<JobSummary | null> {
-  const job = await selectJobSummaries(database)
-    .where('versionId', '=', versionId)
-    .executeTakeFirst();
+  const [job] = await queryJobSummary(database, { versionId });
   return job ?? null;
 }
 
+/** The state is a literal, so that a prepared statement can use the partial indexes. */
 export function selectDueJobs(database: Database, now: Instant) {
   return database
     .selectFrom('publish_jobs')
-    .where('state', '=', 'queued')
+    .where('state', '=', sql.lit('queued'))
     .where('runAt', '<=', now);
 }
 

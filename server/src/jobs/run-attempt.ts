@@ -16,6 +16,7 @@ import {
 import { openPublishMedia } from '../assets/open-publish-media';
 import { createCredentialStore, type CredentialStore } from '../connections/credential-store';
 import type { Dependencies } from '../dependencies';
+import { claimPost } from '../publishers/claim-post';
 import { PublishError } from '../publishers/publish-error';
 import {
   type AttemptRecorder,
@@ -124,6 +125,7 @@ export async function runAttempt(context: AttemptContext): Promise<void> {
       unsettledSince: job.unsettledSince,
       checkpoint,
       credentials,
+      claimPost: (postId) => claimPost(dependencies.database, connection, version.id, postId),
       media: await openPublishMedia(dependencies, version),
       signal,
     });

@@ -1,23 +1,31 @@
 import type { Instant } from '@yonkoma/domain/common/instants';
-import { isRunning } from '@yonkoma/domain/jobs/attempts';
 import { type PublishJob, publishJobSchema } from '@yonkoma/domain/jobs/schemas';
 
 import type { Database, Transaction } from '../database/database';
+import { pickColumns, prepareQuery } from '../database/prepared';
 import { enqueueTask } from '../worker/tasks';
 
 export const PUBLISH_TASK_NAME = 'publish_due_jobs';
 
 export const JOB_COLUMNS = publishJobSchema.keyof().options;
 
+const queryJobByVersion = prepareQuery((database, { versionId }: { versionId: string }) =>
+  database.selectFrom('publish_jobs').select(JOB_COLUMNS).where('versionId', '=', versionId),
+);
+
+/** Only `claimJob` starts a job running, so any other change of state ends its claim. */
+const updateJob = prepareQuery((database, job: PublishJob) =>
+  database
+    .updateTable('publish_jobs')
+    .set({ ...pickColumns(job, JOB_COLUMNS), claimId: null, workerId: null })
+    .where('id', '=', job.id),
+);
+
 export async function findJobByVersion(
   database: Database,
   versionId: string,
 ): Promise<PublishJob | null> {
-  const job = await database
-    .selectFrom('publish_jobs')
-    .select(JOB_COLUMNS)
-    .where('versionId', '=', versionId)
-    .executeTakeFirst();
+  const [job] = await queryJobByVersion(database, { versionId });
   return job ?? null;
 }
 
@@ -45,15 +53,7 @@ export async function saveJob(
     await transaction.deleteFrom('publish_jobs').where('id', '=', previousJob.id).execute();
   }
   if (!job) return;
-  if (previousJob?.id === job.id) {
-    const releasedClaim = isRunning(job) ? {} : { claimId: null, workerId: null };
-    await transaction
-      .updateTable('publish_jobs')
-      .set({ ...job, ...releasedClaim })
-      .where('id', '=', job.id)
-      .execute();
-  } else {
-    await transaction.insertInto('publish_jobs').values(job).execute();
-  }
+  if (previousJob?.id === job.id) await updateJob(transaction, job);
+  else await transaction.insertInto('publish_jobs').values(job).execute();
   if (job.state === 'queued') await enqueuePublishing(transaction, job, job.runAt);
 }

@@ -10,12 +10,24 @@ import type {
 
 import { recordEvent } from '../activity/record-event';
 import { findAssets } from '../assets/repository';
+import { getConnection } from '../connections/repository';
 import { splitIntoBatches } from '../database/batches';
 import type { Database, Transaction } from '../database/database';
+import { executePrepared, prepareQuery } from '../database/prepared';
 import { findJobByVersion, saveJob } from '../jobs/save-job';
 
-export function findVersion(database: Database, id: string): Promise<Version | undefined> {
-  return database.selectFrom('versions').selectAll().where('id', '=', id).executeTakeFirst();
+function selectVersion(database: Database, { id }: { id: string }) {
+  return database.selectFrom('versions').selectAll().where('id', '=', id);
+}
+
+const queryVersion = prepareQuery(selectVersion);
+const queryLockedVersion = prepareQuery((database, key: { id: string }) =>
+  selectVersion(database, key).forNoKeyUpdate(),
+);
+
+export async function findVersion(database: Database, id: string): Promise<Version | undefined> {
+  const [version] = await queryVersion(database, { id });
+  return version;
 }
 
 export async function insertVersions(transaction: Transaction, versions: Version[]): Promise<void> {
@@ -25,18 +37,20 @@ export async function insertVersions(transaction: Transaction, versions: Version
 }
 
 /** Locks the version until the transaction ends. Whoever changes its job holds this lock first. */
+export async function lockVersion(
+  transaction: Transaction,
+  id: string,
+): Promise<Version | undefined> {
+  const [version] = await queryLockedVersion(transaction, { id });
+  return version;
+}
+
 export async function lockVersionState(
   transaction: Transaction,
   id: string,
 ): Promise<VersionState> {
-  const version = await transaction
-    .selectFrom('versions')
-    .selectAll()
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
   return {
-    version: requireFound(version, 'version'),
+    version: requireFound(await lockVersion(transaction, id), 'version'),
     job: await findJobByVersion(transaction, id),
   };
 }
@@ -45,11 +59,7 @@ export async function loadValidationContext(
   database: Database,
   version: Version,
 ): Promise<ValidationContext> {
-  const connection = await database
-    .selectFrom('connections')
-    .selectAll()
-    .where('id', '=', version.connectionId)
-    .executeTakeFirstOrThrow();
+  const connection = await getConnection(database, version.connectionId);
   return { connection, assets: await findAssets(database, version.workspaceId, version.assetIds) };
 }
 
@@ -78,13 +88,13 @@ export async function saveTransition(
 ): Promise<void> {
   const changedColumns = getChangedColumns(previous.version, version);
   if (Object.keys(changedColumns).length > 0) {
-    await transaction
+    const update = transaction
       .updateTable('versions')
       .set(changedColumns)
-      .where('id', '=', version.id)
-      .execute();
+      .where('id', '=', version.id);
+    await executePrepared(transaction, update.compile());
   }
-  if (job !== previous.job) await saveJob(transaction, previous.job, job);
+  await saveJob(transaction, previous.job, job);
   if (snapshot) await insertSnapshot(transaction, snapshot);
   if (approval) await transaction.insertInto('approvals').values(approval).execute();
   if (event) await recordEvent(transaction, event);

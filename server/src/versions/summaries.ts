@@ -1,5 +1,4 @@
 import { createPage } from '@yonkoma/domain/common/cursor';
-import { MAX_PAGE_SIZE } from '@yonkoma/domain/common/limits';
 import type { Page, PageQuery } from '@yonkoma/domain/common/schemas';
 import type { VersionListQuery } from '@yonkoma/domain/versions/inputs';
 import {
@@ -9,6 +8,7 @@ import {
 } from '@yonkoma/domain/versions/schemas';
 import { sql } from 'kysely';
 
+import { countUpToLimit } from '../activity/count-up-to-limit';
 import type { Database } from '../database/database';
 import { paginate } from '../database/paginate';
 
@@ -83,14 +83,18 @@ export async function listVersionsByCampaign(
 }
 
 export function countVersionsInReview(database: Database, workspaceId: string) {
-  const countUpToLimit = (status: VersionStatus) => sql<number>`(
-    select count(*) from (
-      select 1 from versions where "workspaceId" = ${workspaceId} and status = ${status} limit ${sql.lit(MAX_PAGE_SIZE)}
-    ) as counted)`;
+  const countByStatus = (status: VersionStatus) =>
+    countUpToLimit(
+      database
+        .selectFrom('versions')
+        .select('id')
+        .where('workspaceId', '=', workspaceId)
+        .where('status', '=', status),
+    );
   return database
     .selectNoFrom([
-      countUpToLimit('in_review').as('inReviewCount'),
-      countUpToLimit('changes_requested').as('changesRequestedCount'),
+      countByStatus('in_review').as('inReviewCount'),
+      countByStatus('changes_requested').as('changesRequestedCount'),
     ])
     .executeTakeFirstOrThrow();
 }

@@ -1,0 +1,55 @@
+import type { Compilable, CompiledQuery, QueryResult } from 'kysely';
+
+import type { Database } from './database';
+
+const statementNameByText = new Map<string, string>();
+
+/** Undefined for a statement that PostgreSQL is to plan on each execution. */
+export function getStatementName(text: string): string | undefined {
+  return statementNameByText.get(text);
+}
+
+/**
+ * Executes `query` as a named statement, which each database connection parses and plans once.
+ * Only for queries whose plan suits any parameter values, such as a lookup by a unique key, and
+ * whose text has few variants.
+ */
+export function executePrepared<Row>(
+  database: Database,
+  query: CompiledQuery<Row>,
+): Promise<QueryResult<Row>> {
+  if (!statementNameByText.has(query.sql)) {
+    statementNameByText.set(query.sql, `statement_${statementNameByText.size}`);
+  }
+  return database.executeQuery(query);
+}
+
+class Placeholder {
+  constructor(readonly key: PropertyKey) {}
+}
+
+/**
+ * Like `executePrepared`, and the SQL is built only once. `buildQuery` receives a placeholder for
+ * each value, so it can pass values to the builder but cannot inspect, spread or branch on them.
+ */
+export function prepareQuery<Values extends object, Row>(
+  buildQuery: (database: Database, values: Values) => Compilable<Row>,
+): (database: Database, values: Values) => Promise<Row[]> {
+  const placeholders = new Proxy({}, { get: (_target, key) => new Placeholder(key) }) as Values;
+  let template: CompiledQuery<Row> | undefined;
+  return async (database, values) => {
+    template ??= buildQuery(database, placeholders).compile();
+    const parameters = template.parameters.map((parameter) =>
+      parameter instanceof Placeholder ? values[parameter.key as keyof Values] : parameter,
+    );
+    return (await executePrepared<Row>(database, { ...template, parameters })).rows;
+  };
+}
+
+/** Selects properties by name, which also works on the placeholders of `prepareQuery`. */
+export function pickColumns<Row, Column extends keyof Row>(
+  row: Row,
+  columns: readonly Column[],
+): Pick<Row, Column> {
+  return Object.fromEntries(columns.map((column) => [column, row[column]])) as Pick<Row, Column>;
+}
