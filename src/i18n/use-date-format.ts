@@ -8,12 +8,13 @@ import { createDateFormat, type DateFormat } from './date-format';
 
 /** Formats in the user's language and in `timeZone`: by default the workspace's, else the phone's. */
 export function useDateFormat(timeZone?: string): DateFormat {
-  const { i18n } = useLingui();
+  // Unlike `i18n`, the context is a new object after each change of language.
+  const lingui = useLingui();
   const services = useDeviceServices();
   const workspace = useOptionalWorkspace();
   const resolvedTimeZone = timeZone ?? workspace?.timeZone ?? services.getTimeZone();
   return useMemo(
-    () => createDateFormat(i18n, resolvedTimeZone, () => services.clock.now()),
-    [i18n, resolvedTimeZone, services],
+    () => createDateFormat(lingui.i18n, resolvedTimeZone, () => services.clock.now()),
+    [lingui, resolvedTimeZone, services],
   );
 }

@@ -35,6 +35,7 @@ export function createNumberFormat(i18n: I18n) {
 }
 
 export function useNumberFormat() {
-  const { i18n } = useLingui();
-  return useMemo(() => createNumberFormat(i18n), [i18n]);
+  // Unlike `i18n`, the context is a new object after each change of language.
+  const lingui = useLingui();
+  return useMemo(() => createNumberFormat(lingui.i18n), [lingui]);
 }

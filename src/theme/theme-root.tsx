@@ -23,8 +23,8 @@ import { useHasLoadedSettings, useSettingsStore } from '@/store/settings';
 
 import { getDirection } from './direction';
 import { createPaperTheme } from './library-themes';
-import { themes } from './theme';
 import { ThemeScope } from './theme-scope';
+import { useNamedTheme } from './use-named-theme';
 
 const FONT_ASSETS: Record<string, FontSource> = {
   Inter_400Regular,
@@ -44,7 +44,7 @@ export function ThemeRoot({ children }: PropsWithChildren) {
   const themeSetting = useSettingsStore((settings) => settings.theme);
   const locale = useSettingsStore((settings) => settings.locale);
   const standardThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const theme = themes[themeSetting === 'manga' ? 'manga' : standardThemeName];
+  const theme = useNamedTheme(themeSetting === 'manga' ? 'manga' : standardThemeName);
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
 
   useEffect(() => {

@@ -3,8 +3,9 @@ import { useMemo } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { type Direction, DirectionContext } from './direction';
-import { type AppTheme, ThemeContext, themes } from './theme';
+import { type AppTheme, ThemeContext } from './theme';
 import { type ThemeName, toKebabCase } from './tokens';
+import { useNamedTheme } from './use-named-theme';
 
 function createVariables({ colors, radii }: AppTheme) {
   return vars(
@@ -22,7 +23,7 @@ interface ThemeScopeProps extends ViewProps {
 
 /** Applies a theme and a layout direction to a subtree, such as the app or a network preview. */
 export function ThemeScope({ themeName, direction, style, ...viewProps }: ThemeScopeProps) {
-  const theme = themes[themeName];
+  const theme = useNamedTheme(themeName);
   const variables = useMemo(() => createVariables(theme), [theme]);
   return (
     <ThemeContext value={theme}>

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 
+import { adaptTypography, type Fonts, getFonts, type Script } from './fonts';
 import { type Palette, palettes, RADII, type Radii, type ThemeName } from './tokens';
 import { mangaTypography, standardTypography, type Typography } from './typography';
 
@@ -10,9 +11,10 @@ export interface AppTheme {
   colors: Palette;
   radii: Radii;
   typography: Typography;
+  fonts: Fonts;
 }
 
-function createTheme(name: ThemeName): AppTheme {
+export function createTheme(name: ThemeName, script: Script): AppTheme {
   const isManga = name === 'manga';
   return {
     name,
@@ -20,17 +22,12 @@ function createTheme(name: ThemeName): AppTheme {
     isDark: name === 'dark',
     colors: palettes[name],
     radii: isManga ? { sm: 0, md: 0, lg: 0, xl: 0, '2xl': 0 } : RADII,
-    typography: isManga ? mangaTypography : standardTypography,
+    typography: adaptTypography(isManga ? mangaTypography : standardTypography, script),
+    fonts: getFonts(script),
   };
 }
 
-export const themes: Record<ThemeName, AppTheme> = {
-  light: createTheme('light'),
-  dark: createTheme('dark'),
-  manga: createTheme('manga'),
-};
-
-export const ThemeContext = createContext(themes.light);
+export const ThemeContext = createContext(createTheme('light', 'latin'));
 
 export function useTheme(): AppTheme {
   return use(ThemeContext);

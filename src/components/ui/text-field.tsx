@@ -20,10 +20,11 @@ export interface InputProps extends TextInputProps {
 
 /** A themed text input with no box or label, for composers. */
 export function Input({ variant = 'input', style, ...inputProps }: InputProps) {
-  const { colors, typography, isDark } = useTheme();
+  const theme = useTheme();
+  const { colors, isDark } = theme;
   // Unlike Text, TextInput takes `textAlign` as a physical side.
   const textAlign = useDirection() === 'rtl' ? 'right' : 'left';
-  const { lineHeight, ...fontStyle } = getFontStyle(typography, variant);
+  const { lineHeight, ...fontStyle } = getFontStyle(theme, variant);
   return (
     <TextInput
       placeholderTextColor={colors.textTertiary}

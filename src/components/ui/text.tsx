@@ -5,14 +5,9 @@ import {
   type TextStyle,
 } from 'react-native';
 
-import { useTheme } from '@/theme/theme';
+import { type AppTheme, useTheme } from '@/theme/theme';
 import type { ColorName } from '@/theme/tokens';
-import {
-  FONT_FAMILIES,
-  type FontWeight,
-  type TextVariant,
-  type Typography,
-} from '@/theme/typography';
+import type { FontWeight, TextVariant, Typography } from '@/theme/typography';
 
 export interface TextProps extends NativeTextProps {
   /** Defaults to `body`. Nested text inherits the variant, color and weight that it does not set. */
@@ -46,9 +41,13 @@ export const COMPACT_FONT_SCALE = 1.2;
 
 const IsNestedContext = createContext(false);
 
-export function getFontStyle(typography: Typography, variant: TextVariant): TextStyle {
-  const { weight, ...metrics } = typography[variant];
-  return { ...metrics, fontFamily: FONT_FAMILIES[weight] };
+export function getFontStyle(
+  { typography, fonts }: AppTheme,
+  variant: TextVariant,
+  weight?: FontWeight,
+): TextStyle {
+  const { weight: variantWeight, ...metrics } = typography[variant];
+  return { ...metrics, ...fonts[weight ?? variantWeight] };
 }
 
 export function Text({
@@ -62,12 +61,14 @@ export function Text({
   children,
   ...textProps
 }: TextProps) {
-  const { colors, typography } = useTheme();
+  const theme = useTheme();
+  const { colors, typography, fonts } = theme;
   const isNested = use(IsNestedContext);
   const textStyle: TextStyle = {
-    ...((variant || !isNested) && getFontStyle(typography, variant ?? 'body')),
+    ...(variant || !isNested
+      ? getFontStyle(theme, variant ?? 'body', weight)
+      : weight && fonts[weight]),
     ...((color || !isNested) && { color: colors[color ?? 'text'] }),
-    ...(weight && { fontFamily: FONT_FAMILIES[weight] }),
     ...(isTabular && { fontVariant: ['tabular-nums'] }),
   };
   return (

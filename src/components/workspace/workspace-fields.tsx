@@ -10,7 +10,7 @@ import { useController, useForm } from 'react-hook-form';
 import { FormError } from '@/components/accounts/form-error';
 import { LanguageSheet } from '@/components/appearance/language-sheet';
 import { FormTextField, Row, Section, useSheet } from '@/components/ui';
-import { LANGUAGE_NAMES } from '@/i18n/languages';
+import { LANGUAGES } from '@/i18n/languages';
 
 import { TimeZoneSheet } from './time-zone-sheet';
 
@@ -46,7 +46,7 @@ export function WorkspaceFields({ control, errorMessage }: WorkspaceFieldsProps)
           title={t`Default language`}
           subtitle={t`For invites and guest reviews`}
           icon="language-outline"
-          value={LANGUAGE_NAMES[locale.value]}
+          value={LANGUAGES[locale.value].nativeName}
           onPress={languageSheet.open}
         />
         <Row

@@ -1,13 +1,25 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Theme } from '@yonkoma/domain/accounts/schemas';
+import type { Theme, UpdateProfileInput } from '@yonkoma/domain/accounts/schemas';
+import type { Locale } from '@yonkoma/domain/common/locales';
 
 import { AccountSection } from '@/components/accounts/account-section';
 import { DemoSection } from '@/components/accounts/demo-section';
+import { LanguageSheet } from '@/components/appearance/language-sheet';
 import { ThemePicker } from '@/components/appearance/theme-picker';
-import { Header, Note, Row, Screen, ScrollArea, Section, showToast } from '@/components/ui';
+import {
+  Header,
+  Note,
+  Row,
+  Screen,
+  ScrollArea,
+  Section,
+  showToast,
+  useSheet,
+} from '@/components/ui';
 import { useIsDemo, useSession } from '@/contexts/session';
 import { useOptionalWorkspace } from '@/contexts/workspace';
 import { useUpdateProfileMutation } from '@/hooks/mutation/accounts';
+import { LANGUAGES } from '@/i18n/languages';
 import type { ScreenProps } from '@/navigation/param-lists';
 import { useSettingsStore } from '@/store/settings';
 
@@ -16,16 +28,25 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const user = useSession((state) => state.user);
   const isDemo = useIsDemo();
   const hasWorkspace = useOptionalWorkspace() !== null;
-  const { theme, setTheme } = useSettingsStore();
+  const { theme, setTheme, locale, setLocale } = useSettingsStore();
   const updateProfileMutation = useUpdateProfileMutation();
+  const languageSheet = useSheet();
+
+  function saveToAccount(preferences: UpdateProfileInput) {
+    if (!user) return;
+    updateProfileMutation.mutate(preferences, {
+      onError: () => showToast(t`Changed on this phone only.`),
+    });
+  }
 
   function changeTheme(nextTheme: Theme) {
     setTheme(nextTheme);
-    if (!user) return;
-    updateProfileMutation.mutate(
-      { theme: nextTheme },
-      { onError: () => showToast(t`Changed on this phone only.`) },
-    );
+    saveToAccount({ theme: nextTheme });
+  }
+
+  function changeLocale(nextLocale: Locale) {
+    setLocale(nextLocale);
+    saveToAccount({ locale: nextLocale });
   }
 
   return (
@@ -33,21 +54,28 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <Header title={t`Settings`} />
       <ScrollArea className="pb-4">
         <ThemePicker value={theme} onChange={changeTheme} />
-        {hasWorkspace && (
-          <Section>
+        <Section>
+          <Row
+            title={t`Language`}
+            icon="language-outline"
+            value={LANGUAGES[locale].nativeName}
+            onPress={languageSheet.open}
+          />
+          {hasWorkspace && (
             <Row
               title={t`Notifications`}
               icon="notifications-outline"
               onPress={() => navigation.navigate('NotificationSettings')}
             />
-          </Section>
-        )}
+          )}
+        </Section>
         {user && hasWorkspace && (
           <Note text={t`Failures always send you a notification and an e-mail.`} />
         )}
         {user && <AccountSection user={user} />}
         {isDemo && <DemoSection />}
       </ScrollArea>
+      <LanguageSheet {...languageSheet.sheetProps} value={locale} onChange={changeLocale} />
     </Screen>
   );
 }

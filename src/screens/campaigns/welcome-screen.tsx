@@ -18,7 +18,7 @@ import { WelcomePanels } from '@/components/welcome/welcome-panels';
 import { APP_NAME } from '@/constants/app';
 import { useSession } from '@/contexts/session';
 import { getErrorMessage } from '@/i18n/errors';
-import { LANGUAGE_NAMES } from '@/i18n/languages';
+import { LANGUAGES } from '@/i18n/languages';
 import type { ScreenProps } from '@/navigation/param-lists';
 import { useSettingsStore } from '@/store/settings';
 
@@ -41,7 +41,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </Text>
         <Touchable
           accessibilityLabel={t`Language`}
-          accessibilityValue={{ text: LANGUAGE_NAMES[locale] }}
+          accessibilityValue={{ text: LANGUAGES[locale].nativeName }}
           onPress={languageSheet.open}
           className="min-h-11 shrink flex-row items-center gap-1.5"
         >
@@ -54,7 +54,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             className="shrink"
           >
-            {LANGUAGE_NAMES[locale]}
+            {LANGUAGES[locale].nativeName}
           </Text>
         </Touchable>
       </View>
