@@ -1,16 +1,16 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { getErrorCode } from '../support/accounts';
 import { describeContract } from './support/backends';
 
 describeContract('workspaces', (backend) => {
-  it("reports the caller's role", async () => {
+  test("reports the caller's role", async () => {
     const { approver, owner, workspaceId } = await backend.createTeam();
     const { items } = await approver.client.workspaces.list({});
     expect(items).toMatchObject([{ id: workspaceId, ownerId: owner.id, role: 'approver' }]);
   });
 
-  it('changes the given settings and keeps the others', async () => {
+  test('changes the given settings and keeps the others', async () => {
     const { owner, viewer, workspaceId } = await backend.createTeam();
     const params = { id: workspaceId };
     await owner.client.workspaces.update({
@@ -24,7 +24,7 @@ describeContract('workspaces', (backend) => {
     });
   });
 
-  it.each([{ name: ' ' }, { timeZone: 'Mars/Olympus' }, { defaultLocale: 'xx' }])(
+  test.each([{ name: ' ' }, { timeZone: 'Mars/Olympus' }, { defaultLocale: 'xx' }])(
     'refuses %j',
     async (body) => {
       const { owner, workspaceId } = await backend.createTeam();
@@ -33,7 +33,7 @@ describeContract('workspaces', (backend) => {
     },
   );
 
-  it('lists the members, founder first', async () => {
+  test('lists the members, founder first', async () => {
     const { viewer, workspaceId } = await backend.createTeam();
     const { items } = await viewer.client.team.listMembers({ params: { id: workspaceId } });
     expect(items.map(({ role }) => role).toSorted()).toEqual([

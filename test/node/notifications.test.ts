@@ -1,11 +1,22 @@
+import { insertSession } from '@yonkoma/server/accounts/repository';
 import { enforceRetention } from '@yonkoma/server/activity/retention';
 import { createDevicePushSender } from '@yonkoma/server/notifications/create-push-sender';
 import { notifyOfEventTask } from '@yonkoma/server/notifications/notify-of-event';
 import { PublishError } from '@yonkoma/server/publishers/publish-error';
-import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import {
+  afterAll,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
 
 import { startTemporaryServer } from '../../dev/temporary-server';
 import { FakePublisher } from '../fakes/fake-publisher';
+import { createClient } from '../support/accounts';
 import {
   createApprovedVersion,
   createDraftVersion,
@@ -14,6 +25,7 @@ import {
   createTeam,
   createUser,
 } from '../support/fixtures';
+import { listMail } from '../support/mail';
 import { getJob, listFailures, MINUTES_UNTIL_DUE, schedulePost } from '../support/publishing';
 
 let server;
@@ -117,6 +129,21 @@ describe('a failure alert', () => {
     expect(await listRecipients('Post failed')).toEqual({ push: ['owner'], email: ['owner'] });
   });
 
+  test('that waits out an outage skips an author who is removed meanwhile', async () => {
+    await scheduleFailure();
+    await server.waitUntilIdle();
+    server.smtpSink.isFailing = true;
+    server.pushSender.isFailing = true;
+    await server.advanceClock(MINUTES_UNTIL_DUE);
+    await team.owner.client.team.removeMember({
+      params: { id: team.workspaceId, userId: team.editor.id },
+    });
+    server.smtpSink.isFailing = false;
+    server.pushSender.isFailing = false;
+    await server.advanceClock(2);
+    expect(await listRecipients('Post failed')).toEqual({ push: ['owner'], email: ['owner'] });
+  });
+
   test('keeps markup and line breaks in names and network messages as text', async () => {
     await createFailure({
       name: '<b>Sale</b>\r\nBcc: other@example.com',
@@ -159,6 +186,19 @@ test('those who can decide are asked to review', async () => {
 test('the author is told of a decision', async () => {
   await createApprovedVersion(team);
   expect(await listRecipients('Approved')).toEqual({ push: ['editor'], email: [] });
+});
+
+test("a decision's e-mail quotes its note", async () => {
+  const { id, revision } = await createSubmittedVersion(team);
+  await team.editor.client.notifications.updatePreferences({
+    body: { decisions: { push: false, email: true } },
+  });
+  await team.approver.client.versions.decide({
+    params: { id },
+    body: { decision: 'changes_requested', revision, note: 'Use the new logo.' },
+  });
+  const [message] = await listMail(server, team.editor.email);
+  expect(message.text).toContain('> Use the new logo.');
 });
 
 test('a comment reaches the author and those it mentions, but not its writer', async () => {
@@ -224,6 +264,24 @@ describe('devices', () => {
     await registerDevice(nextUser, 'shared');
     expect(await sendPush(team.owner)).toEqual([]);
     expect(await sendPush(nextUser)).toEqual(['shared']);
+  });
+
+  test('a retry goes only to the device that missed the push', async () => {
+    const secondToken = await insertSession(server.database, team.owner.id, server.clock.now());
+    await registerDevice(team.owner, 'iphone');
+    await registerDevice({ client: createClient(server, secondToken) }, 'pixel', 'android');
+    const ios = { deliver: vi.fn().mockResolvedValue('delivered') };
+    const android = {
+      deliver: vi.fn().mockResolvedValue('delivered').mockRejectedValueOnce(new Error('outage')),
+    };
+    await scheduleFailure();
+    await server.waitUntilIdle();
+    const sender = createDevicePushSender(server.dependencies, { ios, android });
+    const sendSpy = vi.spyOn(server.pushSender, 'send').mockImplementation(sender.send);
+    onTestFinished(() => sendSpy.mockRestore());
+    await server.advanceClock(MINUTES_UNTIL_DUE + 2);
+    expect(ios.deliver).toHaveBeenCalledTimes(1);
+    expect(android.deliver).toHaveBeenCalledTimes(2);
   });
 
   test('a dead token is removed', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startTemporaryServer } from '../../dev/temporary-server';
 import { addMember, createTeam, createUser } from '../support/fixtures';
@@ -75,11 +75,11 @@ async function mapCallers(getValue) {
   return Object.fromEntries(await Promise.all(entries));
 }
 
-it('has an expectation for each route and for no other', () => {
+test('has an expectation for each route and for no other', () => {
   expect(routeNames.toSorted()).toEqual(Object.keys(EXPECTED_ACCESS).toSorted());
 });
 
-it.each(routeNames.filter((name) => EXPECTED_ACCESS[name] !== 'public'))(
+test.each(routeNames.filter((name) => EXPECTED_ACCESS[name] !== 'public'))(
   '%s admits only the expected callers',
   async (routeName) => {
     const access = EXPECTED_ACCESS[routeName] ?? [];
@@ -89,7 +89,7 @@ it.each(routeNames.filter((name) => EXPECTED_ACCESS[name] !== 'public'))(
   },
 );
 
-it.each(routeNames.filter((name) => EXPECTED_ACCESS[name] === 'public'))(
+test.each(routeNames.filter((name) => EXPECTED_ACCESS[name] === 'public'))(
   '%s answers every caller alike',
   async (routeName) => {
     const outcomes = await mapCallers((_caller, token) => getOutcome(routeName, token));

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { startTemporaryServer } from '../../../dev/temporary-server';
 import {
@@ -36,20 +36,20 @@ async function requestResetToken(email) {
 }
 
 describe('password accounts', () => {
-  it('matches an address regardless of case and outer spaces', async () => {
+  test('matches an address regardless of case and outer spaces', async () => {
     const email = createEmail();
     const user = await registerUser(server, { email: ` ${email.toUpperCase()}` });
     expect((await logIn(`${email} `)).user).toMatchObject({ id: user.id, email });
   });
 
-  it('refuses a second account for an address', async () => {
+  test('refuses a second account for an address', async () => {
     const { email } = await registerUser(server);
     expect(await getErrorCode(registerUser(server, { email: email.toUpperCase() }))).toBe(
       'email_taken',
     );
   });
 
-  it.each([
+  test.each([
     { password: 'short' },
     { email: 'no-at-sign' },
     { displayName: '  ' },
@@ -58,14 +58,14 @@ describe('password accounts', () => {
     expect(await getErrorCode(registerUser(server, profile))).toBe('invalid_request');
   });
 
-  it('answers a wrong password and an unknown address alike', async () => {
+  test('answers a wrong password and an unknown address alike', async () => {
     const { email } = await registerUser(server);
     const wrongPassword = await logIn(email, 'wrong password').catch((error) => error);
     expect(wrongPassword.code).toBe('invalid_credentials');
     expect(await logIn(createEmail()).catch((error) => error)).toEqual(wrongPassword);
   });
 
-  it('stores an argon2id hash and no token', async () => {
+  test('stores an argon2id hash and no token', async () => {
     const { id, email, token } = await registerUser(server);
     const linkToken = await requestMagicLinkToken(email);
     const rows = await server.database
@@ -79,14 +79,14 @@ describe('password accounts', () => {
     expect(JSON.stringify(rows)).not.toMatch(new RegExp(`${token}|${linkToken}`));
   });
 
-  it('saves the profile', async () => {
+  test('saves the profile', async () => {
     const { client } = await registerUser(server);
     const profile = { displayName: 'Mika', locale: 'ja', theme: 'manga' };
     await client.accounts.update({ body: profile });
     expect(await client.accounts.get()).toMatchObject({ ...profile, hasPassword: true });
   });
 
-  it('ends only the current session at sign-out', async () => {
+  test('ends only the current session at sign-out', async () => {
     const user = await registerUser(server);
     const otherSession = await logIn(user.email);
     await user.client.accounts.logout();
@@ -94,7 +94,7 @@ describe('password accounts', () => {
     expect(await getSessionError(otherSession.token)).toBeNull();
   });
 
-  it('ends every session and unused link when signing out everywhere', async () => {
+  test('ends every session and unused link when signing out everywhere', async () => {
     const user = await registerUser(server);
     const otherSession = await logIn(user.email);
     const linkToken = await requestMagicLinkToken(user.email);
@@ -106,14 +106,14 @@ describe('password accounts', () => {
 });
 
 describe('changing the password', () => {
-  it('needs the current password, and a wrong one keeps the session', async () => {
+  test('needs the current password, and a wrong one keeps the session', async () => {
     const { client, token } = await registerUser(server);
     const body = { currentPassword: 'wrong password', newPassword: 'a new password' };
     expect(await getErrorCode(client.accounts.changePassword({ body }))).toBe('password_incorrect');
     expect(await getSessionError(token)).toBeNull();
   });
 
-  it('replaces the password and ends the other sessions', async () => {
+  test('replaces the password and ends the other sessions', async () => {
     const { client, email, token } = await registerUser(server);
     const otherSession = await logIn(email);
     await client.accounts.changePassword({
@@ -127,14 +127,14 @@ describe('changing the password', () => {
 });
 
 describe('mailed links', () => {
-  it('accepts a request for an unknown address and sends nothing', async () => {
+  test('accepts a request for an unknown address and sends nothing', async () => {
     const email = createEmail();
     await accounts.requestMagicLink({ body: { email } });
     await accounts.requestPasswordReset({ body: { email } });
     expect(await listMail(server, email)).toEqual([]);
   });
 
-  it('signs in once when a link is redeemed twice at the same time', async () => {
+  test('signs in once when a link is redeemed twice at the same time', async () => {
     const token = await requestMagicLinkToken((await registerUser(server)).email);
     const codes = await Promise.all(
       [token, token].map((each) => getErrorCode(redeemMagicLink(each))),
@@ -142,25 +142,25 @@ describe('mailed links', () => {
     expect(codes.toSorted()).toEqual(['link_used', null]);
   });
 
-  it('expires after 30 minutes', async () => {
+  test('expires after 30 minutes', async () => {
     const token = await requestMagicLinkToken((await registerUser(server)).email);
     await server.advanceClock(31);
     expect(await getErrorCode(redeemMagicLink(token))).toBe('link_expired');
   });
 
-  it('does not accept a sign-in token as a reset token', async () => {
+  test('does not accept a sign-in token as a reset token', async () => {
     const token = await requestMagicLinkToken((await registerUser(server)).email);
     expect(await getErrorCode(resetPassword(token))).toBe('link_invalid');
   });
 
-  it('is not used up by loading its landing page', async () => {
+  test('is not used up by loading its landing page', async () => {
     const token = await requestMagicLinkToken((await registerUser(server)).email);
     const page = await fetch(`${server.url}/open/magic-link/${token}`);
     expect(await page.text()).toContain(`href="yonkoma://magic-link/${token}"`);
     expect(await getErrorCode(redeemMagicLink(token))).toBeNull();
   });
 
-  it('stops mailing while enough links are unused', async () => {
+  test('stops mailing while enough links are unused', async () => {
     const { email } = await registerUser(server);
     for (let index = 0; index <= MAX_USABLE_LINK_COUNT; index += 1) {
       await accounts.requestMagicLink({ body: { email } });
@@ -168,7 +168,7 @@ describe('mailed links', () => {
     expect(await listMail(server, email)).toHaveLength(MAX_USABLE_LINK_COUNT);
   });
 
-  it('resets the password and ends the earlier sessions', async () => {
+  test('resets the password and ends the earlier sessions', async () => {
     const user = await registerUser(server);
     const session = await resetPassword(await requestResetToken(user.email));
     expect(await getSessionError(session.token)).toBeNull();
@@ -177,7 +177,7 @@ describe('mailed links', () => {
     expect(await getErrorCode(logIn(user.email, 'a new password'))).toBeNull();
   });
 
-  it('keeps a reset link when the new password is too short', async () => {
+  test('keeps a reset link when the new password is too short', async () => {
     const token = await requestResetToken((await registerUser(server)).email);
     expect(await getErrorCode(resetPassword(token, 'short'))).toBe('invalid_request');
     expect(await getErrorCode(resetPassword(token))).toBeNull();
@@ -185,7 +185,7 @@ describe('mailed links', () => {
 });
 
 describe('the first proof of an address', () => {
-  it('ends the password and sessions that were set up before it', async () => {
+  test('ends the password and sessions that were set up before it', async () => {
     const earlierUser = await registerUser(server);
     const session = await redeemMagicLink(await requestMagicLinkToken(earlierUser.email));
     expect(session.isPasswordCleared).toBe(true);
@@ -193,7 +193,7 @@ describe('the first proof of an address', () => {
     expect(await getErrorCode(logIn(earlierUser.email))).toBe('invalid_credentials');
   });
 
-  it('ends a calendar feed that was set up before it', async () => {
+  test('ends a calendar feed that was set up before it', async () => {
     const { client, email } = await registerUser(server);
     const { id } = await client.workspaces.create({
       body: { name: 'Studio', defaultLocale: 'en', timeZone: 'UTC' },
@@ -203,7 +203,7 @@ describe('the first proof of an address', () => {
     expect((await fetch(url)).status).toBe(404);
   });
 
-  it('happens once, so a later link keeps the password and sessions', async () => {
+  test('happens once, so a later link keeps the password and sessions', async () => {
     const { email } = await registerUser(server);
     const firstSession = await redeemMagicLink(await requestMagicLinkToken(email));
     await createClient(server, firstSession.token).accounts.changePassword({

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { startTemporaryServer } from '../../../dev/temporary-server';
 import { getErrorCode, PASSWORD, registerUser } from '../../../test/support/accounts';
@@ -40,7 +40,7 @@ async function requestDeletionUrl(email) {
 }
 
 describe('deleting a workspace', () => {
-  it('leaves no row of it', async () => {
+  test('leaves no row of it', async () => {
     const team = await createTeam(server);
     await createScheduledVersion(team);
     await team.owner.client.workspaces.delete({ params: { id: team.workspaceId } });
@@ -48,7 +48,7 @@ describe('deleting a workspace', () => {
     expect(await findTablesContaining(team.workspaceId)).toEqual([]);
   });
 
-  it("removes its files and no other workspace's", async () => {
+  test("removes its files and no other workspace's", async () => {
     const { mediaStorage } = server.dependencies;
     const teams = [await createTeam(server), await createTeam(server)];
     const keys = teams.map(({ workspaceId }) => `${workspaceId}/asset/original`);
@@ -59,7 +59,7 @@ describe('deleting a workspace', () => {
 });
 
 describe('deleting an account in the app', () => {
-  it('leaves no row with its name or address', async () => {
+  test('leaves no row with its name or address', async () => {
     const team = await createTeam(server);
     const user = await registerUser(server, { displayName: 'Perpetua' });
     await team.owner.client.team.createInvite({
@@ -75,7 +75,7 @@ describe('deleting an account in the app', () => {
     expect(await findTablesContaining('Perpetua')).toEqual([]);
   });
 
-  it('keeps its work, with no author', async () => {
+  test('keeps its work, with no author', async () => {
     const team = await createTeam(server);
     const { id, text } = await createDraftVersion(team);
     await team.editor.client.accounts.delete({ body: {} });
@@ -85,19 +85,28 @@ describe('deleting an account in the app', () => {
     });
   });
 
-  it('needs the password', async () => {
+  test('keeps the invites to an address that it never proved', async () => {
+    const { owner, workspaceId } = await createTeam(server);
+    const { email, client } = await registerUser(server);
+    const params = { id: workspaceId };
+    await owner.client.team.createInvite({ params, body: { email, role: 'editor' } });
+    await client.accounts.delete({ body: { currentPassword: PASSWORD } });
+    expect((await owner.client.team.listInvites({ params })).items).toHaveLength(1);
+  });
+
+  test('needs the password', async () => {
     const { client } = await registerUser(server);
     expect(await getErrorCode(client.accounts.delete({ body: {} }))).toBe('password_incorrect');
   });
 
-  it('is refused while the account owns a workspace', async () => {
+  test('is refused while the account owns a workspace', async () => {
     const { owner } = await createTeam(server);
     expect(await getErrorCode(owner.client.accounts.delete({ body: {} }))).toBe('owns_workspaces');
   });
 });
 
 describe('the deletion page', () => {
-  it('answers a known and an unknown address alike', async () => {
+  test('answers a known and an unknown address alike', async () => {
     const { email } = await registerUser(server);
     const pages = [];
     for (const address of [email, 'nobody@example.com']) {
@@ -107,13 +116,13 @@ describe('the deletion page', () => {
     expect(pages[0]).toEqual(pages[1]);
   });
 
-  it('shows a malformed address again as text', async () => {
+  test('shows a malformed address again as text', async () => {
     const response = await submitForm(`${server.url}/delete-account`, { email: '"><b>' });
     expect(response.status).toBe(400);
     expect(await response.text()).toContain('value="&#34;&#62;&#60;b&#62;"');
   });
 
-  it('deletes on confirmation, not on loading the link', async () => {
+  test('deletes on confirmation, not on loading the link', async () => {
     const { email, client } = await registerUser(server);
     const url = await requestDeletionUrl(email);
     expect((await fetch(url)).status).toBe(200);
@@ -122,7 +131,45 @@ describe('the deletion page', () => {
     expect(await getErrorCode(client.accounts.get())).toBe('unauthenticated');
   });
 
-  it('deletes an owned workspace only once it is ticked', async () => {
+  test('deletes the invites and guest links that were sent to the address', async () => {
+    const team = await createTeam(server);
+    const { campaignId } = await createDraftVersion(team);
+    const { email } = await registerUser(server);
+    const { client } = team.owner;
+    await client.guestReviews.create({
+      params: { id: campaignId },
+      body: { email, guestName: 'Clara' },
+    });
+    await client.team.createInvite({
+      params: { id: team.workspaceId },
+      body: { email, role: 'editor' },
+    });
+    await server.waitUntilIdle();
+    await submitForm(await requestDeletionUrl(email));
+    expect(await findTablesContaining(email)).toEqual([]);
+  });
+
+  test("keeps another workspace's events whose target has the id of a deleted invite", async () => {
+    const [team, otherTeam] = [await createTeam(server), await createTeam(server)];
+    const userId = otherTeam.viewer.id;
+    await otherTeam.owner.client.team.removeMember({
+      params: { id: otherTeam.workspaceId, userId },
+    });
+    const { email } = await registerUser(server);
+    await team.owner.client.team.createInvite({
+      params: { id: team.workspaceId },
+      body: { id: userId, email, role: 'editor' },
+    });
+    await server.waitUntilIdle();
+    await submitForm(await requestDeletionUrl(email));
+    const { items } = await otherTeam.owner.client.activity.list({
+      params: { id: otherTeam.workspaceId },
+      query: {},
+    });
+    expect(items.map(({ type }) => type)).toContain('member_removed');
+  });
+
+  test('deletes an owned workspace only once it is ticked', async () => {
     const { owner, viewer, workspaceId } = await createTeam(server);
     const url = await requestDeletionUrl(owner.email);
     expect((await submitForm(url)).status).toBe(409);
@@ -131,13 +178,13 @@ describe('the deletion page', () => {
     expect((await viewer.client.workspaces.list()).items).toEqual([]);
   });
 
-  it('ignores a ticked workspace that the account does not own', async () => {
+  test('ignores a ticked workspace that the account does not own', async () => {
     const { owner, editor, workspaceId } = await createTeam(server);
     await submitForm(await requestDeletionUrl(editor.email), { workspaceId });
     expect((await owner.client.workspaces.list()).items).toHaveLength(1);
   });
 
-  it('says that a link has expired', async () => {
+  test('says that a link has expired', async () => {
     const url = await requestDeletionUrl((await registerUser(server)).email);
     await server.advanceClock(31);
     expect(await (await submitForm(url)).text()).toContain('This link has expired.');

@@ -1,6 +1,6 @@
 import { DomainError } from '@yonkoma/domain/common/errors';
 
-import { deleteMemberEvents } from '../activity/delete-member-events';
+import { deleteInviteEvents, deleteMemberEvents } from '../activity/delete-member-events';
 import type { Database, Transaction } from '../database/database';
 import type { Dependencies } from '../dependencies';
 import { deleteWorkspaceMedia, deleteWorkspaceRows } from '../workspaces/deletion';
@@ -18,8 +18,21 @@ export function listOwnedWorkspaces(database: Database, userId: string) {
     .execute();
 }
 
+async function deleteAddressRecords(transaction: Transaction, email: string): Promise<void> {
+  await transaction.deleteFrom('guest_reviews').where('email', '=', email).execute();
+  const invites = await transaction
+    .deleteFrom('invites')
+    .where('invitedEmail', '=', email)
+    .returning(['id', 'workspaceId'])
+    .execute();
+  for (const invite of invites) await deleteInviteEvents(transaction, invite);
+}
+
 /** Sessions, memberships and links cascade. The user's work stays, with no author. */
-async function deleteUser(transaction: Transaction, { id, email }: UserRow): Promise<void> {
+async function deleteUser(
+  transaction: Transaction,
+  { id, email, emailProvedAt }: UserRow,
+): Promise<void> {
   const workspaceCount = (await listOwnedWorkspaces(transaction, id)).length;
   if (workspaceCount > 0) {
     throw new DomainError(
@@ -27,12 +40,9 @@ async function deleteUser(transaction: Transaction, { id, email }: UserRow): Pro
       `each owned workspace must be transferred or deleted first (workspaceCount=${workspaceCount})`,
     );
   }
-  const invites = await transaction
-    .deleteFrom('invites')
-    .where('invitedEmail', '=', email)
-    .returning('id')
-    .execute();
-  await deleteMemberEvents(transaction, [id, ...invites.map((invite) => invite.id)]);
+  // Anyone can register an address, so only its proved holder may erase what was sent to it.
+  if (emailProvedAt !== null) await deleteAddressRecords(transaction, email);
+  await deleteMemberEvents(transaction, id);
   await transaction.deleteFrom('users').where('id', '=', id).execute();
 }
 
@@ -56,12 +66,13 @@ export async function deleteAccountByLink(
 ): Promise<void> {
   const { database, clock } = dependencies;
   const deletedWorkspaceIds = await database.transaction().execute(async (transaction) => {
-    const user = await consumeAccountLink(transaction, 'delete-account', token, clock.now());
+    const now = clock.now();
+    const user = await consumeAccountLink(transaction, 'delete-account', token, now);
     const workspaceIds = (await listOwnedWorkspaces(transaction, user.id))
       .map(({ id }) => id)
       .filter((id) => confirmedWorkspaceIds.includes(id));
-    for (const id of workspaceIds) await deleteWorkspaceRows(transaction, id, user.id);
-    await deleteUser(transaction, user);
+    for (const id of workspaceIds) await deleteWorkspaceRows(transaction, id, user.id, now);
+    await deleteUser(transaction, { ...user, emailProvedAt: now });
     return workspaceIds;
   });
   for (const id of deletedWorkspaceIds) await deleteWorkspaceMedia(dependencies, id);

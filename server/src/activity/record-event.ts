@@ -35,10 +35,11 @@ const insertEvent = prepareQuery((database, event: ActivityEvent) =>
   }),
 );
 
-const handleFailures = prepareQuery((database, { actorId, targetId }: ActivityEvent) =>
+const handleFailures = prepareQuery((database, { workspaceId, actorId, targetId }: ActivityEvent) =>
   database
     .updateTable('activity_events')
     .set(getHandledFields(actorId))
+    .where('workspaceId', '=', workspaceId)
     .where('targetId', '=', targetId)
     .where(IS_UNHANDLED_FAILURE),
 );

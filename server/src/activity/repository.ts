@@ -22,7 +22,8 @@ function selectActivityItems(database: Database) {
       ),
       sql<ActivityItem['job']>`case when "isFailure" then (
         select to_json(job) from (
-          select id, "connectionId", state, error, "mayBeLive" from publish_jobs where "versionId" = "targetId"
+          select id, "connectionId", state, error, "mayBeLive" from publish_jobs
+          where "versionId" = "targetId" and "workspaceId" = activity_events."workspaceId"
         ) as job
       ) end`.as('job'),
     ]);

@@ -30,6 +30,7 @@ interface PageContext extends GuestView {
 
 function formatInstant({ i18n, link }: PageContext, instant: Instant): string {
   return new Date(instant).toLocaleString(i18n.locale, {
+    calendar: 'gregory',
     timeZone: link.timeZone,
     month: 'short',
     day: 'numeric',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import sharp from 'sharp';
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { startTemporaryServer } from '../../../dev/temporary-server';
 import {
@@ -60,7 +60,7 @@ async function uploadImage({ workspaceId, editor }) {
 }
 
 describe('inviting a guest', () => {
-  it('keeps the link out of every reply', async () => {
+  test('keeps the link out of every reply', async () => {
     const { team, version, review, pageUrl } = await createFixture();
     const { client } = team.owner;
     const replies = [
@@ -71,7 +71,7 @@ describe('inviting a guest', () => {
     expect(JSON.stringify(replies)).not.toContain(pageUrl.split('/').at(-1));
   });
 
-  it("refuses a member's address, whatever its case and outer spaces", async () => {
+  test("refuses a member's address, whatever its case and outer spaces", async () => {
     const { team, version } = await createFixture();
     const email = ` ${team.editor.email.toUpperCase()} `;
     await expect(invite(team, version.campaignId, { email })).rejects.toMatchObject({
@@ -79,14 +79,14 @@ describe('inviting a guest', () => {
     });
   });
 
-  it('replaces the earlier link to the same address', async () => {
+  test('replaces the earlier link to the same address', async () => {
     const { team, version, review, pageUrl } = await createFixture();
     const second = await invite(team, version.campaignId, { email: review.email });
     expect((await readPage(pageUrl)).markup).toContain('This link was revoked');
     expect((await readPage(second.pageUrl)).status).toBe(200);
   });
 
-  it('keeps the link when the request is replayed', async () => {
+  test('keeps the link when the request is replayed', async () => {
     const { team, review, pageUrl } = await createFixture();
     await team.approver.client.guestReviews.create({
       params: { id: review.campaignId },
@@ -97,7 +97,7 @@ describe('inviting a guest', () => {
 });
 
 describe('the guest page', () => {
-  it('shows versions in review, and no draft, team comment or other campaign', async () => {
+  test('shows versions in review, and no draft, team comment or other campaign', async () => {
     const { team, version, params, pageUrl } = await createFixture();
     const { client } = team.editor;
     await client.comments.create({ params, body: { body: 'Private remark' } });
@@ -117,7 +117,7 @@ describe('the guest page', () => {
     expect(markup).not.toContain('Private');
   });
 
-  it('keeps text as text', async () => {
+  test('keeps text as text', async () => {
     const text = '</textarea><b>"bold"</b>';
     const { version, pageUrl } = await createFixture({
       versionOptions: { text, name: text },
@@ -128,7 +128,7 @@ describe('the guest page', () => {
     expect(markup).not.toContain('<b>');
   });
 
-  it('serves only media that is attached to a version in review', async () => {
+  test('serves only media that is attached to a version in review', async () => {
     const team = await createTeam(server);
     const [attached, unattached] = [await uploadImage(team), await uploadImage(team)];
     const version = await createSubmittedVersion(team, { assetIds: [attached.id] });
@@ -137,7 +137,7 @@ describe('the guest page', () => {
     expect([await getStatus(attached), await getStatus(unattached)]).toEqual([200, 404]);
   });
 
-  it.each(['approved', 'changes_requested'])("records %s in the guest's name", async (action) => {
+  test.each(['approved', 'changes_requested'])("records %s in the guest's name", async (action) => {
     const { team, version, params, pageUrl } = await createFixture();
     await postForm(pageUrl, version, { action, text: 'One\r\nTwo' });
     const { approvals } = await team.editor.client.versions.getHistory({ params });
@@ -146,7 +146,7 @@ describe('the guest page', () => {
     ]);
   });
 
-  it('adds one comment when a form is sent twice', async () => {
+  test('adds one comment when a form is sent twice', async () => {
     const { team, version, params, pageUrl } = await createFixture();
     const fields = { action: 'comment', text: 'Lovely', commentId: randomUUID() };
     await postForm(pageUrl, version, fields);
@@ -155,7 +155,7 @@ describe('the guest page', () => {
     expect(items).toMatchObject([{ body: 'Lovely', authorName: 'Clara', isFromGuest: true }]);
   });
 
-  it('refuses a decision on an older revision and keeps the typed note', async () => {
+  test('refuses a decision on an older revision and keeps the typed note', async () => {
     const { team, version, params, pageUrl } = await createFixture();
     await team.editor.client.versions.update({
       params,
@@ -165,7 +165,7 @@ describe('the guest page', () => {
     expect(page).toEqual({ status: 409, markup: expect.stringContaining('My note</textarea>') });
   });
 
-  it('stores one decision when a guest and a member decide at once', async () => {
+  test('stores one decision when a guest and a member decide at once', async () => {
     const { team, version, params, pageUrl } = await createFixture();
     const { client } = team.approver;
     await Promise.allSettled([
@@ -178,13 +178,13 @@ describe('the guest page', () => {
     expect((await client.versions.getHistory({ params })).approvals).toHaveLength(1);
   });
 
-  it('refuses a version of another campaign', async () => {
+  test('refuses a version of another campaign', async () => {
     const { team, pageUrl } = await createFixture();
     const otherVersion = await createSubmittedVersion(team);
     expect((await postForm(pageUrl, otherVersion, { action: 'approved' })).status).toBe(404);
   });
 
-  it.each([
+  test.each([
     ['an empty comment', { action: 'comment', text: ' ' }],
     ['a NUL character', { action: 'comment', text: 'a\0' }],
     ['a note over the limit', { action: 'approved', text: 'a'.repeat(5_001) }],
@@ -213,17 +213,17 @@ describe('a link that no longer works', () => {
     expect((await readPage(pageUrl)).markup).not.toContain(version.text);
   }
 
-  it('is not found when the token is unknown', async () => {
+  test('is not found when the token is unknown', async () => {
     expect((await readPage(`${server.url}/review/unknown`)).status).toBe(404);
   });
 
-  it('stops when it is revoked', async () => {
+  test('stops when it is revoked', async () => {
     const fixture = await createFixture();
     await fixture.team.owner.client.guestReviews.revoke({ params: { id: fixture.review.id } });
     await expectRefusal(fixture, 'This link was revoked');
   });
 
-  it('stops for good when its inviter is removed', async () => {
+  test('stops for good when its inviter is removed', async () => {
     const fixture = await createFixture();
     const { team } = fixture;
     await team.owner.client.team.removeMember({ params: getMemberParams(team) });
@@ -231,7 +231,7 @@ describe('a link that no longer works', () => {
     await expectRefusal(fixture, 'This link was revoked');
   });
 
-  it('stops when its inviter can no longer decide', async () => {
+  test('stops when its inviter can no longer decide', async () => {
     const fixture = await createFixture();
     const { team } = fixture;
     await team.owner.client.team.changeRole({
@@ -241,14 +241,23 @@ describe('a link that no longer works', () => {
     await expectRefusal(fixture, 'This link was revoked');
   });
 
-  it("stops when its address becomes a member's", async () => {
+  test('stays stopped when its inviter can decide again', async () => {
+    const fixture = await createFixture();
+    const { team } = fixture;
+    for (const role of ['editor', 'approver']) {
+      await team.owner.client.team.changeRole({ params: getMemberParams(team), body: { role } });
+    }
+    await expectRefusal(fixture, 'This link was revoked');
+  });
+
+  test("stops when its address becomes a member's", async () => {
     const user = await createUser(server);
     const fixture = await createFixture({ inviteBody: { email: user.email } });
     await insertMembership(fixture.team, user.id, 'editor');
     await expectRefusal(fixture, 'This link was revoked');
   });
 
-  it('expires after 14 days', async () => {
+  test('expires after 14 days', async () => {
     const fixture = await createFixture();
     await server.advanceClock(14 * 24 * 60);
     await expectRefusal(fixture, 'This link has expired');

@@ -45,7 +45,7 @@ export function revokeLinks(database: Database, now: Instant) {
 }
 
 /**
- * Revokes the links that a departing member sent, and any sent to their address, so that neither
+ * Revokes the links that a member sent, and any sent to their address, so that neither
  * kind works again after a later change of membership.
  */
 export async function revokeMemberGuestLinks(

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { startTemporaryServer } from '../../../dev/temporary-server';
 import { createEmail } from '../../../test/support/accounts';
@@ -27,7 +27,7 @@ function logIn({ app = apps[0], email = createEmail(), remoteAddress = '127.0.0.
 }
 
 describe('rate limit', () => {
-  it('counts requests across API instances', async () => {
+  test('counts requests across API instances', async () => {
     await logIn({ app: apps[0] });
     await logIn({ app: apps[1] });
     const response = await logIn({ app: apps[0] });
@@ -35,19 +35,19 @@ describe('rate limit', () => {
     expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
   });
 
-  it('counts each client address separately', async () => {
+  test('counts each client address separately', async () => {
     await Promise.all([logIn(), logIn(), logIn()]);
     expect((await logIn({ remoteAddress: '127.0.0.2' })).statusCode).toBe(401);
   });
 
-  it('counts sign-ins to one account across client addresses', async () => {
+  test('counts sign-ins to one account across client addresses', async () => {
     const email = createEmail();
     await logIn({ email, remoteAddress: '127.0.0.2' });
     await logIn({ email, remoteAddress: '127.0.0.3' });
     expect((await logIn({ email, remoteAddress: '127.0.0.4' })).statusCode).toBe(429);
   });
 
-  it('allows requests again after the window', async () => {
+  test('allows requests again after the window', async () => {
     await Promise.all([logIn(), logIn(), logIn()]);
     await server.advanceClock(5);
     expect((await logIn()).statusCode).toBe(401);
@@ -55,11 +55,11 @@ describe('rate limit', () => {
 });
 
 describe('getClientKey', () => {
-  it('is the same within an IPv6 /64', () => {
+  test('is the same within an IPv6 /64', () => {
     expect(getClientKey('2001:db8::1')).toBe(getClientKey('2001:db8:0:0:ffff::2'));
   });
 
-  it('tells IPv4-mapped addresses apart', () => {
+  test('tells IPv4-mapped addresses apart', () => {
     expect(getClientKey('::ffff:192.0.2.1')).not.toBe(getClientKey('::ffff:192.0.2.2'));
   });
 });

@@ -5,6 +5,7 @@ import type { Instant } from '@yonkoma/domain/common/instants';
 import type { Database } from '../database/database';
 import type { Dependencies } from '../dependencies';
 import { encryptCredentials } from '../security/credentials';
+import type { MembershipKey } from '../workspaces/repository';
 import { enqueueTask } from '../worker/tasks';
 import { type Mail, renderMail } from './render-mail';
 
@@ -19,6 +20,8 @@ export interface QueuedMail {
   id: string;
   /** Encrypted, because a message can hold a token that signs its reader in. */
   encryptedMessage: string;
+  /** The message is discarded if this membership ends before it is sent. */
+  membership?: MembershipKey;
   failureCount: number;
 }
 
@@ -35,9 +38,11 @@ export function enqueueMail(
   transaction: Database,
   { config, clock }: MailDependencies,
   mail: Mail,
+  membership?: MembershipKey,
 ): Promise<void> {
   const id = randomUUID();
   const message = renderMail(mail, config.publicUrl);
   const encryptedMessage = encryptCredentials(config.encryptionKeys, id, message);
-  return enqueueMailAttempt(transaction, { id, encryptedMessage, failureCount: 0 }, clock.now());
+  const queuedMail = { id, encryptedMessage, membership, failureCount: 0 };
+  return enqueueMailAttempt(transaction, queuedMail, clock.now());
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 
 import { startTemporaryServer } from '../../../dev/temporary-server';
 import { createEmail } from '../../../test/support/accounts';
@@ -40,7 +40,7 @@ async function deliverMail(mail) {
 }
 
 describe('e-mail', () => {
-  it('holds the app link and its web URL in both parts', async () => {
+  test('holds the app link and its web URL in both parts', async () => {
     const { text, html } = await deliverMail(createMail());
     for (const link of [
       `yonkoma://magic-link/${TOKEN}`,
@@ -51,7 +51,7 @@ describe('e-mail', () => {
     }
   });
 
-  it('keeps markup as text', async () => {
+  test('keeps markup as text', async () => {
     const markup = '<b onclick="x">Tom & Co</b>';
     const { subject, text, html } = await deliverMail(
       createMail({ subject: markup, paragraphs: [markup], quote: markup, footnote: markup }),
@@ -61,7 +61,7 @@ describe('e-mail', () => {
     expect(html).not.toContain('<b ');
   });
 
-  it('keeps a line break in the subject out of the headers', async () => {
+  test('keeps a line break in the subject out of the headers', async () => {
     const { subject } = await deliverMail(
       createMail({ subject: 'Launch\r\nBcc: other@example.com' }),
     );
@@ -69,11 +69,11 @@ describe('e-mail', () => {
     expect(await listMail(server, 'other@example.com')).toEqual([]);
   });
 
-  it('runs right to left in Arabic', async () => {
+  test('runs right to left in Arabic', async () => {
     expect((await deliverMail(createMail({ locale: 'ar' }))).html).toContain('lang="ar" dir="rtl"');
   });
 
-  it('is not sent when its transaction rolls back', async () => {
+  test('is not sent when its transaction rolls back', async () => {
     const mail = createMail();
     const rollback = server.database.transaction().execute(async (transaction) => {
       await enqueueMail(transaction, server.dependencies, mail);
@@ -83,7 +83,7 @@ describe('e-mail', () => {
     expect(await listMail(server, mail.to)).toEqual([]);
   });
 
-  it('is delivered once after an outage of the SMTP server', async () => {
+  test('is delivered once after an outage of the SMTP server', async () => {
     const mail = createMail();
     server.smtpSink.isFailing = true;
     await deliverMail(mail);
@@ -93,7 +93,7 @@ describe('e-mail', () => {
     expect(await listMail(server, mail.to)).toHaveLength(1);
   });
 
-  it('waits in the queue without its token in plain text', async () => {
+  test('waits in the queue without its token in plain text', async () => {
     server.smtpSink.isFailing = true;
     await deliverMail(createMail());
     const { rows } = await sql`select payload from graphile_worker._private_jobs`.execute(
@@ -105,7 +105,7 @@ describe('e-mail', () => {
 });
 
 describe('the links of an e-mail', () => {
-  it.each(['/open/settings/1', '/open/activity/%22%3E%3Cb%3E'])(
+  test.each(['/open/settings/1', '/open/activity/%22%3E%3Cb%3E'])(
     'shows Not found for %s',
     async (path) => {
       const response = await fetch(server.url + path);
@@ -114,14 +114,14 @@ describe('the links of an e-mail', () => {
     },
   );
 
-  it('associates the landing pages with the iOS app', async () => {
+  test('associates the landing pages with the iOS app', async () => {
     const response = await fetch(`${server.url}/.well-known/apple-app-site-association`);
     expect((await response.json()).applinks.details).toEqual([
       { appIDs: ['TEAM123456.com.example.yonkoma'], components: [{ '/': '/open/*' }] },
     ]);
   });
 
-  it('associates the server with the Android app', async () => {
+  test('associates the server with the Android app', async () => {
     const response = await fetch(`${server.url}/.well-known/assetlinks.json`);
     expect(await response.json()).toMatchObject([
       { target: { package_name: 'com.example.yonkoma', sha256_cert_fingerprints: ['AB:CD'] } },

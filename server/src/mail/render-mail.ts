@@ -82,7 +82,7 @@ function renderText(mail: Mail, { webUrl, appLink }: MailLinks): string {
     mail.quote && mail.quote.replace(/^/gm, '> '),
     `${mail.action.label}\n${webUrl}`,
     appLink && `${appLink.label}\n${appLink.link}`,
-    mail.footnote,
+    mail.footnote && toSingleLine(mail.footnote),
   ];
   return `${blocks.filter(Boolean).join('\n\n')}\n`;
 }

@@ -2,6 +2,7 @@ import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@yonkoma/domain/common/inst
 
 import { decryptCredentials } from '../security/credentials';
 import type { Task, TaskGroup } from '../worker/tasks';
+import { findWorkspace } from '../workspaces/repository';
 import { enqueueMailAttempt, type QueuedMail, SEND_MAIL_TASK } from './enqueue-mail';
 import type { MailMessage } from './mailer';
 
@@ -14,7 +15,9 @@ function getRetryDelayMs(failureCount: number): number {
 
 const sendMailTask: Task<QueuedMail> = {
   name: SEND_MAIL_TASK,
+  pool: 'mail',
   async run({ config, database, clock, logger, mailer }, mail) {
+    if (mail.membership && !(await findWorkspace(database, mail.membership))) return;
     const message = decryptCredentials(config.encryptionKeys, mail.id, mail.encryptedMessage);
     try {
       await mailer.send(message as MailMessage);

@@ -1,11 +1,12 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import type { Device } from '@yonkoma/domain/notifications/schemas';
 
 import type { Dependencies } from '../dependencies';
+import { hashToken } from '../security/tokens';
 import { type ApnsSettings, createApnsTransport } from './apns-transport';
 import { createFcmTransport, type FcmSettings } from './fcm-transport';
-import type { PushSender, PushTransport } from './push-sender';
+import { PushDeliveryError, type PushSender, type PushTransport } from './push-sender';
 import { deleteDevice, findDevices } from './repository';
 
 type PushDependencies = Pick<Dependencies, 'database' | 'clock'>;
@@ -21,10 +22,12 @@ export function createDevicePushSender(
   transports: Partial<Record<Device['platform'], PushTransport>>,
 ): PushSender {
   return {
-    async send(userId, title, body, link) {
-      // A retry for one device repeats the push on the others, where this id replaces the first.
-      const collapseId = createHash('sha256').update(`${title}\n${body}\n${link}`).digest('hex');
-      const devices = await findDevices(database, userId, clock.now());
+    async send(userId, title, body, link, deviceIds) {
+      // A retry after a lost reply repeats the push, which this id makes replace the first.
+      const collapseId = hash('sha256', `${title}\n${body}\n${link}`);
+      const devices = (await findDevices(database, userId, clock.now()))
+        .map((device) => ({ ...device, id: hashToken(device.token) }))
+        .filter(({ id }) => deviceIds?.includes(id) ?? true);
       const results = await Promise.allSettled(
         devices.map(async ({ platform, token }) => {
           const message = { title, body, link, collapseId };
@@ -33,7 +36,14 @@ export function createDevicePushSender(
         }),
       );
       const failure = results.find((result) => result.status === 'rejected');
-      if (failure) throw failure.reason;
+      if (!failure) return;
+      const failedDevices = devices.filter(
+        (_device, index) => results[index]?.status === 'rejected',
+      );
+      throw new PushDeliveryError(
+        failedDevices.map(({ id }) => id),
+        failure.reason,
+      );
     },
   };
 }

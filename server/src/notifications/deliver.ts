@@ -22,6 +22,8 @@ export interface Notification {
 export interface QueuedPush extends Omit<Notification, 'quote'> {
   userId: string;
   workspaceId: string;
+  /** After a partial failure, the devices that still lack the push. */
+  deviceIds?: string[];
   failureCount: number;
 }
 
@@ -44,7 +46,7 @@ export async function deliverNotification(
     await enqueuePush(transaction, push, dependencies.clock.now());
   }
   if (channels.email) {
-    await enqueueMail(transaction, dependencies, {
+    const mail = {
       to: email,
       locale,
       subject: title,
@@ -52,6 +54,7 @@ export async function deliverNotification(
       quote,
       action: { label: i18n._('View details'), link },
       footnote: i18n._('You get this e-mail as a member of {workspaceName}.', { workspaceName }),
-    });
+    };
+    await enqueueMail(transaction, dependencies, mail, { workspaceId, userId });
   }
 }

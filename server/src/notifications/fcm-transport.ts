@@ -1,5 +1,5 @@
 import { ANDROID_CHANNEL_ID } from '@yonkoma/domain/notifications/schemas';
-import { JWT } from 'google-auth-library';
+import type { JWT } from 'google-auth-library';
 import { z } from 'zod';
 
 import { PUSH_TIMEOUT_MS, type PushTransport } from './push-sender';
@@ -19,17 +19,26 @@ const errorReplySchema = z.object({
   error: z.object({ details: z.array(z.object({ errorCode: z.string().optional() })) }),
 });
 
-export function createFcmTransport(
-  { projectId, clientEmail, privateKey }: FcmSettings,
-  fetchImplementation: typeof fetch = fetch,
-): PushTransport {
-  const client = new JWT({
+/** The library is imported on first use, because it adds 13 MiB to an idle process. */
+async function createAuthClient(
+  { clientEmail, privateKey }: FcmSettings,
+  fetchImplementation: typeof fetch,
+): Promise<JWT> {
+  const { JWT } = await import('google-auth-library');
+  return new JWT({
     email: clientEmail,
     key: privateKey,
     scopes: [MESSAGING_SCOPE],
     transporterOptions: { fetchImplementation, timeout: PUSH_TIMEOUT_MS },
   });
-  const url = `https://fcm.googleapis.com/v1/projects/${projectId}/messages:send`;
+}
+
+export function createFcmTransport(
+  settings: FcmSettings,
+  fetchImplementation: typeof fetch = fetch,
+): PushTransport {
+  let authClient: Promise<JWT> | undefined;
+  const url = `https://fcm.googleapis.com/v1/projects/${settings.projectId}/messages:send`;
 
   return {
     async deliver(token, { title, body, link, collapseId }) {
@@ -41,7 +50,8 @@ export function createFcmTransport(
         tag: collapseId,
         body: JSON.stringify({ link }),
       };
-      const { token: accessToken } = await client.getAccessToken();
+      authClient ??= createAuthClient(settings, fetchImplementation);
+      const { token: accessToken } = await (await authClient).getAccessToken();
       const reply = await fetchImplementation(url, {
         method: 'POST',
         headers: { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json' },

@@ -17,9 +17,11 @@ export interface MessageContext {
 }
 
 function formatDate(i18n: I18n, instant: Instant, timeZone: string): string {
-  return new Intl.DateTimeFormat(i18n.locale, { dateStyle: 'long', timeZone }).format(
-    new Date(instant),
-  );
+  return new Intl.DateTimeFormat(i18n.locale, {
+    dateStyle: 'long',
+    calendar: 'gregory',
+    timeZone,
+  }).format(new Date(instant));
 }
 
 function getPostNames(details: ActivityItem['details']) {

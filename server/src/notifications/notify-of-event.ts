@@ -9,23 +9,18 @@ import { createEventMessage } from './messages';
 import { findRecipients } from './recipients';
 import { getTopic, isNotifiedEventType, NOTIFY_TASK_NAME } from './topics';
 
-async function findQuote(database: Database, event: ActivityEvent): Promise<string | undefined> {
-  if (event.details.commentId) {
-    const comment = await database
-      .selectFrom('comments')
-      .select('body')
-      .where('id', '=', event.details.commentId)
-      .executeTakeFirst();
-    return comment?.body;
-  }
-  if (event.type !== 'version_approved' && event.type !== 'version_changes_requested') return;
-  const approval = await database
-    .selectFrom('approvals')
-    .select('note')
-    .where('versionId', '=', event.targetId)
-    .where('at', '=', event.createdAt)
+/** The event's comment, or the note of its decision. */
+async function findQuote(
+  database: Database,
+  { details }: ActivityEvent,
+): Promise<string | undefined> {
+  if (!details.commentId) return details.note;
+  const comment = await database
+    .selectFrom('comments')
+    .select('body')
+    .where('id', '=', details.commentId)
     .executeTakeFirst();
-  return approval?.note || undefined;
+  return comment?.body;
 }
 
 export const notifyOfEventTask: Task<{ eventId: string }> = {

@@ -1,6 +1,22 @@
 export interface PushSender {
-  /** Sends one notification to each of the user's registered devices. */
-  send(userId: string, title: string, body: string, link: string): Promise<void>;
+  /** Sends one notification to each of the user's devices, or only to those of `deviceIds`. */
+  send(
+    userId: string,
+    title: string,
+    body: string,
+    link: string,
+    deviceIds?: string[],
+  ): Promise<void>;
+}
+
+/** The push did not reach `failedDeviceIds`. The user's other devices need no retry. */
+export class PushDeliveryError extends Error {
+  constructor(
+    readonly failedDeviceIds: string[],
+    cause: unknown,
+  ) {
+    super(`push delivery failed (deviceCount=${failedDeviceIds.length})`, { cause });
+  }
 }
 
 export interface PushMessage {

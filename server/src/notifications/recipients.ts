@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import type { NotifiedEventType } from './topics';
 
-export type Target = Pick<ActivityEvent, 'workspaceId' | 'targetId' | 'actorId' | 'details'>;
+type Target = Pick<ActivityEvent, 'workspaceId' | 'targetId' | 'actorId' | 'details'>;
 
 function findMembers(database: Database, workspaceId: string) {
   return database

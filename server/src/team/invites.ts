@@ -11,7 +11,7 @@ import {
 } from '@yonkoma/domain/team/schemas';
 import type { Workspace } from '@yonkoma/domain/workspaces/schemas';
 
-import { findUserByEmail, getUser } from '../accounts/repository';
+import { getUser } from '../accounts/repository';
 import type { Transaction } from '../database/database';
 import { requireReplay } from '../database/replay';
 import type { Dependencies } from '../dependencies';
@@ -29,20 +29,18 @@ function getInviteExpiry(now: Instant): Instant {
   return addMilliseconds(now, INVITE_LIFETIME_DAYS * DAY_MS);
 }
 
-/** The mail is in the recipient's language if they have an account, or else in the workspace's. */
 async function mailInvite(
   transaction: Transaction,
   dependencies: InviteDependencies,
   { invite, token, workspace }: { invite: Invite; token: string; workspace: Workspace },
 ): Promise<void> {
   const inviter = await getUser(transaction, workspace.ownerId);
-  const recipient = await findUserByEmail(transaction, invite.invitedEmail);
   const mail = createInviteMail({
     invite,
     token,
     inviterName: inviter.displayName,
     workspaceName: workspace.name,
-    locale: recipient?.locale ?? workspace.defaultLocale,
+    locale: workspace.defaultLocale,
   });
   await enqueueMail(transaction, dependencies, mail);
 }

@@ -19,7 +19,7 @@ export async function changeRole(
   const member = await getMember(transaction, actor.workspaceId, userId);
   requireNotOwner(member);
   if (member.role === role) return member;
-  await updateRole(transaction, { workspaceId: actor.workspaceId, userId, role });
+  await updateRole(transaction, { workspaceId: actor.workspaceId, userId, role }, now);
   const changedMember = { ...member, role };
   await recordTeamEvent(transaction, 'member_role_changed', changedMember, actor, now);
   return changedMember;

@@ -1,9 +1,10 @@
 import { requireFound } from '@yonkoma/domain/common/errors';
 import type { Instant } from '@yonkoma/domain/common/instants';
-import type { Actor } from '@yonkoma/domain/common/permissions';
+import { type Actor, hasPermission } from '@yonkoma/domain/common/permissions';
 import type { Member } from '@yonkoma/domain/team/schemas';
 
 import type { Database, Transaction } from '../database/database';
+import { revokeMemberGuestLinks } from '../guest-reviews/repository';
 import type { InviteRow } from './tables';
 
 function selectMembers(database: Database, workspaceId: string) {
@@ -43,10 +44,15 @@ export async function insertMembership(
     .execute();
 }
 
+/** Guest links end with the right to decide, and do not work again if it is given back. */
 export async function updateRole(
   transaction: Transaction,
   { workspaceId, userId, role }: Actor,
+  now: Instant,
 ): Promise<void> {
+  if (!hasPermission(role, 'decide')) {
+    await revokeMemberGuestLinks(transaction, workspaceId, userId, now);
+  }
   await transaction
     .updateTable('memberships')
     .set({ role })

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { MAX_TEAM_SIZE } from '@yonkoma/domain/team/schemas';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { startTemporaryServer } from '../../../dev/temporary-server';
 import {
@@ -45,7 +45,7 @@ async function listRoles({ viewer, workspaceId }) {
 }
 
 describe('invites', () => {
-  it('lets a newcomer register and join with the invited role', async () => {
+  test('lets a newcomer register and join with the invited role', async () => {
     const team = await createTeam(server);
     const email = createEmail();
     await createInvite(team, ` ${email.toUpperCase()} `, { role: 'approver' });
@@ -59,7 +59,7 @@ describe('invites', () => {
     expect(workspace).toMatchObject({ id: team.workspaceId, role: 'approver' });
   });
 
-  it('proves the address, so a later magic link keeps the password', async () => {
+  test('proves the address, so a later magic link keeps the password', async () => {
     const { email, ...user } = await registerUser(server);
     await createInvite(await createTeam(server), email);
     await acceptInvite(user, await readMailedToken(server, email, 'invite'));
@@ -71,7 +71,7 @@ describe('invites', () => {
     expect(await getErrorCode(accounts.login({ body: { email, password: PASSWORD } }))).toBeNull();
   });
 
-  it('refuses another address and stays usable', async () => {
+  test('refuses another address and stays usable', async () => {
     const { user, token } = await createInvitedUser();
     expect(await getErrorCode(acceptInvite(await createUser(server), token))).toBe(
       'invite_for_other_address',
@@ -79,7 +79,7 @@ describe('invites', () => {
     expect(await getErrorCode(acceptInvite(user, token))).toBeNull();
   });
 
-  it('is accepted once when two requests race', async () => {
+  test('is accepted once when two requests race', async () => {
     const { user, token } = await createInvitedUser();
     const codes = await Promise.all(
       [token, token].map((each) => getErrorCode(acceptInvite(user, each))),
@@ -87,13 +87,13 @@ describe('invites', () => {
     expect(codes.toSorted()).toEqual(['link_used', null]);
   });
 
-  it('says that a revoked link was revoked', async () => {
+  test('says that a revoked link was revoked', async () => {
     const { team, user, invite, token } = await createInvitedUser();
     await team.owner.client.team.revokeInvite({ params: { id: invite.id } });
     expect(await getErrorCode(acceptInvite(user, token))).toBe('link_revoked');
   });
 
-  it('expires after 7 days, and a resend replaces its link', async () => {
+  test('expires after 7 days, and a resend replaces its link', async () => {
     const { team, user, invite, token } = await createInvitedUser();
     await server.advanceClock(7 * MINUTES_PER_DAY + 1);
     expect(await getErrorCode(acceptInvite(user, token))).toBe('link_expired');
@@ -103,7 +103,7 @@ describe('invites', () => {
     expect(await getErrorCode(acceptInvite(user, newToken))).toBeNull();
   });
 
-  it('lists only the pending ones', async () => {
+  test('lists only the pending ones', async () => {
     const { team, user, token } = await createInvitedUser();
     await acceptInvite(user, token);
     const pendingInvite = await createInvite(team, createEmail());
@@ -113,7 +113,7 @@ describe('invites', () => {
     expect(items).toEqual([pendingInvite]);
   });
 
-  it('mails once when a create is replayed', async () => {
+  test('mails once when a create is replayed', async () => {
     const team = await createTeam(server);
     const email = createEmail();
     const id = randomUUID();
@@ -121,7 +121,7 @@ describe('invites', () => {
     expect(await listMail(server, email)).toHaveLength(1);
   });
 
-  it('refuses a member, an invited address and the role of owner', async () => {
+  test('refuses a member, an invited address and the role of owner', async () => {
     const { team, user } = await createInvitedUser();
     expect(await getErrorCode(createInvite(team, team.editor.email))).toBe('already_member');
     expect(await getErrorCode(createInvite(team, user.email))).toBe('already_invited');
@@ -130,7 +130,7 @@ describe('invites', () => {
     );
   });
 
-  it('refuses an invite past the size of a team', async () => {
+  test('refuses an invite past the size of a team', async () => {
     const { team, invite } = await createInvitedUser();
     const rows = Array.from({ length: MAX_TEAM_SIZE - 5 }, () => ({
       ...invite,
@@ -145,7 +145,7 @@ describe('invites', () => {
 });
 
 describe('members', () => {
-  it('applies a changed role at once', async () => {
+  test('applies a changed role at once', async () => {
     const team = await createTeam(server);
     await team.owner.client.team.changeRole({
       params: { id: team.workspaceId, userId: team.editor.id },
@@ -154,7 +154,7 @@ describe('members', () => {
     expect(await getErrorCode(createDraftVersion(team))).toBe('forbidden');
   });
 
-  it('keeps the work of a removed member', async () => {
+  test('keeps the work of a removed member', async () => {
     const team = await createTeam(server);
     const { id } = await createDraftVersion(team);
     await team.owner.client.team.removeMember({
@@ -165,14 +165,14 @@ describe('members', () => {
     });
   });
 
-  it('stops the calendar feed of a member who leaves', async () => {
+  test('stops the calendar feed of a member who leaves', async () => {
     const { viewer, workspaceId } = await createTeam(server);
     const { url } = await viewer.client.calendar.createFeed({ params: { id: workspaceId } });
     await viewer.client.team.leave({ params: { id: workspaceId } });
     expect((await fetch(url)).status).toBe(404);
   });
 
-  it('never leaves a workspace without its owner', async () => {
+  test('never leaves a workspace without its owner', async () => {
     const { owner, workspaceId } = await createTeam(server);
     const params = { id: workspaceId, userId: owner.id };
     const codes = await Promise.all(
@@ -185,7 +185,7 @@ describe('members', () => {
     expect(codes).toEqual(Array(3).fill('owner_must_transfer'));
   });
 
-  it('does not find a user of another workspace', async () => {
+  test('does not find a user of another workspace', async () => {
     const { owner, workspaceId } = await createTeam(server);
     const { id: userId } = (await createTeam(server)).editor;
     const codes = await Promise.all(
@@ -201,20 +201,20 @@ describe('members', () => {
 describe('workspaces', () => {
   const body = { name: 'Studio', defaultLocale: 'en', timeZone: 'Asia/Tokyo' };
 
-  it('creates one workspace when a create is replayed', async () => {
+  test('creates one workspace when a create is replayed', async () => {
     const { client } = await createUser(server);
     const request = { body: { ...body, id: randomUUID() } };
     await Promise.all([client.workspaces.create(request), client.workspaces.create(request)]);
     expect((await client.workspaces.list()).items).toMatchObject([{ ...body, role: 'owner' }]);
   });
 
-  it("refuses the id of someone else's workspace", async () => {
+  test("refuses the id of someone else's workspace", async () => {
     const { workspaceId, editor } = await createTeam(server);
     const request = editor.client.workspaces.create({ body: { ...body, id: workspaceId } });
     expect(await getErrorCode(request)).toBe('id_conflict');
   });
 
-  it('makes the previous owner an editor at a transfer', async () => {
+  test('makes the previous owner an editor at a transfer', async () => {
     const team = await createTeam(server);
     const workspace = await team.owner.client.workspaces.transfer({
       params: { id: team.workspaceId },
@@ -224,7 +224,7 @@ describe('workspaces', () => {
     expect(await listRoles(team)).toMatchObject({ Mika: 'editor', Noor: 'owner' });
   });
 
-  it('has one owner after two transfers race', async () => {
+  test('has one owner after two transfers race', async () => {
     const team = await createTeam(server);
     const codes = await Promise.all(
       [team.editor, team.approver].map(({ id: userId }) =>

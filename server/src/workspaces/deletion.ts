@@ -1,18 +1,22 @@
+import type { Instant } from '@yonkoma/domain/common/instants';
 import type { Actor } from '@yonkoma/domain/common/permissions';
 
+import { enqueueRevocations } from '../connections/revocation';
 import type { Transaction } from '../database/database';
 import type { Dependencies } from '../dependencies';
 import { lockOwnedWorkspace } from './repository';
 
-type DeletionDependencies = Pick<Dependencies, 'database' | 'mediaStorage' | 'logger'>;
+type DeletionDependencies = Pick<Dependencies, 'database' | 'clock' | 'mediaStorage' | 'logger'>;
 
 /** Every table of a workspace cascades from its row. A queued task that finds no row does nothing. */
 export async function deleteWorkspaceRows(
   transaction: Transaction,
   workspaceId: string,
   userId: string,
+  now: Instant,
 ): Promise<void> {
   await lockOwnedWorkspace(transaction, { workspaceId, userId });
+  await enqueueRevocations(transaction, workspaceId, now);
   await transaction.deleteFrom('workspaces').where('id', '=', workspaceId).execute();
 }
 
@@ -32,8 +36,9 @@ export async function deleteWorkspace(
   dependencies: DeletionDependencies,
   { workspaceId, userId }: Actor,
 ): Promise<void> {
-  await dependencies.database
+  const { database, clock } = dependencies;
+  await database
     .transaction()
-    .execute((transaction) => deleteWorkspaceRows(transaction, workspaceId, userId));
+    .execute((transaction) => deleteWorkspaceRows(transaction, workspaceId, userId, clock.now()));
   await deleteWorkspaceMedia(dependencies, workspaceId);
 }

@@ -4,7 +4,7 @@ import type { Workspace } from '@yonkoma/domain/workspaces/schemas';
 
 import type { Database, Transaction } from '../database/database';
 
-type MembershipKey = Pick<Actor, 'workspaceId' | 'userId'>;
+export type MembershipKey = Pick<Actor, 'workspaceId' | 'userId'>;
 
 function selectUserWorkspaces(database: Database, userId: string) {
   return database

@@ -69,8 +69,12 @@ export async function transferWorkspace(
   const workspace = await lockOwnedWorkspace(transaction, actor);
   if (newOwnerId === actor.userId) return workspace;
   const newOwner = await getMember(transaction, workspace.id, newOwnerId);
-  await updateRole(transaction, { ...actor, role: 'editor' });
-  await updateRole(transaction, { workspaceId: workspace.id, userId: newOwnerId, role: 'owner' });
+  await updateRole(transaction, { ...actor, role: 'editor' }, now);
+  await updateRole(
+    transaction,
+    { workspaceId: workspace.id, userId: newOwnerId, role: 'owner' },
+    now,
+  );
   await transaction
     .updateTable('workspaces')
     .set({ ownerId: newOwnerId })

@@ -1,15 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLingui } from '@lingui/react/macro';
-import { hasErrorCode } from '@yonkoma/domain/common/errors';
 import { guestInviteInputSchema } from '@yonkoma/domain/guest-reviews/schemas';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { EmailField } from '@/components/accounts/account-fields';
+import { FormError } from '@/components/accounts/form-error';
+import { SubmitFooter } from '@/components/accounts/submit-footer';
+import { useFormSubmission } from '@/components/accounts/use-form-submission';
 import {
-  Banner,
   Button,
   EmptyState,
-  Footer,
   FormTextField,
   QueryBoundary,
   SectionHeader,
@@ -22,8 +23,6 @@ import {
 import { useIsDemo } from '@/contexts/session';
 import { useInviteGuestMutation } from '@/hooks/mutation/guest-reviews';
 import { useGuestReviewsQuery } from '@/hooks/query/guest-reviews';
-import { useOfflineReason } from '@/hooks/use-offline-reason';
-import { getErrorMessage } from '@/i18n/errors';
 import { createId } from '@/lib/create-id';
 
 import { GuestRow } from './guest-row';
@@ -66,64 +65,41 @@ function GuestList({ campaignId }: { campaignId: string }) {
 
 function GuestInviteSheet({ campaignId, ...sheetProps }: GuestReviewSheetProps) {
   const { t } = useLingui();
-  const offlineReason = useOfflineReason();
-  const inviteMutation = useInviteGuestMutation(campaignId);
-  const { control, handleSubmit, reset, setError, formState } = useForm({
+  const mutation = useInviteGuestMutation(campaignId);
+  const form = useForm({
     resolver: zodResolver(guestInviteInputSchema),
     defaultValues: createEmptyInvite(),
   });
-
-  const sendInvite = handleSubmit((input) =>
-    inviteMutation.mutate(input, {
-      onSuccess({ email }) {
-        reset(createEmptyInvite());
-        showToast(t`Link sent to ${email}`, { tone: 'success' });
-      },
-      onError(error) {
-        const field = hasErrorCode(error, 'guest_is_member') ? 'email' : 'root';
-        setError(field, { type: 'server', message: getErrorMessage(error) });
-      },
-    }),
+  const submission = useFormSubmission(
+    form,
+    async (input) => {
+      const { email } = await mutation.mutateAsync(input);
+      form.reset(createEmptyInvite());
+      showToast(t`Link sent to ${email}`, { tone: 'success' });
+    },
+    { guest_is_member: 'email' },
   );
 
   return (
     <Sheet
       {...sheetProps}
       title={t`Guest review`}
-      footer={
-        <Footer note={offlineReason}>
-          <Button
-            label={t`Send link`}
-            icon="mail-outline"
-            isLoading={inviteMutation.isPending}
-            isDisabled={Boolean(offlineReason)}
-            onPress={() => void sendInvite()}
-          />
-        </Footer>
-      }
+      footer={<SubmitFooter label={t`Send link`} submission={submission} />}
     >
       <View className="gap-4 p-4">
         <Text color="textSecondary">
           {t`A client approves this campaign’s posts from a link, with no account. They see only the versions in review, and none of your team’s comments.`}
         </Text>
         <FormTextField
-          control={control}
+          control={form.control}
           name="guestName"
           label={t({ message: 'Name', context: 'person' })}
           autoCapitalize="words"
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('email')}
         />
-        <FormTextField
-          control={control}
-          name="email"
-          label={t`E-mail`}
-          invalidMessage={t`Enter a valid e-mail address.`}
-          keyboardType="email-address"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        {formState.errors.root && (
-          <Banner isInset tone="danger" message={formState.errors.root.message} />
-        )}
+        <EmailField control={form.control} name="email" autoComplete="off" returnKeyType="done" />
+        <FormError message={submission.errorMessage} />
       </View>
       <GuestList campaignId={campaignId} />
     </Sheet>

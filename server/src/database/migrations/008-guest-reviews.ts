@@ -14,4 +14,5 @@ export const guestReviewsMigration = `
   create index on guest_reviews ("campaignId", "createdAt", id);
   create index on guest_reviews ("workspaceId");
   create index on guest_reviews ("inviterId");
+  create index on guest_reviews (email);
 `;
