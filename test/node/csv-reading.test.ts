@@ -152,6 +152,12 @@ describe('a file is refused', () => {
       matchError('csv_too_many_rows', { limit: 5_000 }),
     );
   });
+
+  test('over 500,000 cells, before its unclosed quote is parsed', () => {
+    expect(() => read(`Text,Date\n"${','.repeat(500_000)}`)).toThrow(
+      matchError('csv_too_many_cells', { limit: 500_000 }),
+    );
+  });
 });
 
 describe('an export', () => {

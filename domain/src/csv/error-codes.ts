@@ -3,6 +3,8 @@ export const csvErrorStatuses = {
   csv_too_large: 413,
   /** `details.limit` is in rows. */
   csv_too_many_rows: 413,
+  /** `details.limit` is in cells. */
+  csv_too_many_cells: 413,
   csv_not_utf8: 415,
   /** `details.rowNumber` is the row with the unbalanced quote. */
   csv_malformed: 422,

@@ -11,14 +11,14 @@ import {
   isFilled,
   type Layout,
 } from './layout';
-import { MAX_CSV_ROWS } from './schemas';
+import { MAX_CSV_CELLS, MAX_CSV_ROWS } from './schemas';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** How much of a file decides its delimiter and layout. */
 const SAMPLE_LENGTH = 120_000;
 const SAMPLE_ROW_COUNT = 30;
 /** Bounds the work on a file of empty rows, which do not count toward `MAX_CSV_ROWS`. */
-const MAX_RECORD_COUNT = 10 * MAX_CSV_ROWS;
+const MAX_RECORD_COUNT = 3 * MAX_CSV_ROWS;
 
 export interface Table {
   layout: Layout;
@@ -85,6 +85,15 @@ function parseFile(csv: string, delimiter: string, isQuotingRelaxed = false): st
   }
 }
 
+/** Parsing time grows with the cell count, so it is bounded first, by counting every delimiter. */
+function requireCellCount(csv: string, delimiter: string): void {
+  if (csv.split(delimiter, MAX_CSV_CELLS + 1).length > MAX_CSV_CELLS) {
+    throw new DomainError('csv_too_many_cells', `csv must have at most ${MAX_CSV_CELLS} cells`, {
+      limit: MAX_CSV_CELLS,
+    });
+  }
+}
+
 function createNoPostsError(): DomainError {
   return new DomainError('csv_no_posts', 'csv must have a text column and at least one row');
 }
@@ -94,6 +103,7 @@ export function readTable(csv: string): Table {
   const format = detectFormat(csv);
   if (!format) throw createNoPostsError();
   const { delimiter, layout } = format;
+  requireCellCount(csv, delimiter);
   const rows = parseFile(csv, delimiter);
   const records = toRecords(rows).filter(({ rowNumber }) => rowNumber >= layout.firstRowNumber);
   if (rows.length > MAX_RECORD_COUNT || records.length > MAX_CSV_ROWS) {

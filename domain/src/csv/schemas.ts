@@ -6,6 +6,7 @@ import { versionStatusSchema } from '../versions/schemas';
 
 export const MAX_CSV_BYTES = 5 * MEGABYTE;
 export const MAX_CSV_ROWS = 5_000;
+export const MAX_CSV_CELLS = 100 * MAX_CSV_ROWS;
 export const MAX_IMPORT_CONNECTIONS = 10;
 export const EXPORT_PAGE_SIZE = 1_000;
 

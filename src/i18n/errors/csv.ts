@@ -8,6 +8,8 @@ export const csvErrorMessages: ErrorMessages<typeof csvErrorStatuses> = {
     msg`The file is over ${limit} MB. Split it and import each part.`,
   csv_too_many_rows: ({ limit = '' }) =>
     msg`The file is over the row limit of ${limit}. Split it and import each part.`,
+  csv_too_many_cells: ({ limit = '' }) =>
+    msg`The file is over the cell limit of ${limit}. Delete its empty rows and columns.`,
   csv_not_utf8: () =>
     msg`This file isn’t UTF-8 text. In your spreadsheet, choose Save As, then “CSV UTF-8”.`,
   csv_malformed: ({ rowNumber = '' }) =>
