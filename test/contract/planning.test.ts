@@ -262,6 +262,29 @@ describeContract('planning', (backend) => {
       ).toMatchObject({ totals: { reach: 7 }, connections: [{ connectionId }] });
     });
 
+    test('of a campaign are charted up to the day of its last post', async () => {
+      const team = await createTeam();
+      const version = await publishByHand(team, { reach: 7 });
+      const { publishedAt } = await getVersion(team, version);
+      await team.advanceClock(3 * 24 * 60);
+
+      const { days } = await team.viewer.client.results.getForCampaign({
+        params: { id: version.campaignId },
+      });
+
+      expect(days.map(({ totals }) => totals.reach)).toEqual([...Array(6).fill(null), 7]);
+      expect(days.at(-1).date).toBe(toWallClock(publishedAt, TIME_ZONE).date);
+    });
+
+    test('of a campaign with no published post are empty', async () => {
+      const team = await createTeam();
+      const { campaignId } = await createDraftVersion(team);
+
+      expect(
+        await team.viewer.client.results.getForCampaign({ params: { id: campaignId } }),
+      ).toMatchObject({ postCount: 0, days: [] });
+    });
+
     test('cannot be typed for a version that is not published', async () => {
       const team = await createTeam();
       const { id } = await createDraftVersion(team);

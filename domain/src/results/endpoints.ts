@@ -3,10 +3,10 @@ import { createPageSchema } from '../common/schemas';
 import { versionSchema } from '../versions/schemas';
 import {
   campaignTopPostsQuerySchema,
+  dailyResultsSchema,
   metricsInputSchema,
   periodResultsSchema,
   resultsQuerySchema,
-  resultSummarySchema,
   topPostSchema,
   topPostsQuerySchema,
 } from './schemas';
@@ -31,9 +31,9 @@ export const resultEndpoints = {
   getForCampaign: {
     method: 'GET',
     path: '/campaigns/:id/results',
-    summary: "Sum the metrics of a campaign's posts, by connection",
+    summary: "Sum the metrics of a campaign's posts, by day and by connection",
     access: 'read',
-    response: resultSummarySchema,
+    response: dailyResultsSchema,
   },
   listCampaignTopPosts: {
     method: 'GET',

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { getNextReadAt } from './read-schedule';
-import { getRelativeChange, mergeMetrics } from './summarize';
+import { getRelativeChange, listCampaignDates, mergeMetrics } from './summarize';
 import { metricsFormSchema } from './typed-metrics';
 
 const PUBLISHED_AT = '2027-01-01T00:00:00.000Z';
@@ -19,6 +19,16 @@ test('reads decay from 15 minutes to 30 days after publishing, then stop', () =>
   }
 
   expect(agesInHours).toEqual([0.25, 1, 3, 6, 12, 24, 48, 96, 168, 336, 720]);
+});
+
+test.each([
+  ['2027-01-01T00:00:00.000Z', '2026-12-26', '2027-01-01'],
+  ['2027-01-20T15:00:00.000Z', '2027-01-01', '2027-01-21'],
+  ['2027-12-31T00:00:00.000Z', '2027-10-03', '2027-12-31'],
+])('a campaign from 1 January to %s is charted from %s to %s', (lastPublishedAt, ...expected) => {
+  const dates = listCampaignDates(PUBLISHED_AT, lastPublishedAt, 'Asia/Tokyo');
+
+  expect([dates[0], dates.at(-1)]).toEqual(expected);
 });
 
 test('a number that the network stops reporting is kept', () => {

@@ -48,10 +48,12 @@ export const resultSummarySchema = z.object({
 export type ResultSummary = z.infer<typeof resultSummarySchema>;
 
 /** A post's numbers count toward the day on which it was published. */
-export const periodResultsSchema = resultSummarySchema.extend({
-  previousTotals: metricsSchema,
+export const dailyResultsSchema = resultSummarySchema.extend({
   days: z.array(z.object({ date: z.string(), postCount: z.number(), totals: metricsSchema })),
 });
+export type DailyResults = z.infer<typeof dailyResultsSchema>;
+
+export const periodResultsSchema = dailyResultsSchema.extend({ previousTotals: metricsSchema });
 export type PeriodResults = z.infer<typeof periodResultsSchema>;
 
 export const topPostSchema = versionSummarySchema.pick({

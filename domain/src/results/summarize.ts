@@ -1,14 +1,28 @@
 import type { Instant } from '../common/instants';
-import { addDays, listDates, type LocalDate } from '../time/local-date';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getDaysBetween,
+  listDates,
+  type LocalDate,
+} from '../time/local-date';
 import { getStartOfDay, toWallClock } from '../time/time-zone';
 import type { Metrics } from '../versions/schemas';
-import type { MetricName, PeriodResults, ResultSummary } from './schemas';
+import {
+  type DailyResults,
+  MAX_RESULT_DAYS,
+  type MetricName,
+  type PeriodResults,
+  type ResultSummary,
+} from './schemas';
 
-/** The sums over some of one connection's published versions. */
+/** The sums over one connection's published versions of one day. */
 export interface ResultGroup extends Metrics {
   connectionId: string;
   postCount: number;
   readAt: Instant | null;
+  /** The index of the versions' publication day among the reported dates, or -1 before them. */
+  dayIndex: number;
 }
 
 export const NO_METRICS: Metrics = { reach: null, reactions: null, clicks: null };
@@ -21,6 +35,18 @@ export function listPeriodDates(dayCount: number, timeZone: string, now: Instant
 /** The start of the period of `dayCount` days that ends with today. */
 export function getPeriodStart(dayCount: number, timeZone: string, now: Instant): Instant {
   return getStartOfDay(addDays(toWallClock(now, timeZone).date, 1 - dayCount), timeZone);
+}
+
+/** The days from a campaign's first post to its last: at least a week, and at most the last `MAX_RESULT_DAYS`. */
+export function listCampaignDates(
+  firstPublishedAt: Instant,
+  lastPublishedAt: Instant,
+  timeZone: string,
+): LocalDate[] {
+  const firstDate = toWallClock(firstPublishedAt, timeZone).date;
+  const spanDayCount = getDaysBetween(firstDate, toWallClock(lastPublishedAt, timeZone).date) + 1;
+  const dayCount = Math.min(Math.max(spanDayCount, DAYS_PER_WEEK), MAX_RESULT_DAYS);
+  return listPeriodDates(dayCount, timeZone, lastPublishedAt);
 }
 
 function sumMetric(groups: ResultGroup[], name: MetricName): number | null {
@@ -39,13 +65,18 @@ function sumGroups(groups: ResultGroup[]): Pick<ResultSummary, 'postCount' | 'to
   };
 }
 
-export function summarizeResults(groups: ResultGroup[]): ResultSummary {
+/** A group from before `dates` counts toward the totals and toward no day. */
+export function summarizeResults(groups: ResultGroup[], dates: LocalDate[]): DailyResults {
   const connectionIds = [...new Set(groups.map((group) => group.connectionId))].sort();
   return {
     ...sumGroups(groups),
     connections: connectionIds.map((connectionId) => ({
       connectionId,
       ...sumGroups(groups.filter((group) => group.connectionId === connectionId)),
+    })),
+    days: dates.map((date, index) => ({
+      date,
+      ...sumGroups(groups.filter((group) => group.dayIndex === index)),
     })),
     readAt:
       groups
@@ -55,18 +86,14 @@ export function summarizeResults(groups: ResultGroup[]): ResultSummary {
   };
 }
 
-/** `dayIndex` is the group's index in `dates`, or negative for the period before them. */
-export function summarizePeriod(
-  groups: (ResultGroup & { dayIndex: number })[],
-  dates: LocalDate[],
-): PeriodResults {
+/** The groups from before `dates` are the previous period. */
+export function summarizePeriod(groups: ResultGroup[], dates: LocalDate[]): PeriodResults {
   return {
-    ...summarizeResults(groups.filter((group) => group.dayIndex >= 0)),
+    ...summarizeResults(
+      groups.filter((group) => group.dayIndex >= 0),
+      dates,
+    ),
     previousTotals: sumGroups(groups.filter((group) => group.dayIndex < 0)).totals,
-    days: dates.map((date, index) => ({
-      date,
-      ...sumGroups(groups.filter((group) => group.dayIndex === index)),
-    })),
   };
 }
 

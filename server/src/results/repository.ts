@@ -2,6 +2,8 @@ import type { CalendarQuery } from '@yonkoma/domain/calendar/schemas';
 import type { Instant } from '@yonkoma/domain/common/instants';
 import type { MetricName, Ranking, TopPost } from '@yonkoma/domain/results/schemas';
 import type { ResultGroup } from '@yonkoma/domain/results/summarize';
+import type { LocalDate } from '@yonkoma/domain/time/local-date';
+import { getStartOfDay } from '@yonkoma/domain/time/time-zone';
 import { sql } from 'kysely';
 
 import { selectCalendarVersions } from '../calendar/repository';
@@ -41,35 +43,36 @@ export function selectPublishedInCampaign(
     .where('versions.status', '=', 'published');
 }
 
-function selectSums(versions: PublishedVersions) {
+/** Both are null when `versions` is empty. */
+export function getPublicationRange(versions: PublishedVersions) {
+  return versions
+    .select([
+      sql<Instant | null>`min(versions."publishedAt")`.as('firstPublishedAt'),
+      sql<Instant | null>`max(versions."publishedAt")`.as('lastPublishedAt'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+/** Day boundaries come from the domain, whose time zone data can differ from PostgreSQL's. */
+export function sumByConnectionAndDay(
+  versions: PublishedVersions,
+  dates: LocalDate[],
+  timeZone: string,
+): Promise<ResultGroup[]> {
+  const dayStarts = dates.map((date) => getStartOfDay(date, timeZone));
   return versions
     .select([
       'versions.connectionId',
+      sql<number>`width_bucket(versions."publishedAt", ${dayStarts}::timestamptz[]) - 1`.as(
+        'dayIndex',
+      ),
       sql<number>`count(*)`.as('postCount'),
       sql<Instant | null>`max(versions."metricsReadAt")`.as('readAt'),
       sumMetric('reach'),
       sumMetric('reactions'),
       sumMetric('clicks'),
     ])
-    .groupBy('versions.connectionId');
-}
-
-export function sumByConnection(versions: PublishedVersions): Promise<ResultGroup[]> {
-  return selectSums(versions).execute();
-}
-
-/** `dayIndex` is an index of `dayStarts`, or -1 before the first. Day boundaries come from the domain, whose time zone data can differ from PostgreSQL's. */
-export function sumByConnectionAndDay(
-  versions: PublishedVersions,
-  dayStarts: Instant[],
-): Promise<(ResultGroup & { dayIndex: number })[]> {
-  return selectSums(versions)
-    .select(
-      sql<number>`width_bucket(versions."publishedAt", ${dayStarts}::timestamptz[]) - 1`.as(
-        'dayIndex',
-      ),
-    )
-    .groupBy('dayIndex')
+    .groupBy(['versions.connectionId', 'dayIndex'])
     .execute();
 }
 

@@ -1,11 +1,15 @@
 import { resultEndpoints } from '@yonkoma/domain/results/endpoints';
-import { summarizeResults } from '@yonkoma/domain/results/summarize';
 import type { FastifyInstance } from 'fastify';
 
 import type { Dependencies } from '../dependencies';
 import { addRoute } from '../http/add-route';
-import { listTopPosts, selectPublishedInCampaign, sumByConnection } from './repository';
-import { getPeriodResults, listPeriodTopPosts, saveTypedMetrics } from './service';
+import { listTopPosts, selectPublishedInCampaign } from './repository';
+import {
+  getCampaignResults,
+  getPeriodResults,
+  listPeriodTopPosts,
+  saveTypedMetrics,
+} from './service';
 
 export function registerResultRoutes(
   app: FastifyInstance,
@@ -18,8 +22,8 @@ export function registerResultRoutes(
     items: await listPeriodTopPosts(database, params.id, query, clock.now()),
     nextCursor: null,
   }));
-  addRoute(app, resultEndpoints.getForCampaign, async ({ params }) =>
-    summarizeResults(await sumByConnection(selectPublishedInCampaign(database, params.id))),
+  addRoute(app, resultEndpoints.getForCampaign, ({ params, actor }) =>
+    getCampaignResults(database, actor.workspaceId, params.id),
   );
   addRoute(app, resultEndpoints.listCampaignTopPosts, async ({ params, query }) => ({
     items: await listTopPosts(selectPublishedInCampaign(database, params.id), query),

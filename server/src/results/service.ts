@@ -1,6 +1,7 @@
 import type { Instant } from '@yonkoma/domain/common/instants';
 import type { Actor } from '@yonkoma/domain/common/permissions';
 import type {
+  DailyResults,
   PeriodResults,
   Ranking,
   ResultsQuery,
@@ -8,17 +9,24 @@ import type {
 } from '@yonkoma/domain/results/schemas';
 import {
   getPeriodStart,
+  listCampaignDates,
   listPeriodDates,
   summarizePeriod,
+  summarizeResults,
 } from '@yonkoma/domain/results/summarize';
 import { setTypedMetrics } from '@yonkoma/domain/results/typed-metrics';
-import { getStartOfDay } from '@yonkoma/domain/time/time-zone';
 import type { Metrics, Version } from '@yonkoma/domain/versions/schemas';
 
 import { getTimeZone } from '../calendar/workspace';
 import type { Database, Transaction } from '../database/database';
 import { applyTransition, loadValidationContext } from '../versions/repository';
-import { listTopPosts, selectPublishedSince, sumByConnectionAndDay } from './repository';
+import {
+  getPublicationRange,
+  listTopPosts,
+  selectPublishedInCampaign,
+  selectPublishedSince,
+  sumByConnectionAndDay,
+} from './repository';
 
 export async function getPeriodResults(
   database: Database,
@@ -31,9 +39,23 @@ export async function getPeriodResults(
   const previousPeriodStart = getPeriodStart(2 * query.dayCount, timeZone, now);
   const groups = await sumByConnectionAndDay(
     selectPublishedSince(database, workspaceId, { ...query, from: previousPeriodStart }),
-    dates.map((date) => getStartOfDay(date, timeZone)),
+    dates,
+    timeZone,
   );
   return summarizePeriod(groups, dates);
+}
+
+export async function getCampaignResults(
+  database: Database,
+  workspaceId: string,
+  campaignId: string,
+): Promise<DailyResults> {
+  const versions = selectPublishedInCampaign(database, campaignId);
+  const { firstPublishedAt, lastPublishedAt } = await getPublicationRange(versions);
+  if (!firstPublishedAt || !lastPublishedAt) return summarizeResults([], []);
+  const timeZone = await getTimeZone(database, workspaceId);
+  const dates = listCampaignDates(firstPublishedAt, lastPublishedAt, timeZone);
+  return summarizeResults(await sumByConnectionAndDay(versions, dates, timeZone), dates);
 }
 
 export async function listPeriodTopPosts(

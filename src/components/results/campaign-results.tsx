@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { QueryBoundary, Section, SkeletonRows } from '@/components/ui';
 import { useCampaignResultsQuery, useCampaignTopPostsQuery } from '@/hooks/query/results';
 
+import { DailyChartSection } from './daily-chart';
 import { getFirstReportedMetric } from './metric-labels';
 import { MetricTiles } from './metric-tiles';
 import { NetworkTable } from './network-table';
@@ -35,6 +36,7 @@ export function CampaignResults({ campaignId }: { campaignId: string }) {
                 onSelect={setChosenMetric}
               />
             </Section>
+            {postCount > 1 && <DailyChartSection days={summary.days} metric={metric} />}
             <NetworkTable summary={summary} sortMetric={metric} />
             {postCount > 1 && <TopPosts query={topPostsQuery} metric={metric} />}
           </>

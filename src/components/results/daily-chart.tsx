@@ -1,12 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
-import type { MetricName, PeriodResults } from '@yonkoma/domain/results/schemas';
+import type { DailyResults, MetricName } from '@yonkoma/domain/results/schemas';
+import { toWallClock } from '@yonkoma/domain/time/time-zone';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Line, Rect } from 'react-native-svg';
 
-import { Canvas, COMPACT_FONT_SCALE, Text } from '@/components/ui';
+import { Canvas, COMPACT_FONT_SCALE, Section, Text } from '@/components/ui';
 import type { Size } from '@/components/ui/canvas';
+import { useNow } from '@/hooks/use-now';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { useNumberFormat } from '@/i18n/use-number-format';
 import { useDirection } from '@/theme/direction';
@@ -18,6 +20,7 @@ import { METRIC_LABELS } from './metric-labels';
 
 const PLOT_HEIGHT = 84;
 const BAR_FILL_RATIO = 0.76;
+const AXIS_ALIGNMENTS = ['start', 'center', 'end'] as const;
 const AXIS_TEXT_PROPS = {
   variant: 'tabLabel',
   weight: 'regular',
@@ -68,10 +71,16 @@ function Bars({ size: { width, height }, values, ticks, selectedIndex }: BarsPro
   );
 }
 
+interface DailyChartProps {
+  days: DailyResults['days'];
+  metric: MetricName;
+}
+
 /** One bar per day. A tap, a sideways drag or a screen reader's swipe selects the day to read out. */
-export function DailyChart({ days, metric }: { days: PeriodResults['days']; metric: MetricName }) {
+function DailyChart({ days, metric }: DailyChartProps) {
   const { t } = useLingui();
-  const { formatLocalDate } = useDateFormat();
+  const { formatLocalDate, timeZone } = useDateFormat();
+  const today = toWallClock(useNow(), timeZone).date;
   const { formatCompact, formatNumber } = useNumberFormat();
   const isRightToLeft = useDirection() === 'rtl';
   const [plotWidth, setPlotWidth] = useState(0);
@@ -100,12 +109,15 @@ export function DailyChart({ days, metric }: { days: PeriodResults['days']; metr
     Gesture.Pan().runOnJS(true).activeOffsetX([-4, 4]).failOffsetY([-12, 12]).onUpdate(selectAt),
     Gesture.Tap().runOnJS(true).onStart(selectAt),
   );
-  const axisDates = [days[0], days[Math.floor(days.length / 2)]].flatMap((day) => day?.date ?? []);
+  const axisDates = [days[0], days[Math.floor(days.length / 2)], days.at(-1)].flatMap(
+    (day) => day?.date ?? [],
+  );
 
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, `role="slider"` does not set the trait that enables VoiceOver's swipes.
+      accessibilityRole="adjustable"
       accessibilityLabel={t(METRIC_LABELS[metric])}
       aria-valuetext={`${dateText}, ${valueText}`}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
@@ -150,18 +162,24 @@ export function DailyChart({ days, metric }: { days: PeriodResults['days']; metr
         </GestureDetector>
         <View className="flex-row">
           {axisDates.map((date, index) => (
-            <Text
-              key={date}
-              align={index === 0 ? 'start' : 'center'}
-              className="flex-1"
-              {...AXIS_TEXT_PROPS}
-            >
-              {formatLocalDate(date, 'dayMonth')}
+            <Text key={date} align={AXIS_ALIGNMENTS[index]} className="flex-1" {...AXIS_TEXT_PROPS}>
+              {date === today ? t`Today` : formatLocalDate(date, 'dayMonth')}
             </Text>
           ))}
-          <Text align="end" className="flex-1" {...AXIS_TEXT_PROPS}>{t`Today`}</Text>
         </View>
       </View>
     </View>
+  );
+}
+
+export function DailyChartSection(props: DailyChartProps) {
+  const { t } = useLingui();
+  return (
+    <Section isPadded>
+      <DailyChart {...props} />
+      <Text variant="caption" color="textTertiary">
+        {t`A post counts on the day it was published.`}
+      </Text>
+    </Section>
   );
 }

@@ -14,11 +14,9 @@ import {
   OptionSheet,
   QueryBoundary,
   ScrollArea,
-  Section,
   Skeleton,
   SkeletonGroup,
   SkeletonRows,
-  Text,
   useSheet,
 } from '@/components/ui';
 import { useBrand } from '@/hooks/query/brands';
@@ -26,7 +24,7 @@ import { usePeriodResultsQuery, useTopPostsQuery } from '@/hooks/query/results';
 import { useTheme } from '@/theme/theme';
 
 import { BrandMenu } from './brand-menu';
-import { DailyChart } from './daily-chart';
+import { DailyChartSection } from './daily-chart';
 import { getFirstReportedMetric } from './metric-labels';
 import { MetricTiles } from './metric-tiles';
 import { NetworkTable } from './network-table';
@@ -102,12 +100,7 @@ export function ResultsTab({ connectionId }: { connectionId?: string }) {
                   onSelect={setChosenMetric}
                 />
               </View>
-              <Section isPadded>
-                <DailyChart days={results.days} metric={metric} />
-                <Text variant="caption" color="textTertiary">
-                  {t`A post counts on the day it was published.`}
-                </Text>
-              </Section>
+              <DailyChartSection days={results.days} metric={metric} />
               <NetworkTable summary={results} sortMetric={metric} />
               <TopPosts
                 query={topPostsQuery}
