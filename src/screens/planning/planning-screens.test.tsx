@@ -1,5 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import * as dayCellModule from '@/components/calendar/day-cell';
+import * as entryTileModule from '@/components/calendar/entry-tile';
 
 import { createFakeDeviceServices } from '../../../test/fakes/fake-device-services';
 import { createDemoTeam } from '../../../test/support/demo-team';
@@ -37,25 +40,45 @@ async function readVersion(team, version) {
   return getVersion(await reopenTeam(team), version);
 }
 
+function layOutSurface() {
+  fireEvent(screen.getByTestId('calendar-surface'), 'layout', { nativeEvent: { layout: SURFACE } });
+}
+
 /** Opens the month on a post at 18:00 today. */
 async function openCalendar(demoRole = 'editor') {
   const team = await createTeam();
   const version = await createScheduledVersion(team, { scheduledAt: '2027-04-14T09:00:00.000Z' });
   await openScreen(team, demoRole, 'Tabs', { screen: 'Calendar' });
   await screen.findByLabelText(ENTRY_LABEL);
-  fireEvent(screen.getByTestId('calendar-surface'), 'layout', { nativeEvent: { layout: SURFACE } });
+  layOutSurface();
   return { team, version };
 }
 
-/** Drags the agenda's entry to a day of the third week, 12 to 18 April. */
-async function dragEntryToColumn(column) {
-  const getHandlers = () => getByGestureTestId('calendar-drag').handlers;
-  await act(async () => getHandlers().onBegin({ x: 200, y: 400 }));
+function getDragHandlers() {
+  return getByGestureTestId('calendar-drag').handlers;
+}
+
+async function liftEntry() {
+  await act(async () => getDragHandlers().onBegin({ x: 200, y: 400 }));
   await act(async () => fireEvent(screen.getByLabelText(ENTRY_LABEL), 'longPress'));
+}
+
+/** In the month, the pointer is then over the third week, 12 to 18 April. */
+async function movePointerToColumn(column) {
   await act(async () =>
-    getHandlers().onUpdate({ x: ((column + 0.5) * SURFACE.width) / 7, y: 140 }),
+    getDragHandlers().onUpdate({ x: ((column + 0.5) * SURFACE.width) / 7, y: 140 }),
   );
-  await act(async () => getHandlers().onFinalize({}, true));
+}
+
+async function dragEntryToColumn(column) {
+  await liftEntry();
+  await movePointerToColumn(column);
+  await act(async () => getDragHandlers().onFinalize({}, true));
+}
+
+function findDropLabel(text) {
+  const options = { includeHiddenElements: true };
+  return within(screen.getByTestId('drag-preview', options)).findByText(text, options);
 }
 
 function pickFile(team, text) {
@@ -69,6 +92,8 @@ function pickFile(team, text) {
 }
 
 describe('the calendar', () => {
+  afterEach(() => jest.restoreAllMocks());
+
   test('moves a post that is dropped on a later day, keeping its time', async () => {
     const { team, version } = await openCalendar();
 
@@ -78,6 +103,27 @@ describe('the calendar', () => {
     expect(await readVersion(team, version)).toMatchObject({
       scheduledAt: '2027-04-16T09:00:00.000Z',
     });
+  });
+
+  test.each([
+    ['Month', 'DayCell', dayCellModule],
+    ['Week', 'EntryTile', entryTileModule],
+  ])('in the %s view re-renders no %s while the pointer moves', async (view, name, module) => {
+    const renderSpy = jest.spyOn(module, name);
+    await openCalendar();
+    fireEvent.press(screen.getByRole('tab', { name: view }));
+    await screen.findByLabelText(ENTRY_LABEL);
+    layOutSurface();
+    await liftEntry();
+    await movePointerToColumn(4);
+    await findDropLabel(/16 Apr/);
+    const renderCount = renderSpy.mock.calls.length;
+
+    for (const column of [4.2, 5, 5.2, 6]) await movePointerToColumn(column);
+
+    await findDropLabel(/18 Apr/);
+    expect(renderCount).toBeGreaterThan(0);
+    expect(renderSpy).toHaveBeenCalledTimes(renderCount);
   });
 
   test('refuses a drop in the past with the reason', async () => {
