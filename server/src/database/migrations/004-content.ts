@@ -37,7 +37,7 @@ export const contentMigration = `
     "createdAt" timestamptz not null,
     "updatedAt" timestamptz not null
   );
-  create index on versions ("campaignId", status, "scheduledAt");
+  create index on versions ("campaignId", status, "scheduledAt") include ("workspaceId");
   create index on versions ("workspaceId", status, "updatedAt", id);
   create index on versions ("connectionId", status, "scheduledAt");
   create index on versions using gin ("assetIds");
