@@ -23,10 +23,10 @@ describe('the language at launch', () => {
   async function launchApp(languageTag, storedSettings = null) {
     jest.resetModules();
     jest.doMock('expo-localization', () => ({ getLocales: () => [{ languageTag }] }));
-    const storage = require('@react-native-async-storage/async-storage');
+    const storage = jest.requireMock('@react-native-async-storage/async-storage');
     if (storedSettings) await storage.setItem('settings', storedSettings);
-    const { i18n } = require('./i18n');
-    const { useSettingsStore } = require('@/store/settings');
+    const { i18n } = jest.requireActual('./i18n');
+    const { useSettingsStore } = jest.requireActual('@/store/settings');
     await useSettingsStore.persist.rehydrate();
     return { i18n, settings: useSettingsStore.getState(), storage };
   }
