@@ -21,6 +21,7 @@ export class FakeAccounts {
   readonly users = new Map<string, FakeUser>();
   readonly sessionTokens = new Set<string>();
   readonly linkTokens = new Set<string>();
+  readonly unregisteredDeviceTokens: string[] = [];
   isReachable = true;
 
   addUser(fields: Pick<FakeUser, 'email' | 'password'> & Partial<FakeUser>): FakeUser {
@@ -62,6 +63,8 @@ export class FakeAccounts {
         return { ...this.createSession(user), isPasswordCleared: false };
       },
       'accounts.logout': () => void this.sessionTokens.delete(sessionToken),
+      'notifications.unregisterDevice': ({ token }) =>
+        void this.unregisteredDeviceTokens.push(token),
       'accounts.get': () => toAccount(this.getSessionUser(sessionToken)),
       'accounts.update': (body) =>
         toAccount(Object.assign(this.getSessionUser(sessionToken), body)),

@@ -172,6 +172,19 @@ describe('a failure alert', () => {
   });
 });
 
+test("a failure ignores another workspace's version that reuses its target's id", async () => {
+  const event = await createFailure();
+  server.dependencies.publishers.feed_a = new FakePublisher();
+  const { version } = await schedulePost(server, await createTeam(server));
+  await server.database
+    .updateTable('activity_events')
+    .set({ targetId: version.id })
+    .where('id', '=', event.id)
+    .execute();
+  await server.advanceClock(MINUTES_UNTIL_DUE);
+  expect(await listFailures(team)).toMatchObject([{ handled: false, job: null }]);
+});
+
 test('the owner is told of an expired connection', async () => {
   await createFailure({ code: 'reconnect_required' });
   expect(await listRecipients('Reconnect required')).toEqual({ push: ['owner'], email: ['owner'] });
@@ -287,6 +300,14 @@ describe('devices', () => {
   test('a dead token is removed', async () => {
     await registerDevice(team.owner, 'dead');
     await sendPush(team.owner, 'dead_token');
+    expect(await sendPush(team.owner)).toEqual([]);
+  });
+
+  test('a device unregisters its token without a session', async () => {
+    await registerDevice(team.owner, 'left-offline');
+    await createClient(server).notifications.unregisterDevice({
+      body: { platform: 'ios', token: 'left-offline' },
+    });
     expect(await sendPush(team.owner)).toEqual([]);
   });
 

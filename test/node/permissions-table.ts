@@ -9,6 +9,7 @@ const PUBLIC_ROUTES = [
   'GET /open/:kind/:value',
   'POST /auth/register',
   'POST /auth/login',
+  'POST /devices/unregister',
   'POST /auth/magic-link',
   'POST /auth/password-reset',
   'GET /delete-account',

@@ -12,6 +12,8 @@ const INVITE_PREVIEW = {
 
 const openWorkspaceTab = ({ navigate }: SceneContext) => navigate('Tabs', { screen: 'Workspace' });
 const openInvite = ({ openLink }: SceneContext) => openLink(`yonkoma://invite/${LINK_TOKEN}`);
+const openMagicLink = ({ openLink }: SceneContext) =>
+  openLink(`yonkoma://magic-link/${LINK_TOKEN}`);
 
 /** Opens a screen and then presses each of `labels`. */
 function openScreen(name: string, ...labels: (string | RegExp)[]) {
@@ -75,8 +77,15 @@ export const scenes: Scene[] = [
     name: 'link-expired',
     session: 'signed_out',
     intercept: [/\/redeem$/, 'link_expired'],
-    open: ({ openLink }) => openLink(`yonkoma://magic-link/${LINK_TOKEN}`),
+    open: openMagicLink,
   },
+  {
+    name: 'link-loading',
+    session: 'signed_out',
+    intercept: [/\/redeem$/, 'loading'],
+    open: openMagicLink,
+  },
+  { name: 'link-while-signed-in', open: openMagicLink },
   {
     name: 'reset-password',
     session: 'signed_out',
@@ -93,7 +102,18 @@ export const scenes: Scene[] = [
     intercept: [/\/preview$/, { json: INVITE_PREVIEW }],
     open: openInvite,
   },
+  { name: 'invite-revoked', intercept: [/\/preview$/, 'link_revoked'], open: openInvite },
   { name: 'workspace-picker', open: openScreen('WorkspacePicker') },
+  {
+    name: 'workspace-picker-loading',
+    session: 'no_workspace',
+    intercept: [/^\/workspaces$/, 'loading'],
+  },
+  {
+    name: 'workspace-picker-error',
+    session: 'no_workspace',
+    intercept: [/^\/workspaces$/, 'internal_error'],
+  },
   {
     name: 'workspace-picker-empty',
     session: 'no_workspace',
@@ -102,6 +122,7 @@ export const scenes: Scene[] = [
   { name: 'new-workspace', open: openScreen('NewWorkspace') },
   { name: 'time-zone-sheet', open: openScreen('NewWorkspace', /^Time zone/) },
   { name: 'workspace', open: openWorkspaceTab },
+  { name: 'workspace-viewer', session: 'ines', open: openWorkspaceTab },
   { name: 'workspace-demo', session: 'demo', open: openWorkspaceTab },
   {
     name: 'demo-role-sheet',
@@ -112,9 +133,13 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'workspace-settings', open: openScreen('WorkspaceSettings') },
+  { name: 'workspace-settings-forbidden', session: 'ines', open: openScreen('WorkspaceSettings') },
+  { name: 'transfer-sheet', open: openScreen('WorkspaceSettings', 'Transfer workspace') },
   { name: 'delete-workspace', open: openScreen('WorkspaceSettings', 'Delete workspace') },
   { name: 'team', open: openTeamWithInvites },
   { name: 'team-viewer', session: 'ines', open: openScreen('Team') },
+  { name: 'team-demo', session: 'demo', open: openScreen('Team') },
+  { name: 'team-error', intercept: [/\/members$/, 'internal_error'], open: openScreen('Team') },
   { name: 'team-loading', intercept: [/\/members$/, 'loading'], open: openScreen('Team') },
   {
     name: 'team-offline',
@@ -124,8 +149,16 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'invite-sheet', open: openScreen('Team', 'Invite someone') },
+  {
+    name: 'invite-menu',
+    async open(context) {
+      await openTeamWithInvites(context);
+      await context.press(/^yuna@example.com/);
+    },
+  },
   { name: 'member-sheet', open: openScreen('Team', 'Theo, Editor') },
   { name: 'settings', open: openScreen('Settings') },
+  { name: 'sign-out-everywhere', open: openScreen('Settings', 'Sign out everywhere') },
   { name: 'leave-demo', session: 'demo', open: openScreen('Settings', 'Leave demo') },
   { name: 'profile', open: openScreen('Profile') },
   { name: 'change-password', open: openScreen('ChangePassword') },

@@ -9,6 +9,13 @@ export const notificationEndpoints = {
     access: 'account',
     body: deviceInputSchema,
   },
+  unregisterDevice: {
+    method: 'POST',
+    path: '/devices/unregister',
+    summary: 'Stop pushes to a device that signed out offline and no longer holds its session',
+    access: 'public',
+    body: deviceInputSchema,
+  },
   getPreferences: {
     method: 'GET',
     path: '/notification-preferences',

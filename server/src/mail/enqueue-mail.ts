@@ -41,7 +41,8 @@ export function enqueueMail(
   membership?: MembershipKey,
 ): Promise<void> {
   const id = randomUUID();
-  const message = renderMail(mail, config.publicUrl);
+  const messageId = `<${id}@${new URL(config.publicUrl).hostname}>`;
+  const message = { ...renderMail(mail, config.publicUrl), messageId };
   const encryptedMessage = encryptCredentials(config.encryptionKeys, id, message);
   const queuedMail = { id, encryptedMessage, membership, failureCount: 0 };
   return enqueueMailAttempt(transaction, queuedMail, clock.now());

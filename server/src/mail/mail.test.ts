@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { startTemporaryServer } from '../../../dev/temporary-server';
 import { createEmail } from '../../../test/support/accounts';
@@ -91,6 +91,17 @@ describe('e-mail', () => {
     server.smtpSink.isFailing = false;
     await server.advanceClock(60);
     expect(await listMail(server, mail.to)).toHaveLength(1);
+  });
+
+  test('keeps its Message-ID when it is sent again', async () => {
+    const mail = createMail();
+    const sendSpy = vi.spyOn(server.dependencies.mailer, 'send');
+    onTestFinished(() => sendSpy.mockRestore());
+    sendSpy.mockRejectedValueOnce(new Error('reply was lost'));
+    await deliverMail(mail);
+    await server.advanceClock(2);
+    const messageIds = sendSpy.mock.calls.map(([{ messageId }]) => messageId);
+    expect(messageIds).toEqual([expect.stringMatching(/^<.+@.+>$/), messageIds[0]]);
   });
 
   test('waits in the queue without its token in plain text', async () => {

@@ -5,6 +5,8 @@ export interface MailMessage {
   subject: string;
   text: string;
   html: string;
+  /** The same on each attempt, so that a mailbox can drop a repeat after a lost SMTP reply. */
+  messageId?: string;
 }
 
 export interface Mailer {

@@ -93,10 +93,15 @@ describe('invites', () => {
     expect(await getErrorCode(acceptInvite(user, token))).toBe('link_revoked');
   });
 
-  test('expires after 7 days, and a resend replaces its link', async () => {
-    const { team, user, invite, token } = await createInvitedUser();
+  test('expires after 7 days', async () => {
+    const { user, token } = await createInvitedUser();
     await server.advanceClock(7 * MINUTES_PER_DAY + 1);
     expect(await getErrorCode(acceptInvite(user, token))).toBe('link_expired');
+  });
+
+  test('replaces an expired link at a resend', async () => {
+    const { team, user, invite, token } = await createInvitedUser();
+    await server.advanceClock(7 * MINUTES_PER_DAY + 1);
     await team.owner.client.team.resendInvite({ params: { id: invite.id } });
     expect(await getErrorCode(acceptInvite(user, token))).toBe('link_replaced');
     const newToken = await readMailedToken(server, user.email, 'invite');
@@ -121,10 +126,18 @@ describe('invites', () => {
     expect(await listMail(server, email)).toHaveLength(1);
   });
 
-  test('refuses a member, an invited address and the role of owner', async () => {
-    const { team, user } = await createInvitedUser();
+  test("refuses a member's address", async () => {
+    const team = await createTeam(server);
     expect(await getErrorCode(createInvite(team, team.editor.email))).toBe('already_member');
+  });
+
+  test('refuses an address that is already invited', async () => {
+    const { team, user } = await createInvitedUser();
     expect(await getErrorCode(createInvite(team, user.email))).toBe('already_invited');
+  });
+
+  test('refuses the role of owner', async () => {
+    const team = await createTeam(server);
     expect(await getErrorCode(createInvite(team, createEmail(), { role: 'owner' }))).toBe(
       'invalid_request',
     );

@@ -9,7 +9,9 @@ import type {
 } from '@yonkoma/domain/accounts/schemas';
 
 import { useAuthClient } from '@/contexts/clients';
+import { useDeviceServices } from '@/contexts/device-services';
 import { useSession } from '@/contexts/session';
+import { deferDeviceUnregistration } from '@/hooks/use-device-unregistration';
 import type { AuthClient } from '@/lib/api/workspace-client';
 import { invalidateResources } from '@/lib/query-client';
 import { useSettingsStore } from '@/store/settings';
@@ -96,7 +98,10 @@ function useEndSessionMutation<Input = void>(
 
 /** Works offline too: the phone then forgets a token that the server keeps until it expires. */
 export function useSignOutMutation() {
-  return useEndSessionMutation((accounts) => accounts.logout({}).catch(() => undefined));
+  const services = useDeviceServices();
+  return useEndSessionMutation((accounts) =>
+    accounts.logout({}).catch(() => deferDeviceUnregistration(services)),
+  );
 }
 
 export function useSignOutEverywhereMutation() {
