@@ -1,14 +1,17 @@
 import { once } from 'node:events';
 
-import { pino } from 'pino';
+import { destination, pino } from 'pino';
 
 import { EnvironmentError, readEnvironment } from './environment';
 import { startServer } from './start-server';
 
 try {
   const settings = readEnvironment(process.env);
-  const stopServer = await startServer(settings, pino({ level: settings.logLevel }));
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  // Registered first, so that a signal during startup also drains the jobs that have begun.
+  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  const logger = pino({ level: settings.logLevel }, destination({ sync: false }));
+  const stopServer = await startServer(settings, logger);
+  await stopSignal;
   await stopServer();
   process.exit(0);
 } catch (error) {

@@ -1,7 +1,6 @@
 import { systemClock } from '@yonkoma/domain/common/instants';
 import type { Logger } from 'pino';
 
-import { createServer } from './create-server';
 import { createDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate';
 import type { Dependencies } from './dependencies';
@@ -12,6 +11,8 @@ import { createPushSender } from './notifications/create-push-sender';
 import { createNetworkClients } from './publishers/network-clients';
 import { createMediaStorage } from './storage/create-media-storage';
 import { startWorker } from './worker/start-worker';
+
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 export async function createDependencies(
   settings: Settings,
@@ -41,11 +42,18 @@ export async function startServer(
   const dependencies = await createDependencies(settings, logger);
   await migrateDatabase(dependencies.database, settings.config.databaseUrl);
   const worker = settings.role === 'api' ? null : await startWorker(dependencies);
-  const app = settings.role === 'worker' ? null : createServer(dependencies);
+  // Imported on demand, so that a worker holds no HTTP framework in memory.
+  const app =
+    settings.role === 'worker'
+      ? null
+      : (await import('./create-server')).createServer(dependencies);
   const url = await app?.listen(settings.address);
   logger.info({ role: settings.role, url }, 'server started');
   return async () => {
+    // `close` would wait out the keep-alive timeout of each connection that was busy when it began.
+    const idleTimer = setInterval(() => app?.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     await Promise.all([app?.close(), worker?.stop()]);
+    clearInterval(idleTimer);
     await dependencies.database.destroy();
     logger.info('server stopped');
   };

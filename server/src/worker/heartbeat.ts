@@ -15,14 +15,14 @@ const SILENCE_LIMIT = sql`interval '30 seconds'`;
 export interface WorkerIdentity {
   id: string;
   /** The ids under which graphile-worker locks this worker's queue entries. */
-  poolIds: string[];
+  poolIds: Set<string>;
 }
 
 export async function recordHeartbeat(
   database: Database,
   { id, poolIds }: WorkerIdentity,
 ): Promise<void> {
-  const columns = { poolIds, seenAt: sql<string>`now()` };
+  const columns = { poolIds: [...poolIds], seenAt: sql<string>`now()` };
   await database
     .insertInto('workers')
     .values({ id, ...columns })
@@ -30,11 +30,18 @@ export async function recordHeartbeat(
     .execute();
 }
 
-/** Without this, graphile-worker keeps a dead worker's queue entries locked for four hours. */
+/**
+ * Without this, graphile-worker keeps a dead worker's queue entries locked for four hours. It
+ * unlocks every pool that no live worker names, since a worker can die before it names its pool.
+ */
 async function removeSilentWorkers(database: Database): Promise<void> {
   await sql`
-    with removed as (delete from workers where "seenAt" < now() - ${SILENCE_LIMIT} returning "poolIds")
-    select graphile_worker.force_unlock_workers("poolIds") from removed where "poolIds" <> '{}'
+    with removed as (delete from workers where "seenAt" < now() - ${SILENCE_LIMIT} returning id)
+    select graphile_worker.force_unlock_workers(array(
+      select locked_by from graphile_worker.jobs where locked_by is not null
+      except select unnest("poolIds") from workers where id not in (select id from removed)
+    ))
+    where exists (select from removed)
   `.execute(database);
 }
 

@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { EventEmitter } from 'node:events';
 
 import { addMilliseconds } from '@yonkoma/domain/common/instants';
-import { Logger, run, type Runner, type TaskList, type WorkerEvents } from 'graphile-worker';
-import pg from 'pg';
+import type { TaskList } from 'graphile-worker';
 
 import type { Dependencies } from '../dependencies';
 import { JobRunner, type PublishTarget } from '../jobs/job-runner';
 import { PUBLISH_TASK_NAME } from '../jobs/save-job';
 import { periodicTasks, queuedTasks } from '../task-registry';
 import { recordHeartbeat, runHeartbeat, type WorkerIdentity } from './heartbeat';
+import { createQueueConnections, type PoolSettings, runTaskPool } from './task-pool';
 import { enqueueTask, type Task } from './tasks';
 
 export interface Worker {
@@ -17,21 +16,9 @@ export interface Worker {
   stop(): Promise<void>;
 }
 
-interface PoolSettings {
-  concurrentJobs: number;
-  /** How late a task can start when the worker is idle, in milliseconds. */
-  pollInterval: number;
-}
-
 /** A slot serves one connection and mostly waits for its network, so slots are cheap. */
 const PUBLISH_POOL: PoolSettings = { concurrentJobs: 1_000, pollInterval: 50 };
 const BACKGROUND_POOL: PoolSettings = { concurrentJobs: 20, pollInterval: 100 };
-
-/** A process takes entries in batches of at most this size, so several processes share a burst. */
-const MAX_BATCH_SIZE = 100;
-
-/** Each of the three pools keeps one of these connections to listen for new entries. */
-const QUEUE_CONNECTION_COUNT = 8;
 
 function createQueuedTaskList(dependencies: Dependencies, pool: Task['pool']): TaskList {
   const taskList: TaskList = {};
@@ -66,53 +53,27 @@ export async function enqueuePeriodicTasks({
   }
 }
 
-function createQueueConnections({ config, logger }: Dependencies): pg.Pool {
-  const pool = new pg.Pool({ connectionString: config.databaseUrl, max: QUEUE_CONNECTION_COUNT });
-  const logError = (error: Error) => logger.error({ err: error }, 'queue connection failed');
-  return pool.on('error', logError).on('connect', (client) => client.on('error', logError));
-}
-
 export async function startWorker(dependencies: Dependencies): Promise<Worker> {
   const { database, logger } = dependencies;
-  const identity: WorkerIdentity = { id: randomUUID(), poolIds: [] };
+  const identity: WorkerIdentity = { id: randomUUID(), poolIds: new Set() };
   const jobRunner = new JobRunner(dependencies, identity.id);
-  const pgPool = createQueueConnections(dependencies);
-
-  async function startPool(taskList: TaskList, settings: PoolSettings): Promise<Runner> {
-    const events = new EventEmitter() as WorkerEvents;
-    events.on('pool:create', ({ workerPool }) => identity.poolIds.push(workerPool.id));
-    const runner = await run({
-      taskList,
-      pgPool,
-      events,
-      crontab: '',
-      noHandleSignals: true,
-      logger: new Logger(
-        () => (level, message) => logger[String(level) === 'error' ? 'error' : 'debug'](message),
-      ),
-      preset: {
-        worker: {
-          ...settings,
-          localQueue: { size: Math.min(settings.concurrentJobs, MAX_BATCH_SIZE) },
-          completeJobBatchDelay: 0,
-          failJobBatchDelay: 0,
-          useNodeTime: true,
-        },
-      },
-    });
-    await recordHeartbeat(database, identity);
-    return runner;
-  }
-
   await recordHeartbeat(database, identity);
+  logger.info({ workerId: identity.id }, 'worker registered');
   await enqueuePeriodicTasks(dependencies);
-  const runners = [
-    await startPool(
+
+  const poolController = new AbortController();
+  const connections = createQueueConnections(dependencies);
+  const context = { connections, logger, poolIds: identity.poolIds, signal: poolController.signal };
+  const pools = [
+    runTaskPool(
+      context,
       { [PUBLISH_TASK_NAME]: (target) => jobRunner.publishDueJobs(target as PublishTarget) },
       PUBLISH_POOL,
     ),
-    await startPool(createQueuedTaskList(dependencies, 'push'), BACKGROUND_POOL),
-    await startPool(
+    runTaskPool(context, createQueuedTaskList(dependencies, 'push'), BACKGROUND_POOL),
+    runTaskPool(context, createQueuedTaskList(dependencies, 'mail'), BACKGROUND_POOL),
+    runTaskPool(
+      context,
       { ...createQueuedTaskList(dependencies, undefined), ...createPeriodicTaskList(dependencies) },
       BACKGROUND_POOL,
     ),
@@ -128,11 +89,15 @@ export async function startWorker(dependencies: Dependencies): Promise<Worker> {
   return {
     async stop() {
       jobRunner.beginShutdown();
-      await Promise.all(runners.map((runner) => runner.stop()));
+      poolController.abort();
+      await Promise.all(pools);
+      await connections.end();
       heartbeatController.abort();
       await heartbeat;
-      await database.deleteFrom('workers').where('id', '=', identity.id).execute();
-      await pgPool.end();
+      // Otherwise the row stays, so that another worker unlocks the entries when it falls silent.
+      if (identity.poolIds.size === 0) {
+        await database.deleteFrom('workers').where('id', '=', identity.id).execute();
+      }
     },
   };
 }

@@ -7,8 +7,8 @@ import type { Dependencies } from '../dependencies';
 /** Delivery is at least once, so running a task twice must be harmless. */
 export interface Task<Payload = never> {
   name: string;
-  /** Pushes have slots of their own, so that an outage of push or SMTP cannot stall the other. */
-  pool?: 'push';
+  /** Pushes and e-mails have slots of their own, so that an outage of one stalls no other task. */
+  pool?: 'push' | 'mail';
   run(dependencies: Dependencies, payload: Payload): Promise<void>;
 }
 
