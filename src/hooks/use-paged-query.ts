@@ -21,7 +21,17 @@ export interface PagedQueryOptions<Item> {
 /** `data` holds the items of every loaded page. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
-function listItems<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {
+/** What the query cache holds for a paged query. */
+export type CachedPages<Item> = InfiniteData<Page<Item>>;
+
+export function updatePageItems<Item>(
+  cached: CachedPages<Item>,
+  update: (items: Item[]) => Item[],
+): CachedPages<Item> {
+  return { ...cached, pages: cached.pages.map((page) => ({ ...page, items: update(page.items) })) };
+}
+
+function listItems<Item>(data: CachedPages<Item> | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
 

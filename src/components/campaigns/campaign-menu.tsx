@@ -51,17 +51,12 @@ export function CampaignMenu({ campaign: { id, name } }: { campaign: Campaign })
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    deleteMutation.mutate(undefined, {
-      onSuccess: () => {
-        showToast(t`Campaign deleted`);
-        navigation.dispatch(StackActions.popTo('Tabs'));
-      },
-    });
+    deleteMutation.mutate();
+    navigation.dispatch(StackActions.popTo('Tabs'));
   }
 
-  const isBusy = duplicateMutation.isPending || deleteMutation.isPending;
   const availability = {
-    isDisabled: offlineReason !== undefined || isBusy,
+    isDisabled: offlineReason !== undefined || duplicateMutation.isPending,
     description: offlineReason,
   };
   return (

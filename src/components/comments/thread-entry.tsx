@@ -108,7 +108,6 @@ export function CommentEntry({ comment, members, canResolve, isReply }: CommentE
       size="small"
       className={isManga ? undefined : '-my-2'}
       isDisabled={!isOnline}
-      isLoading={resolveMutation.isPending}
       onPress={() => resolveMutation.mutate(!resolved)}
     />
   );

@@ -1,13 +1,17 @@
+import { useLingui } from '@lingui/react/macro';
 import { useQueryClient } from '@tanstack/react-query';
 import type {
   Campaign,
+  CampaignSummary,
   CreateCampaignInput,
   DuplicateCampaignInput,
   UpdateCampaignInput,
 } from '@yonkoma/domain/campaigns/schemas';
 
+import { showToast } from '@/components/ui';
 import { useWorkspace } from '@/contexts/workspace';
-import { getCampaignQueryKey } from '@/hooks/query/campaigns';
+import { CAMPAIGN_LISTS_KEY, getCampaignQueryKey } from '@/hooks/query/campaigns';
+import { type CachedPages, updatePageItems } from '@/hooks/use-paged-query';
 import { useWorkspaceMutation } from '@/hooks/use-workspace-mutation';
 import type { ResourceName, WorkspaceClient } from '@/lib/api/workspace-client';
 
@@ -46,9 +50,17 @@ export function useDuplicateCampaignMutation(id: string) {
   );
 }
 
+/** The campaign leaves the lists at once, so the caller need not wait for the reply. */
 export function useDeleteCampaignMutation(id: string) {
+  const { t } = useLingui();
   return useWorkspaceMutation({
     mutationFn: (client) => client.campaigns.delete({ params: { id } }),
     invalidates: CAMPAIGN_RESOURCES,
+    optimisticUpdate: {
+      queryKey: CAMPAIGN_LISTS_KEY,
+      apply: (cached: CachedPages<CampaignSummary>) =>
+        updatePageItems(cached, (campaigns) => campaigns.filter((campaign) => campaign.id !== id)),
+    },
+    onSuccess: () => showToast(t`Campaign deleted`),
   });
 }

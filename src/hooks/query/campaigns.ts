@@ -7,6 +7,8 @@ import { usePagedQuery } from '@/hooks/use-paged-query';
 
 export type CampaignFilter = Pick<CampaignListQuery, 'status' | 'brandId' | 'search'>;
 
+export const CAMPAIGN_LISTS_KEY = ['campaigns', 'list'] as const;
+
 export function getCampaignQueryKey(id: string) {
   return ['campaigns', 'detail', id] as const;
 }
@@ -15,7 +17,7 @@ export function useCampaignsQuery(filter: CampaignFilter = {}) {
   const client = useWorkspaceClient();
   const { id } = useWorkspace();
   return usePagedQuery({
-    queryKey: ['campaigns', 'list', id, filter],
+    queryKey: [...CAMPAIGN_LISTS_KEY, id, filter],
     fetchPage: (cursor) => client.campaigns.list({ params: { id }, query: { ...filter, cursor } }),
     keepsPreviousItems: true,
   });
