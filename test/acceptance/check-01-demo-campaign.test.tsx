@@ -106,6 +106,36 @@ test('Add version creates one draft for each selected connection', async () => {
   expect(screen.getByRole('button', { name: /^TikTok, @kitefoot, Draft/ })).toBeOnTheScreen();
 });
 
+test('the only connection of a workspace is selected in Add version', async () => {
+  const { owner, services, workspaceId } = await createDemoTeam();
+  const params = { id: workspaceId };
+  await owner.client.connections.create({
+    params,
+    body: { network: 'manual', preset: 'tiktok', displayName: '@kitefoot' },
+  });
+  const campaign = await owner.client.campaigns.create({ params, body: { name: 'Brew school' } });
+  const app = await renderApp({ services, demoRole: 'owner' });
+  await app.navigate('CampaignDetail', { campaignId: campaign.id });
+  await pressButton('Add version');
+
+  expect(await screen.findByRole('checkbox', { name: /^TikTok/, checked: true })).toBeOnTheScreen();
+});
+
+test('a connection added from Add version is selected on return', async () => {
+  const { app, school } = await openFilledDemo();
+  await app.navigate('CampaignDetail', { campaignId: school.id });
+  await pressButton('Add version');
+  await pressButton('Add connection');
+  await pressButton(/^Mastodon/);
+  await fillField('Account name', '@emberlark');
+  await pressButton('Add connection');
+
+  expect(
+    await screen.findByRole('checkbox', { name: /^Mastodon/, checked: true }),
+  ).toBeOnTheScreen();
+  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(1);
+});
+
 test('an edited idea shows on Campaign detail', async () => {
   const { app, launch } = await openFilledDemo();
   await app.navigate('CampaignDetail', { campaignId: launch.id });

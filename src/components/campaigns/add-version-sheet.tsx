@@ -2,8 +2,6 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { type Connection, getDestination } from '@yonkoma/domain/connections/schemas';
-import type { CreateVersionInput } from '@yonkoma/domain/versions/inputs';
-import { useState } from 'react';
 
 import {
   Button,
@@ -20,7 +18,8 @@ import { usePermission } from '@/contexts/workspace';
 import { useCreateVersionsMutation } from '@/hooks/mutation/versions';
 import { useConnectionsQuery } from '@/hooks/query/connections';
 import { getDestinationName } from '@/i18n/labels';
-import { createId } from '@/lib/create-id';
+
+import { useConnectionSelection } from './use-connection-selection';
 
 interface AddVersionSheetProps {
   campaignId: string;
@@ -41,22 +40,21 @@ export function AddVersionSheet({
   const canManage = usePermission('manage');
   const connectionsQuery = useConnectionsQuery();
   const createVersions = useCreateVersionsMutation();
-  // Each input gets its id when selected, so a second tap or a retry creates nothing twice.
-  const [inputs, setInputs] = useState<CreateVersionInput[]>([]);
-  const count = inputs.length;
-
-  function setSelected(connectionId: string, isSelected: boolean) {
-    const otherInputs = inputs.filter((input) => input.connectionId !== connectionId);
-    setInputs(isSelected ? [...otherInputs, { id: createId(), connectionId }] : otherInputs);
-  }
+  const connections =
+    connectionsQuery.data?.filter((connection) => connection.status !== 'revoked') ?? [];
+  const { selectedIds, createInputs, setSelected, clear, selectNextAdded } = useConnectionSelection(
+    connections.map(({ id }) => id),
+    usedConnectionIds,
+  );
+  const count = selectedIds.length;
 
   function addVersions() {
     createVersions.mutate(
-      { campaignId, inputs },
+      { campaignId, inputs: createInputs() },
       {
         onSuccess: ([version, ...otherVersions]) => {
           onClose();
-          setInputs([]);
+          clear();
           if (version && otherVersions.length === 0)
             navigation.navigate('VersionEditor', { versionId: version.id });
         },
@@ -77,7 +75,7 @@ export function AddVersionSheet({
         title={getDestinationName(destination)}
         subtitle={notes.filter(Boolean).join(' · ')}
         leading={<DestinationIcon destination={destination} />}
-        value={inputs.some((input) => input.connectionId === connection.id)}
+        value={selectedIds.includes(connection.id)}
         onValueChange={(isSelected) => setSelected(connection.id, isSelected)}
       />
     );
@@ -87,10 +85,11 @@ export function AddVersionSheet({
   const addConnection = {
     label: t`Add connection`,
     icon: 'add',
-    onPress: () => navigation.navigate('AddConnection'),
+    onPress: () => {
+      selectNextAdded();
+      navigation.navigate('AddConnection');
+    },
   } as const;
-  const connections =
-    connectionsQuery.data?.filter((connection) => connection.status !== 'revoked') ?? [];
 
   return (
     <Sheet
