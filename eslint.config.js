@@ -108,6 +108,11 @@ const MISSING_INTL_APIS = [
   },
 ];
 
+const MISSING_GLOBALS = ['Buffer', 'crypto'].map((name) => ({
+  name,
+  message: 'Hermes does not have this global.',
+}));
+
 module.exports = defineConfig(
   globalIgnores([
     '**/dist',
@@ -154,6 +159,7 @@ module.exports = defineConfig(
     ignores: TEST_FILES,
     rules: {
       ...restrictImports(APP_IMPORT, SERVER_IMPORT, NODE_IMPORT, REACT_IMPORT),
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS],
       'no-restricted-syntax': ['error', ...MISSING_INTL_APIS],
     },
   },
@@ -168,6 +174,7 @@ module.exports = defineConfig(
     extends: [lingui.configs['flat/recommended']],
     rules: {
       ...restrictImports(SERVER_IMPORT, NODE_IMPORT, ...UNTHEMED_IMPORTS),
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS],
       'no-restricted-syntax': ['error', ...RAW_COLORS, ...PHONE_FAULTS, ...MISSING_INTL_APIS],
     },
   },

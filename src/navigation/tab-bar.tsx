@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 
-import { Icon, InkFrame, mergeClasses, Text, Touchable } from '@/components/ui';
+import { Icon, InkFrame, mergeClasses, Text, Touchable, useIsNarrowScreen } from '@/components/ui';
 import type { Slant } from '@/components/ui/manga/geometry';
 import { getSlotSlant } from '@/components/ui/top-tabs';
 import { usePermission } from '@/contexts/workspace';
@@ -40,6 +40,7 @@ function TabSlot({
 }: SlotProps & { name: TabName; isSelected: boolean }) {
   const { t } = useLingui();
   const { isManga } = useTheme();
+  const isNarrowScreen = useIsNarrowScreen();
   const label = t(TABS[name].label);
   const mangaColor = isSelected ? 'background' : 'text';
   const standardColor = isSelected ? 'accentText' : 'textTertiary';
@@ -50,7 +51,12 @@ function TabSlot({
       accessibilityLabel={label}
       aria-selected={isSelected}
       onPress={onPress}
-      className={mergeClasses('flex-1 items-center justify-center gap-0.5', isManga && 'px-1')}
+      className={mergeClasses(
+        'items-center justify-center gap-0.5',
+        isManga && 'px-1',
+        // Equal widths would leave a long label no room inside its frame.
+        isManga && isNarrowScreen ? 'shrink grow' : 'flex-1',
+      )}
     >
       {isManga && (
         <InkFrame

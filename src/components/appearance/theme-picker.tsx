@@ -13,6 +13,7 @@ import {
   Stamp,
   Text,
   Touchable,
+  useIsNarrowScreen,
 } from '@/components/ui';
 import type { Slant } from '@/components/ui/manga/geometry';
 import { playHaptic } from '@/theme/haptics';
@@ -39,6 +40,7 @@ function ThemeOption({
 }: PropsWithChildren<ThemeOptionProps>) {
   const { t } = useLingui();
   const { isManga } = useTheme();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Touchable
       role="radio"
@@ -64,7 +66,11 @@ function ThemeOption({
         {children}
       </View>
       <View className="grow flex-row items-center gap-2 px-3 py-2.5">
-        <CheckMark isChecked={isSelected} />
+        <View
+          className={isNarrowScreen ? 'absolute -top-8 start-2 rounded-full bg-background' : ''}
+        >
+          <CheckMark isChecked={isSelected} />
+        </View>
         <View className="flex-1">
           <Text
             variant="panelTitle"

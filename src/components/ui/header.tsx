@@ -12,6 +12,7 @@ import { mergeClasses } from './merge-classes';
 import { useIsTabScreen } from './screen';
 import { COMPACT_FONT_SCALE, Text } from './text';
 import { Touchable } from './touchable';
+import { useIsNarrowScreen } from './use-is-narrow-screen';
 
 /** Banners about the whole workspace, such as Offline, that every Header shows below itself. */
 export const HeaderBannersContext = createContext<ReactNode>(null);
@@ -52,8 +53,9 @@ export function Header({
   // `canGoBack` is also true for the first screen while another one covers it.
   const route = use(NavigationRouteContext);
   const isPushed = route && !isTabScreen && navigation.getState()?.routes[0]?.key !== route.key;
-  // The start side copies the end side's width, which keeps the title centered.
+  // The start side copies the end side's width, which keeps the title centered where there is room.
   const [endWidth, setEndWidth] = useState(MIN_TARGET_SIZE);
+  const maxStartWidth = (useIsNarrowScreen() ? 1 : 2) * MIN_TARGET_SIZE;
 
   const backButton = (onBack !== undefined || isPushed) && (
     <IconButton
@@ -103,7 +105,7 @@ export function Header({
       >
         <View
           className="flex-row items-center"
-          style={{ minWidth: Math.min(endWidth, 2 * MIN_TARGET_SIZE) }}
+          style={{ minWidth: Math.min(endWidth, maxStartWidth) }}
         >
           {start ?? backButton}
         </View>

@@ -28,7 +28,12 @@ export function Icon({ name, size = 20, color = 'text' }: IconProps) {
       style={[
         isMirrored && { transform: [{ scaleX: -1 }] },
         // A glyph has no stroke width, so a tight shadow thickens it to the weight of the ink lines.
-        isManga && { textShadowColor: colors[color], textShadowRadius: 0.6 },
+        // iOS draws no shadow without an offset.
+        isManga && {
+          textShadowColor: colors[color],
+          textShadowOffset: { width: 0, height: 0 },
+          textShadowRadius: 0.6,
+        },
       ]}
     />
   );

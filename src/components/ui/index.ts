@@ -42,3 +42,4 @@ export { showToast } from './toast';
 export { type Tab, TopTabs } from './top-tabs';
 export { getHitSlop, Touchable } from './touchable';
 export { useAnnouncement } from './use-announcement';
+export { useIsNarrowScreen } from './use-is-narrow-screen';

@@ -5,7 +5,6 @@ import {
   BackHandler,
   Keyboard,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -30,6 +29,7 @@ import { IconButton } from './button';
 import { mergeClasses } from './merge-classes';
 import { IsGroupedContext } from './row';
 import { useIsSheetCovered } from './sheet-host';
+import { SheetScrollView } from './sheet-scroll-view';
 import { COMPACT_FONT_SCALE, Text } from './text';
 
 const DISMISS_DISTANCE = 96;
@@ -178,13 +178,7 @@ function SheetSurface({
                 </View>
               </View>
             </GestureDetector>
-            {isFullHeight ? (
-              content
-            ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0 }}>
-                {content}
-              </ScrollView>
-            )}
+            {isFullHeight ? content : <SheetScrollView>{content}</SheetScrollView>}
             {footer}
           </View>
         </Animated.View>
@@ -195,8 +189,8 @@ function SheetSurface({
 
 /**
  * A bottom sheet whose children mount while it is open. They render in the screen's portal host, so
- * they do not see contexts that the screen itself provides. It is a portal and not a native modal, because iOS drops a picker or modal
- * that opens while another one closes.
+ * they do not see contexts that the screen itself provides. It is a portal and not a native modal,
+ * because iOS drops a picker or modal that opens while another one closes.
  */
 export function Sheet({ isOpen, ...surfaceProps }: PropsWithChildren<SheetProps>) {
   const [isMounted, setIsMounted] = useState(isOpen);

@@ -77,7 +77,8 @@ export function Text({
         maxFontSizeMultiplier={
           isNested ? undefined : getMaxFontScale(typography[variant ?? 'body'])
         }
-        className={`${ALIGNMENT_CLASSES[align]} ${className}`}
+        // A phone aligns a paragraph by its first span, so nested text must inherit the alignment.
+        className={isNested ? className : `${ALIGNMENT_CLASSES[align]} ${className}`}
         style={[textStyle, style]}
         {...textProps}
       >

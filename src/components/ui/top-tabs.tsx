@@ -1,6 +1,6 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useState } from 'react';
 
 import { useDirectionSign } from '@/theme/direction';
 import { playHaptic } from '@/theme/haptics';
