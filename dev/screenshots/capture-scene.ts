@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-import type { Browser, Page, Request } from '@playwright/test';
+import type { Browser, BrowserContext, Page, Request } from '@playwright/test';
 
 import { openPreviewApp } from '../../test/e2e/support/preview-app';
 import type { DevServer } from '../dev-server';
@@ -12,7 +12,7 @@ export const THEME_NAMES = ['light', 'dark', 'manga'] as const;
 export type ThemeName = (typeof THEME_NAMES)[number];
 
 export interface CaptureOptions {
-  browser: Browser;
+  phone: BrowserContext;
   server: DevServer;
   sample: SampleWorkspace;
   previewUrl: string;
@@ -75,6 +75,27 @@ function getSessionOptions({ session = 'mika' }: Scene, sample: SampleWorkspace)
   };
 }
 
+const isSmallPhone = (width: number) => width < 360;
+
+/** The browser context of all scenes. A context for each would open a window, at twice the cost. */
+export async function createPhone(
+  browser: Browser,
+  width: number,
+  timeZone: string,
+): Promise<BrowserContext> {
+  const phone = await browser.newContext({
+    viewport: { width, height: isSmallPhone(width) ? 568 : 844 },
+    deviceScaleFactor: 2,
+    locale: 'en-GB',
+    timezoneId: timeZone,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  phone.setDefaultTimeout(20_000);
+  // The window would close with its last page.
+  await phone.newPage();
+  return phone;
+}
+
 export function getScreenshotPath(
   outputDirectory: string,
   area: string,
@@ -90,27 +111,21 @@ export async function captureScene(
   scene: Scene,
   options: CaptureOptions,
 ): Promise<string[]> {
-  const { browser, server, sample, previewUrl, consoleUrl, width, fontScale } = options;
-  const isSmallPhone = width < 360;
-  const page = await browser.newPage({
-    viewport: { width, height: isSmallPhone ? 568 : 844 },
-    deviceScaleFactor: 2,
-    locale: 'en-GB',
-    timezoneId: sample.timeZone,
-    permissions: ['clipboard-read', 'clipboard-write'],
-  });
-  page.setDefaultTimeout(20_000);
+  const { phone, server, sample, previewUrl, consoleUrl, width, fontScale } = options;
+  const page = await phone.newPage();
   const problems = new Set<string>();
   page.on('pageerror', (error) => problems.add(`exception: ${error.message}`));
   page.on('console', (message) => {
-    if (message.type() === 'error' && !FAILED_REQUEST.test(message.text()))
+    if (message.type() === 'error' && !scene.expectsCrash && !FAILED_REQUEST.test(message.text()))
       problems.add(`console error: ${message.text().slice(0, 300)}`);
   });
 
   try {
     const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Storage.clearDataForOrigin', { origin: previewUrl, storageTypes: 'all' });
+    await phone.setOffline(false);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', {
-      insets: isSmallPhone ? { top: 20 } : { top: 47, bottom: 34 },
+      insets: isSmallPhone(width) ? { top: 20 } : { top: 47, bottom: 34 },
     });
     // tsx wraps named functions in this helper, also those that `page.evaluate` serializes.
     await page.addInitScript('window.__name = (value) => value');

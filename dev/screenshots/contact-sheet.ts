@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Browser } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 export const SCREENSHOTS_PER_SHEET = 5;
 
 export interface Screenshot {
-  caption: string;
+  caption?: string;
   path: string;
 }
 
@@ -17,7 +17,7 @@ const STYLE = `
 
 /** Writes `screenshots` side by side, each `width` points wide, as one picture. */
 export async function writeContactSheet(
-  browser: Browser,
+  page: Page,
   screenshots: Screenshot[],
   width: number,
   path: string,
@@ -25,13 +25,11 @@ export async function writeContactSheet(
   const figures = await Promise.all(
     screenshots.map(async (screenshot) => {
       const source = `data:image/png;base64,${await readFile(screenshot.path, 'base64')}`;
-      return `<figure><figcaption>${screenshot.caption}</figcaption><img width="${width}" src="${source}"></figure>`;
+      const caption = screenshot.caption ? `<figcaption>${screenshot.caption}</figcaption>` : '';
+      return `<figure>${caption}<img width="${width}" src="${source}"></figure>`;
     }),
   );
-  const page = await browser.newPage({
-    viewport: { width: (width + 20) * screenshots.length + 20, height: 960 },
-  });
+  await page.setViewportSize({ width: (width + 20) * screenshots.length + 20, height: 960 });
   await page.setContent(`<!doctype html><style>${STYLE}</style>${figures.join('')}`);
   await page.locator('body').screenshot({ path });
-  await page.close();
 }

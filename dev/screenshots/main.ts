@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { chromium } from '@playwright/test';
+import { chromium, type Page } from '@playwright/test';
 import { localeSchema } from '@yonkoma/domain/common/locales';
 import { z } from 'zod';
 
@@ -11,8 +11,15 @@ import { startPreview } from '../../test/e2e/support/export-preview';
 import { startConsole } from '../console/start-console';
 import { seedWorkspace } from '../seed/seed-workspace';
 import { startTemporaryServer } from '../temporary-server';
-import { type CaptureOptions, captureScene, getScreenshotPath, THEME_NAMES } from './capture-scene';
+import {
+  type CaptureOptions,
+  captureScene,
+  createPhone,
+  getScreenshotPath,
+  THEME_NAMES,
+} from './capture-scene';
 import { SCREENSHOTS_PER_SHEET, writeContactSheet } from './contact-sheet';
+import { isReadmeScene, writeReadmeImages } from './readme-images';
 import type { Scene } from './scene';
 
 const SCENE_DIRECTORY = join(import.meta.dirname, 'scenes');
@@ -28,11 +35,13 @@ function parseOptions(knownAreas: string[]) {
       width: { type: 'string', default: '390' },
       'font-scale': { type: 'string', default: '1' },
       output: { type: 'string', default: 'screenshots' },
+      readme: { type: 'boolean', default: false },
     },
   });
   return {
     areas: z.enum(knownAreas).array().parse(values.area.split(',')),
     scenePattern: new RegExp(values.scene),
+    isForReadme: values.readme,
     themeNames: z.enum(THEME_NAMES).array().parse(values.theme.split(',')),
     locale: localeSchema.parse(values.locale),
     width: z.coerce.number().int().min(280).parse(values.width),
@@ -42,11 +51,11 @@ function parseOptions(knownAreas: string[]) {
 }
 
 async function writeContactSheets(
+  page: Page,
   area: string,
   scenes: Scene[],
-  options: CaptureOptions,
+  { themeNames, outputDirectory, width }: CaptureOptions,
 ): Promise<void> {
-  const { browser, themeNames, outputDirectory, width } = options;
   const screenshots = themeNames.flatMap((themeName) =>
     scenes.map(({ name }) => ({
       caption: `${name} · ${themeName}`,
@@ -55,44 +64,43 @@ async function writeContactSheets(
   );
   for (let start = 0; start < screenshots.length; start += SCREENSHOTS_PER_SHEET) {
     const path = join(outputDirectory, `${area}-${start / SCREENSHOTS_PER_SHEET + 1}.png`);
-    await writeContactSheet(
-      browser,
-      screenshots.slice(start, start + SCREENSHOTS_PER_SHEET),
-      width,
-      path,
-    );
+    const sheetScreenshots = screenshots.slice(start, start + SCREENSHOTS_PER_SHEET);
+    await writeContactSheet(page, sheetScreenshots, width, path);
     console.log(`contact sheet: ${path}`);
   }
 }
 
 async function main(): Promise<void> {
   const knownAreas = (await readdir(SCENE_DIRECTORY)).map((fileName) => basename(fileName, '.ts'));
-  const { areas, scenePattern, ...settings } = parseOptions(knownAreas);
+  const { areas, scenePattern, isForReadme, ...settings } = parseOptions(knownAreas);
   const preview = await startPreview();
   const browser = await chromium.launch({ executablePath: findChromium() });
   const server = await startTemporaryServer();
   const devConsole = await startConsole(server);
   let problemCount = 0;
   try {
-    const sample = await seedWorkspace(server, TIME_ZONE);
     const options = {
       ...settings,
-      browser,
+      phone: await createPhone(browser, settings.width, TIME_ZONE),
       server,
-      sample,
+      sample: await seedWorkspace(server, TIME_ZONE),
       previewUrl: preview.url,
       consoleUrl: devConsole.url,
     };
+    const sheetPage = await browser.newPage();
     for (const area of areas) {
       const { scenes } = (await import(`./scenes/${area}.ts`)) as { scenes: Scene[] };
-      const selectedScenes = scenes.filter(({ name }) => scenePattern.test(name));
+      const selectedScenes = scenes.filter(({ name }) =>
+        isForReadme ? isReadmeScene(area, name) : scenePattern.test(name),
+      );
       for (const scene of selectedScenes) {
         const problems = await captureScene(area, scene, options);
         console.log([`${area}/${scene.name}`, ...problems].join('\n  '));
         problemCount += problems.length;
       }
-      await writeContactSheets(area, selectedScenes, options);
+      if (!isForReadme) await writeContactSheets(sheetPage, area, selectedScenes, options);
     }
+    if (isForReadme) await writeReadmeImages(sheetPage, options);
   } finally {
     await browser.close();
     await devConsole.close();

@@ -16,6 +16,8 @@ export interface Scene {
   session?: MemberKey | 'demo' | 'signed_out' | 'no_workspace';
   /** Replaces the replies to the API paths that match, from the app's launch on. */
   intercept?: [path: RegExp, outcome: Outcome];
+  /** React logs an error that a boundary catches, which is then no problem to report. */
+  expectsCrash?: boolean;
   /** Takes the app from its first screen to the state to capture. */
   open?: (context: SceneContext) => Promise<unknown>;
   /** Undoes a change to the sample workspace, which all scenes share. */
