@@ -26,6 +26,10 @@ async function readBlob(uri: string, headers?: Record<string, string>): Promise<
   return response.blob();
 }
 
+async function readBytes(blob: Blob): Promise<Uint8Array<ArrayBuffer>> {
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
 /** Null when the browser cannot decode the video. */
 function loadVideo(uri: string): Promise<HTMLVideoElement | null> {
   const video = Object.assign(document.createElement('video'), { src: uri, muted: true });
@@ -63,8 +67,7 @@ export const pickMedia: DeviceServices['pickMedia'] = async ({ kinds, selectionL
 export const pickTextFile: DeviceServices['pickTextFile'] = async () => {
   const [file] = await chooseFiles('', false);
   if (!file) return null;
-  const readBytes = async () => new Uint8Array(await file.arrayBuffer());
-  return { fileName: file.name, sizeBytes: file.size, readBytes };
+  return { fileName: file.name, sizeBytes: file.size, readBytes: () => readBytes(file) };
 };
 
 export async function createVideoThumbnail(videoUri: string): Promise<LocalFile | null> {
@@ -121,12 +124,33 @@ export async function openMediaFiles(): Promise<MediaFileStore> {
   async function remove(fileName: string): Promise<void> {
     if (uris.delete(fileName)) await directory.removeEntry(fileName);
   }
+  async function saveBlob(blob: Blob, fileName: string): Promise<void> {
+    const handle = await directory.getFileHandle(fileName, { create: true });
+    await blob.stream().pipeTo(await handle.createWritable());
+    uris.set(fileName, URL.createObjectURL(blob));
+  }
   return {
-    async save(sourceUri, fileName) {
-      const blob = await readBlob(sourceUri);
-      const handle = await directory.getFileHandle(fileName, { create: true });
-      await blob.stream().pipeTo(await handle.createWritable());
-      uris.set(fileName, URL.createObjectURL(blob));
+    readStart: async (sourceUri, length) => readBytes((await readBlob(sourceUri)).slice(0, length)),
+    save: async (sourceUri, fileName) => saveBlob(await readBlob(sourceUri), fileName),
+    async saveImage(sourceUri, fileName, { mimeType, maxWidth = Infinity }) {
+      const image = await createImageBitmap(await readBlob(sourceUri));
+      const width = Math.min(image.width, maxWidth);
+      const height = Math.ceil((image.height * width) / image.width);
+      const canvas = new OffscreenCanvas(width, height);
+      canvas.getContext('2d')?.drawImage(image, 0, 0, width, height);
+      const blob = await canvas.convertToBlob({ type: mimeType });
+      await saveBlob(blob, fileName);
+      return { width, height, sizeBytes: blob.size };
+    },
+    async edit(fileName, editFile) {
+      const blob = await readBlob(uris.get(fileName) ?? '');
+      const bytes = await readBytes(blob);
+      await editFile({
+        sizeBytes: bytes.length,
+        read: async (position, length) => bytes.slice(position, position + length),
+        write: async (position, newBytes) => bytes.set(newBytes, position),
+      });
+      await saveBlob(new Blob([bytes], { type: blob.type }), fileName);
     },
     getUri: (fileName) => uris.get(fileName) ?? '',
     remove,

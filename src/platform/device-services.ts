@@ -1,3 +1,4 @@
+import type { RandomAccessFile } from '@yonkoma/domain/assets/formats/bytes';
 import type { Clock, Instant } from '@yonkoma/domain/common/instants';
 import type { ComponentType } from 'react';
 
@@ -75,9 +76,24 @@ export interface FileUpload {
   signal?: AbortSignal;
 }
 
+export interface ImageEncoding {
+  mimeType: 'image/jpeg' | 'image/png' | 'image/webp';
+  maxWidth?: number;
+}
+
 /** The demo's media. Records store the file name, because the directory moves on an app update. */
 export interface MediaFileStore {
+  /** Reads at most `length` bytes from the start of a picked file. */
+  readStart(sourceUri: string, length: number): Promise<Uint8Array>;
   save(sourceUri: string, fileName: string): Promise<void>;
+  /** Saves only the pixels, upright. The picker's copy keeps its metadata, location included. */
+  saveImage(
+    sourceUri: string,
+    fileName: string,
+    encoding: ImageEncoding,
+  ): Promise<Pick<PickedMedia, 'width' | 'height' | 'sizeBytes'>>;
+  /** Opens a saved file for as long as `editFile` runs. */
+  edit(fileName: string, editFile: (file: RandomAccessFile) => Promise<void>): Promise<void>;
   getUri(fileName: string): string;
   remove(fileName: string): Promise<void>;
   removeAll(): Promise<void>;

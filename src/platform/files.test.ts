@@ -1,4 +1,5 @@
 import { File, mockDisk, Paths, UploadType } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
@@ -9,6 +10,10 @@ import { createVideoThumbnail, pickMedia } from './media-picker';
 import { shareFile, shareTextFile } from './sharing';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../test/fakes/fake-file-system'));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' },
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
@@ -67,6 +72,26 @@ describe('demo media', () => {
   test('is found in the new container after an app update', () => {
     Paths.document = 'new-container';
     expect(mediaFiles.getUri('clip.mp4')).toBe('new-container/demo-media/clip.mp4');
+  });
+
+  test('is edited at the given position', async () => {
+    await mediaFiles.save(PICKED_URI, 'clip.mp4');
+    await mediaFiles.edit('clip.mp4', async (file) => file.write(6, await file.read(2, 3)));
+    expect(mockDisk.get(mediaFiles.getUri('clip.mp4'))).toBe('video deoes');
+  });
+
+  test("holds the encoder's output of a photo, and not the picker's file", async () => {
+    const size = { width: 64, height: 128 };
+    const saveAsync = async () => {
+      mockDisk.set('cache/encoded.jpg', 'pixels');
+      return { ...size, uri: 'cache/encoded.jpg' };
+    };
+    ImageManipulator.manipulate.mockReturnValue({
+      renderAsync: async () => ({ ...size, saveAsync, release: jest.fn() }),
+      release: jest.fn(),
+    });
+    await mediaFiles.saveImage(PICKED_URI, 'photo.jpeg', { mimeType: 'image/jpeg' });
+    expect(mockDisk.get(mediaFiles.getUri('photo.jpeg'))).toBe('pixels');
   });
 
   test('can be removed twice', async () => {

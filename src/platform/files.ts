@@ -1,6 +1,7 @@
-import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
 
 import type { FileUpload, MediaFileStore, PickedTextFile } from './device-services';
+import { encodeImage } from './image-encoder';
 
 /** The picker's copies are in the cache directory, which the system may empty at any time. */
 function getMediaDirectory(): Directory {
@@ -11,11 +12,50 @@ export function deleteIfPresent(item: File | Directory): void {
   if (item.exists) item.delete();
 }
 
+async function copyToMediaDirectory(source: File, fileName: string): Promise<void> {
+  const directory = getMediaDirectory();
+  directory.create({ idempotent: true });
+  await source.copy(new File(directory, fileName), { overwrite: true });
+}
+
 export const mediaFiles: MediaFileStore = {
-  async save(sourceUri, fileName) {
-    const directory = getMediaDirectory();
-    directory.create({ idempotent: true });
-    await new File(sourceUri).copy(new File(directory, fileName), { overwrite: true });
+  async readStart(sourceUri, length) {
+    const handle = new File(sourceUri).open(FileMode.ReadOnly);
+    try {
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
+  save: (sourceUri, fileName) => copyToMediaDirectory(new File(sourceUri), fileName),
+  async saveImage(sourceUri, fileName, encoding) {
+    const { uri, width, height } = await encodeImage(sourceUri, encoding);
+    const encodedFile = new File(uri);
+    try {
+      await copyToMediaDirectory(encodedFile, fileName);
+      return { width, height, sizeBytes: encodedFile.size };
+    } finally {
+      encodedFile.delete();
+    }
+  },
+  async edit(fileName, editFile) {
+    const file = new File(getMediaDirectory(), fileName);
+    const handle = file.open(FileMode.ReadWrite);
+    try {
+      await editFile({
+        sizeBytes: file.size,
+        async read(position, length) {
+          handle.offset = position;
+          return handle.readBytes(length);
+        },
+        async write(position, bytes) {
+          handle.offset = position;
+          handle.writeBytes(bytes);
+        },
+      });
+    } finally {
+      handle.close();
+    }
   },
   getUri: (fileName) => new File(getMediaDirectory(), fileName).uri,
   remove: async (fileName) => deleteIfPresent(new File(getMediaDirectory(), fileName)),

@@ -2,6 +2,7 @@ import type { Clock } from '@yonkoma/domain/common/instants';
 
 import type { PermissionStatus, PushToken } from '@/platform/device-services';
 
+import { createFakeMediaFiles } from './fake-media-files';
 import { FakeStorage } from './fake-storage';
 
 /** Runs with the system's time, plus what `advance` has added. */
@@ -42,8 +43,10 @@ export function createFakeDeviceServices({ clock = createFakeClock() }: { clock?
     permissionAnswer: 'granted' as PermissionStatus,
     pushToken: { platform: 'ios', token: 'a1b2c3d4'.repeat(8) } as PushToken,
     reminders: [] as unknown[],
-    /** The source URI of each saved file, by file name. */
-    mediaFiles: new Map<string, string>(),
+    /** The content of each saved file, by file name. */
+    mediaFiles: new Map<string, Uint8Array>(),
+    /** The content of picked files, by URI. Any other URI holds a JPEG. */
+    pickedFiles: new Map<string, Uint8Array>(),
     mediaPickResult: { status: 'picked', files: [] },
     pickedTextFile: null,
     sharedItems: [] as unknown[],
@@ -90,12 +93,7 @@ export function createFakeDeviceServices({ clock = createFakeClock() }: { clock?
       subscribeToPushToken: createEmitter<PushToken>().subscribe,
       replaceReminders: async (reminders: unknown[]) => void (state.reminders = reminders),
     },
-    mediaFiles: {
-      save: async (uri: string, fileName: string) => void state.mediaFiles.set(fileName, uri),
-      getUri: (fileName: string) => `file:///documents/${fileName}`,
-      remove: async (fileName: string) => void state.mediaFiles.delete(fileName),
-      removeAll: async () => state.mediaFiles.clear(),
-    },
+    mediaFiles: createFakeMediaFiles(state.pickedFiles, state.mediaFiles),
     pickMedia: async () => state.mediaPickResult,
     uploadFile: () => Promise.reject(new Error('uploadFile must be replaced by the test')),
     createVideoThumbnail: async () => null,

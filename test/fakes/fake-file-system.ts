@@ -2,6 +2,7 @@
 
 export const mockDisk = new Map<string, string | null>();
 export const Paths = { document: 'documents', cache: 'cache' };
+export const FileMode = { ReadWrite: 'rw', ReadOnly: 'r' };
 export const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 };
 
 export class Directory {
@@ -37,6 +38,22 @@ export class File extends Directory {
 
   write(content: string) {
     mockDisk.set(this.uri, content);
+  }
+
+  open() {
+    const { uri } = this;
+    return {
+      offset: 0,
+      readBytes(length: number) {
+        return Buffer.from(mockDisk.get(uri)).subarray(this.offset, this.offset + length);
+      },
+      writeBytes(bytes: Uint8Array) {
+        const content = Buffer.from(mockDisk.get(uri));
+        content.set(bytes, this.offset);
+        mockDisk.set(uri, content.toString());
+      },
+      close() {},
+    };
   }
 
   async copy(destination: File) {

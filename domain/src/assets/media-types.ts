@@ -1,4 +1,3 @@
-import { DomainError } from '../common/errors';
 import type { Asset, MediaKind } from './schemas';
 
 const MIME_TYPE_BY_EXTENSION = new Map([
@@ -41,13 +40,4 @@ export function getMediaKind({
 /** A name for the file outside the workspace. It omits the asset's name, which is the team's own. */
 export function getFileName({ id, mimeType }: Pick<Asset, 'id' | 'mimeType'>): string {
   return `${id}.${findExtension(mimeType) ?? 'bin'}`;
-}
-
-export function createMediaTypeError(isSvg: boolean): DomainError {
-  return isSvg
-    ? new DomainError('svg_unsupported', 'file must not be an SVG, which can contain scripts')
-    : new DomainError(
-        'media_type_unsupported',
-        'file must be a JPEG, PNG, GIF, WebP, AVIF or HEIC image, or an MP4 or MOV video',
-      );
 }

@@ -8,13 +8,10 @@ export const MAX_UPLOAD_BYTES: Record<MediaKind, number> = {
 };
 export const MAX_IMAGE_PIXELS = 100_000_000;
 
-export function createUploadSizeError(kind: MediaKind): DomainError {
-  const limit = MAX_UPLOAD_BYTES[kind];
-  return new DomainError(`${kind}_too_large`, `${kind} must be at most ${limit} bytes`, { limit });
-}
-
 export function requireUploadSize(kind: MediaKind, sizeBytes: number): void {
-  if (sizeBytes > MAX_UPLOAD_BYTES[kind]) throw createUploadSizeError(kind);
+  const limit = MAX_UPLOAD_BYTES[kind];
+  if (sizeBytes <= limit) return;
+  throw new DomainError(`${kind}_too_large`, `${kind} must be at most ${limit} bytes`, { limit });
 }
 
 export function requirePixelCount(width: number, height: number): void {

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
+import { findMediaType, TYPE_SAMPLE_BYTES } from '@yonkoma/domain/assets/formats/detect-media-type';
 import { findMimeType } from '@yonkoma/domain/assets/media-types';
 import { getLinkPath } from '@yonkoma/domain/assets/link-url';
 import type { Asset, MediaKind } from '@yonkoma/domain/assets/schemas';
@@ -10,7 +11,6 @@ import { MINUTE_MS, SECOND_MS } from '@yonkoma/domain/common/instants';
 
 import type { OutboundFetch } from '../http/outbound-fetch';
 import type { ByteRange } from '../storage/media-storage';
-import { findMediaType, TYPE_SAMPLE_BYTES } from './formats/media-type';
 
 const PROBE_TIMEOUT_MS = 8 * SECOND_MS;
 const TRANSFER_TIMEOUT_MS: Record<MediaKind, number> = { image: MINUTE_MS, video: 30 * MINUTE_MS };
@@ -86,7 +86,7 @@ export async function probeLink(
       const isPage = findMimeType(getLinkPath(url)) === null;
       return { isLinkBroken: !(isPage && BOT_REFUSAL_STATUSES.includes(response.status)) };
     }
-    const mimeType = (await findMediaType(sample))?.mimeType ?? null;
+    const mimeType = findMediaType(sample)?.mimeType ?? null;
     return {
       isLinkBroken: false,
       mimeType,

@@ -106,6 +106,16 @@ describe('links', () => {
     });
   });
 
+  test('a link to a photo stays broken while its source serves a page', async () => {
+    isSiteUp = false;
+    const { id } = await addLink('/page.jpg');
+    isSiteUp = true;
+    expect(await team.editor.client.assets.checkLink({ params: { id } })).toMatchObject({
+      isLinkBroken: true,
+      mimeType: 'image/jpeg',
+    });
+  });
+
   test('a link that has died is marked when its thumbnail is requested', async () => {
     const { id } = await addLink('/photo');
     isSiteUp = false;

@@ -1,5 +1,10 @@
 import { type FileHandle, writeFile } from 'node:fs/promises';
 
+import {
+  type MediaType,
+  requireMediaType,
+  TYPE_SAMPLE_BYTES,
+} from '@yonkoma/domain/assets/formats/detect-media-type';
 import { type NewAssetInput, newAssetInputSchema } from '@yonkoma/domain/assets/schemas';
 import { MAX_UPLOAD_BYTES, requireUploadSize } from '@yonkoma/domain/assets/upload-limits';
 import { DomainError } from '@yonkoma/domain/common/errors';
@@ -7,8 +12,6 @@ import { MEGABYTE } from '@yonkoma/domain/common/limits';
 import { parseInput } from '@yonkoma/domain/common/parse-request';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-
-import { type MediaType, requireMediaType, TYPE_SAMPLE_BYTES } from './formats/media-type';
 
 export interface ReceivedUpload extends MediaType {
   file: FileHandle;
@@ -31,7 +34,7 @@ export const MULTIPART_LIMITS = {
 };
 
 /** The thumbnail is a text field because a phone's streaming upload carries only one file. */
-export const uploadFieldsSchema = newAssetInputSchema.extend({
+const uploadFieldsSchema = newAssetInputSchema.extend({
   thumbnail: z.string().max(MAX_THUMBNAIL_FIELD_BYTES).optional(),
 });
 
@@ -46,7 +49,7 @@ async function saveFile(source: AsyncIterable<Buffer>, file: FileHandle, minimum
       sizeBytes += chunk.length;
       if (!mediaType) sample = Buffer.concat([sample, chunk]);
       if (sizeBytes >= TYPE_SAMPLE_BYTES) {
-        mediaType ??= await requireMediaType(sample);
+        mediaType ??= requireMediaType(sample);
         requireUploadSize(mediaType.kind, Math.max(sizeBytes, minimumSizeBytes));
       }
       yield chunk;
@@ -54,7 +57,7 @@ async function saveFile(source: AsyncIterable<Buffer>, file: FileHandle, minimum
   }
 
   await writeFile(file, checkChunks());
-  return { ...(mediaType ?? (await requireMediaType(sample))), sizeBytes };
+  return { ...(mediaType ?? requireMediaType(sample)), sizeBytes };
 }
 
 async function readParts(request: FastifyRequest, file: FileHandle): Promise<ReceivedUpload> {

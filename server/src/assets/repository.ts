@@ -84,8 +84,8 @@ export async function findAssetPage(
   if (kind) selection = selection.where('kind', '=', kind);
   if (search) {
     const pattern = createContainsPattern(search);
-    selection = selection.where((eb) =>
-      eb('name', 'ilike', pattern)
+    selection = selection.where((builder) =>
+      builder('name', 'ilike', pattern)
         .or('altText', 'ilike', pattern)
         .or('sourceUrl', 'ilike', pattern),
     );

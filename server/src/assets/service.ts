@@ -54,7 +54,10 @@ export async function checkLink(
 ): Promise<Asset> {
   const asset = await getAsset(database, actor.workspaceId, id);
   if (asset.sourceUrl === null) return asset;
-  return updateAssetRow(database, id, await probeLink(outboundFetch, asset.sourceUrl));
+  const linkState = await probeLink(outboundFetch, asset.sourceUrl);
+  // As a link to a page, it would attach nothing, and approved posts would go out without it.
+  const hasLostMedia = asset.mimeType !== null && linkState.mimeType === null;
+  return updateAssetRow(database, id, hasLostMedia ? { isLinkBroken: true } : linkState);
 }
 
 export function updateAsset(

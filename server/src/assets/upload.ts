@@ -2,14 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 
 import { createUploadAsset } from '@yonkoma/domain/assets/create';
+import { removeVideoLocation } from '@yonkoma/domain/assets/formats/video-location';
 import type { Asset, MediaProperties } from '@yonkoma/domain/assets/schemas';
 import type { Actor } from '@yonkoma/domain/common/permissions';
 
 import type { Dependencies } from '../dependencies';
 import type { FileContent } from '../storage/media-storage';
 import { createPoster, createThumbnail, normalizeImage } from './formats/image';
+import { toRandomAccessFile } from './formats/random-access-file';
 import { readVideoProperties } from './formats/video';
-import { removeVideoLocation } from './formats/video-location';
 import { removeUnreferencedFiles } from './orphans';
 import type { ReceivedUpload } from './receive-upload';
 import { addAsset, removeFiles } from './service';
@@ -39,8 +40,9 @@ async function prepareImage({ file }: ReceivedUpload): Promise<PreparedMedia> {
 
 async function prepareVideo(upload: ReceivedUpload): Promise<PreparedMedia> {
   const { file, mimeType, sizeBytes, thumbnail } = upload;
-  await removeVideoLocation(file);
-  const properties = { ...(await readVideoProperties(file)), mimeType, sizeBytes };
+  const video = await toRandomAccessFile(file);
+  await removeVideoLocation(video);
+  const properties = { ...(await readVideoProperties(video)), mimeType, sizeBytes };
   return {
     properties,
     thumbnail: thumbnail

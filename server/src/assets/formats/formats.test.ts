@@ -1,11 +1,12 @@
-import { mkdtemp, open, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
+import { findMediaType } from '@yonkoma/domain/assets/formats/detect-media-type';
+import { removeGifLocation } from '@yonkoma/domain/assets/formats/gif-location';
+import { requireCompleteImage } from '@yonkoma/domain/assets/formats/image-truncation';
+import { removeVideoLocation } from '@yonkoma/domain/assets/formats/video-location';
 import fc from 'fast-check';
 import sharp from 'sharp';
-import { afterAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
+import { createMemoryFile } from '../../../../test/fakes/fake-media-files';
 import {
   createNoiseImage,
   createRotatedPhoto,
@@ -15,26 +16,73 @@ import {
 } from '../../../../test/support/media';
 import { normalizeImage, resizeImage } from './image';
 import { readVideoProperties } from './video';
-import { removeVideoLocation } from './video-location';
 
-const directory = await mkdtemp(join(tmpdir(), 'yonkoma-formats-'));
-afterAll(() => rm(directory, { recursive: true }));
+const ROUTE_FILE_NAMES = ['route-track.mp4', 'route-track-fragmented.mp4'];
+/** A 2-byte length, then the text. */
+const ROUTE_SAMPLE_PATTERN = /..GPS \+35\.6586 \+139\.7454( x+)?/gs;
 
-async function runOnFile(bytes, action) {
-  const path = join(directory, 'video');
-  await writeFile(path, bytes);
-  const file = await open(path, 'r+');
-  try {
-    return { result: await action(file), bytes: await readFile(path) };
-  } finally {
-    await file.close();
-  }
+async function runOnFile(original, action) {
+  const bytes = Buffer.from(original);
+  return { result: await action(createMemoryFile(bytes)), bytes };
+}
+
+async function encodeImage(format) {
+  return sharp(await createNoiseImage(200, 200))
+    .toFormat(format)
+    .toBuffer();
 }
 
 function getSamples(video) {
   const start = video.indexOf('mdat') - 4;
   return video.subarray(start, start + video.readUInt32BE(start));
 }
+
+describe('findMediaType', () => {
+  test.each(['jpeg', 'png', 'webp', 'gif', 'avif'])('detects a %s image', async (format) => {
+    const image = await sharp(await createNoiseImage(8, 8))
+      .toFormat(format)
+      .toBuffer();
+    expect(findMediaType(image)).toEqual({ kind: 'image', mimeType: `image/${format}` });
+  });
+
+  test.each([
+    ['located-rotated.heic', 'image/heic'],
+    ['located.mp4', 'video/mp4'],
+    ['located-keys.mov', 'video/quicktime'],
+  ])('detects %s as %s', async (fileName, mimeType) => {
+    expect(findMediaType(await readMediaFixture(fileName)).mimeType).toBe(mimeType);
+  });
+
+  test('does not take an audio file for a video', () => {
+    expect(findMediaType(Buffer.from('\0\0\0\x18ftypM4A '))).toBeNull();
+  });
+});
+
+describe.each(['jpeg', 'png', 'webp', 'gif'])('requireCompleteImage for a %s', (format) => {
+  test('accepts the whole file', async () => {
+    const image = await encodeImage(format);
+    expect(() => requireCompleteImage(image, `image/${format}`)).not.toThrow();
+  });
+
+  test('refuses it without its last byte', async () => {
+    const image = (await encodeImage(format)).subarray(0, -1);
+    expect(() => requireCompleteImage(image, `image/${format}`)).toThrow(/truncated/);
+  });
+});
+
+test('removeGifLocation blanks the XMP packet and leaves a valid GIF', async () => {
+  const gif = await encodeImage('gif');
+  const trailer = [1, ...Array.from({ length: 256 }, (_, index) => 255 - index), 0];
+  const original = Buffer.concat([
+    gif.subarray(0, -1),
+    Buffer.from('\x21\xff\x0bXMP DataXMP<GPSLatitude>35.6586</GPSLatitude>', 'latin1'),
+    Buffer.from(trailer),
+    gif.subarray(-1),
+  ]);
+  const { bytes } = await runOnFile(original, removeGifLocation);
+  expect(bytes.includes('35.6586')).toBe(false);
+  expect((await normalizeImage(bytes)).width).toBe(200);
+});
 
 describe('normalizeImage', () => {
   test.each([
@@ -68,9 +116,7 @@ describe('normalizeImage', () => {
   });
 
   test.each(['jpeg', 'png', 'webp', 'gif'])('a truncated %s is refused', async (format) => {
-    const image = await sharp(await createNoiseImage(200, 200))
-      .toFormat(format)
-      .toBuffer();
+    const image = await encodeImage(format);
     await expect(normalizeImage(image.subarray(0, image.length / 2))).rejects.toMatchObject({
       code: 'media_corrupt',
     });
@@ -140,21 +186,39 @@ describe('removeVideoLocation', () => {
     });
   });
 
-  test('a corrupted byte gives either a file of the same size or media_corrupt', async () => {
-    const original = await readMediaFixture('located-keys.mov');
-    const corruption = fc.tuple(fc.nat(original.indexOf('mdat')), fc.nat(255));
-    await fc.assert(
-      fc.asyncProperty(corruption, async ([offset, value]) => {
-        const video = Buffer.from(original).fill(value, offset, offset + 1);
-        const outcome = await runOnFile(video, removeVideoLocation).then(
-          ({ bytes }) => bytes.length,
-          ({ code }) => code,
-        );
-        expect([original.length, 'media_corrupt']).toContain(outcome);
-      }),
-      { seed: 3, numRuns: 100 },
-    );
+  test.each(ROUTE_FILE_NAMES)('%s loses the route in its text track', async (fileName) => {
+    const original = await readMediaFixture(fileName);
+    const { bytes } = await runOnFile(original, removeVideoLocation);
+    expect([original.includes('+35.6586'), bytes.includes('+35.6586')]).toEqual([true, false]);
   });
+
+  test.each(ROUTE_FILE_NAMES)('%s keeps the samples of its picture', async (fileName) => {
+    const original = await readMediaFixture(fileName);
+    const { bytes } = await runOnFile(original, removeVideoLocation);
+    const expectedSamples = getSamples(original)
+      .toString('latin1')
+      .replace(ROUTE_SAMPLE_PATTERN, (sample) => '\0'.repeat(sample.length));
+    expect(getSamples(bytes).toString('latin1')).toBe(expectedSamples);
+  });
+
+  test.each(['located-keys.mov', ...ROUTE_FILE_NAMES])(
+    '%s with a corrupted byte keeps its size or is media_corrupt',
+    async (fileName) => {
+      const original = await readMediaFixture(fileName);
+      const corruption = fc.tuple(fc.nat(original.length - 1), fc.nat(255));
+      await fc.assert(
+        fc.asyncProperty(corruption, async ([offset, value]) => {
+          const video = Buffer.from(original).fill(value, offset, offset + 1);
+          const outcome = await runOnFile(video, removeVideoLocation).then(
+            ({ bytes }) => bytes.length,
+            ({ code }) => code,
+          );
+          expect([original.length, 'media_corrupt']).toContain(outcome);
+        }),
+        { seed: 3, numRuns: 500 },
+      );
+    },
+  );
 });
 
 test('readVideoProperties swaps the dimensions of a rotated video', async () => {

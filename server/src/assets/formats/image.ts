@@ -1,11 +1,14 @@
+import {
+  createCorruptMediaError,
+  requireMediaType,
+} from '@yonkoma/domain/assets/formats/detect-media-type';
 import { requirePixelCount } from '@yonkoma/domain/assets/upload-limits';
 import { DomainError } from '@yonkoma/domain/common/errors';
 import pLimit from 'p-limit';
-import sharp, { type Sharp } from 'sharp';
+import type { Sharp } from 'sharp';
 
 import type { ImageLimits } from '../publish-media';
 import { decodeHeic } from './heic';
-import { createCorruptMediaError, requireMediaType } from './media-type';
 
 export interface Image {
   bytes: Buffer;
@@ -23,8 +26,13 @@ const SHRINK_MARGIN = 0.85;
 /** Decoding the largest image takes 400 MB and one of the four threads that file I/O shares. */
 const limitDecoding = pLimit(2);
 
-// Each image is processed once, so libvips's cache would only hold memory.
-sharp.cache(false);
+/** Imported on first use, because libvips takes 20 MB in a process that may never see an image. */
+async function loadSharp() {
+  const { default: sharp } = await import('sharp');
+  // Each image is processed once, so libvips's cache would only hold memory.
+  sharp.cache(false);
+  return sharp;
+}
 
 function toJpeg(pipeline: Sharp, quality: number): Sharp {
   return pipeline.flatten({ background: 'white' }).jpeg({ quality });
@@ -37,6 +45,7 @@ async function renderImage(pipeline: Sharp): Promise<Image> {
 }
 
 async function createNormalizingPipeline(bytes: Buffer, mimeType: string): Promise<Sharp> {
+  const sharp = await loadSharp();
   const animated = mimeType === 'image/gif' || mimeType === 'image/webp';
   const header = await sharp(bytes, { animated, limitInputPixels: false }).metadata();
   requirePixelCount(header.width, header.height);
@@ -54,7 +63,7 @@ async function createNormalizingPipeline(bytes: Buffer, mimeType: string): Promi
 
 /** Re-encodes an image upright and without metadata. HEIC and AVIF become JPEG. */
 export async function normalizeImage(bytes: Buffer): Promise<Image> {
-  const { mimeType } = await requireMediaType(bytes);
+  const { mimeType } = requireMediaType(bytes);
   try {
     return await limitDecoding(async () =>
       renderImage(await createNormalizingPipeline(bytes, mimeType)),
@@ -77,6 +86,7 @@ export async function resizeImage(
   bytes: Buffer,
   { maxBytes = Infinity, maxPixels = Infinity }: ImageLimits,
 ): Promise<Buffer> {
+  const sharp = await loadSharp();
   const { width, height } = await sharp(bytes).metadata();
   let scale = Math.min(1, Math.sqrt(maxPixels / (width * height)));
   for (;;) {
@@ -98,7 +108,8 @@ export function createThumbnail(normalizedImage: Buffer): Promise<Buffer> {
 }
 
 /** The thumbnail of a video that came without one, in the video's proportions if they are known. */
-export function createPoster(width: number | null, height: number | null): Promise<Buffer> {
+export async function createPoster(width: number | null, height: number | null): Promise<Buffer> {
+  const sharp = await loadSharp();
   const posterWidth = 480;
   const aspectRatio = width && height ? Math.min(Math.max(width / height, 1 / 4), 4) : 16 / 9;
   const size = { width: posterWidth, height: Math.round(posterWidth / aspectRatio) };
