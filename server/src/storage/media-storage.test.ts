@@ -1,17 +1,15 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer, text } from 'node:stream/consumers';
 
-import { CreateBucketCommand, DeleteBucketCommand } from '@aws-sdk/client-s3';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
+import { createTemporaryBucket, TEST_S3_ENDPOINT } from '../../../dev/temporary-bucket';
 import { createMediaStorage } from './create-media-storage';
-import { createS3Client } from './s3-storage';
 
-const TEST_S3_ENDPOINT = process.env.TEST_S3_ENDPOINT;
 const LARGE_FILE_BYTES = 11 * 1024 * 1024;
 
 async function openDirectory() {
@@ -23,21 +21,8 @@ async function openDirectory() {
 }
 
 async function openBucket() {
-  const s3 = {
-    bucket: `test-${randomUUID()}`,
-    region: 'us-east-1',
-    endpoint: TEST_S3_ENDPOINT,
-    accessKeyId: process.env.TEST_S3_ACCESS_KEY_ID ?? 'yonkoma',
-    secretAccessKey: process.env.TEST_S3_SECRET_ACCESS_KEY ?? 'yonkoma-secret',
-  };
-  const client = createS3Client(s3);
-  await client.send(new CreateBucketCommand({ Bucket: s3.bucket }));
-  const storage = await createMediaStorage({ s3 });
-  async function close() {
-    await storage.deletePrefix('test');
-    await client.send(new DeleteBucketCommand({ Bucket: s3.bucket }));
-  }
-  return { storage, close };
+  const { settings, drop } = await createTemporaryBucket(TEST_S3_ENDPOINT);
+  return { storage: await createMediaStorage({ s3: settings }), close: drop };
 }
 
 function defineContract(openStorage) {
