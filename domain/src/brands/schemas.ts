@@ -48,6 +48,9 @@ export const productSchema = z.object({
 });
 export type Product = z.infer<typeof productSchema>;
 
+/** Counting stops here, so that its cost does not grow with the workspace. */
+export const MAX_COUNTED_CAMPAIGNS = 1_000;
+
 export const brandDetailSchema = brandSchema.extend({
   campaignCount: z.number(),
   /** Oldest first. */

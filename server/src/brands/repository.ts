@@ -1,5 +1,11 @@
-import type { Brand, BrandDetail, Product } from '@yonkoma/domain/brands/schemas';
+import {
+  type Brand,
+  type BrandDetail,
+  MAX_COUNTED_CAMPAIGNS,
+  type Product,
+} from '@yonkoma/domain/brands/schemas';
 import { requireFound } from '@yonkoma/domain/common/errors';
+import { sql } from 'kysely';
 
 import type { Database, Transaction } from '../database/database';
 
@@ -40,19 +46,15 @@ export function findProducts(database: Database, brandId: string): Promise<Produ
 }
 
 export async function getBrandDetail(database: Database, id: string): Promise<BrandDetail> {
+  const campaignCount = sql<number>`(
+    select count(*)
+    from (select from campaigns where "brandId" = ${id} limit ${MAX_COUNTED_CAMPAIGNS}) as counted
+  )`;
   const [brand, products] = await Promise.all([
     database
       .selectFrom('brands')
       .selectAll()
-      .select((builder) =>
-        builder
-          .selectFrom('campaigns')
-          .select(builder.fn.countAll<number>().as('count'))
-          .where('brandId', '=', id)
-          .$asScalar()
-          .$notNull()
-          .as('campaignCount'),
-      )
+      .select(campaignCount.as('campaignCount'))
       .where('id', '=', id)
       .executeTakeFirst(),
     findProducts(database, id),

@@ -1,6 +1,10 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import type { BrandDetail, Product } from '@yonkoma/domain/brands/schemas';
+import {
+  type BrandDetail,
+  MAX_COUNTED_CAMPAIGNS,
+  type Product,
+} from '@yonkoma/domain/brands/schemas';
 import { hasErrorCode } from '@yonkoma/domain/common/errors';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -34,7 +38,9 @@ function BrandSummary({ brand, onEdit }: { brand: BrandDetail; onEdit: (() => vo
   const { campaignCount } = brand;
   const productCount = brand.products.length;
   const counts = [
-    plural(campaignCount, { one: '# campaign', other: '# campaigns' }),
+    campaignCount < MAX_COUNTED_CAMPAIGNS
+      ? plural(campaignCount, { one: '# campaign', other: '# campaigns' })
+      : plural(campaignCount, { one: '#+ campaign', other: '#+ campaigns' }),
     plural(productCount, { one: '# product', other: '# products' }),
   ];
   return (
