@@ -3,8 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createDemoTeam } from '../support/demo-team';
 import { createScheduledVersion } from '../support/fixtures';
 import { getVersion, MINUTES_UNTIL_DUE } from '../support/publishing';
+import { uploadDemoPhoto } from '../support/picked-media';
 import { fillField, pressButton, renderApp } from '../support/render-app';
 
+const MINUTES_PER_DAY = 24 * 60;
 const TEXT = 'Saturday smells like butter. #CroissantSaturdays';
 
 async function openQueue({ elapsedMinutes = MINUTES_UNTIL_DUE, demoRole = 'editor' } = {}) {
@@ -41,6 +43,24 @@ test('a post link that is no web address is refused beside its field', async () 
   await pressButton('I posted it');
 
   expect(await screen.findByText('Enter a link that starts with https://')).toBeOnTheScreen();
+});
+
+test('Share skips an upload that has expired', async () => {
+  const team = await createDemoTeam();
+  const expiringAsset = await uploadDemoPhoto(team);
+  team.clock.advance(179 * MINUTES_PER_DAY);
+  const asset = await uploadDemoPhoto(team);
+  await createScheduledVersion(team, { assetIds: [expiringAsset.id, asset.id] });
+  team.clock.advance(2 * MINUTES_PER_DAY);
+  const app = await renderApp({ services: team.services, demoRole: 'editor' });
+  await app.navigate('Tabs', { screen: 'Publish', params: { tab: 'queue' } });
+
+  await pressButton('Mark done');
+  await pressButton('Share to app');
+
+  await waitFor(() =>
+    expect(team.services.state.sharedItems).toMatchObject([{ fileName: `${asset.id}.jpeg` }]),
+  );
 });
 
 test('a viewer sees a due post without its button', async () => {

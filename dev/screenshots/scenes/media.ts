@@ -100,6 +100,17 @@ export const scenes: Scene[] = [
   },
   { name: 'brands', open: openBrands },
   { name: 'brands-empty', intercept: [BRAND_LIST, 'empty'], open: openBrands },
+  { name: 'brands-loading', intercept: [BRAND_LIST, 'loading'], open: openBrands },
+  { name: 'brands-error', intercept: [BRAND_LIST, 'internal_error'], open: openBrands },
+  {
+    name: 'brand-not-found',
+    open: ({ navigate }) => navigate('BrandDetail', { brandId: randomUUID() }),
+  },
+  {
+    name: 'brand-editor-forbidden',
+    session: 'theo',
+    open: ({ navigate }) => navigate('BrandEditor'),
+  },
   { name: 'brand', open: openBrand },
   { name: 'brand-editor', open: runSteps(openBrand, 'Edit brand') },
   {

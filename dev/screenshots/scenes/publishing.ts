@@ -71,6 +71,7 @@ export const scenes: Scene[] = [
   { name: 'queue-empty', session: 'demo', open: openQueue },
   { name: 'queue-loading', intercept: [JOB_LIST, 'loading'], open: openQueue },
   { name: 'queue-error', intercept: [JOB_LIST, 'internal_error'], open: openQueue },
+  { name: 'queue-offline', open: (context) => openQueue(context).then(() => context.goOffline()) },
   { name: 'activity', open: openActivity },
   { name: 'activity-failures', open: openAndPress(openActivity, 'Failures only') },
   {
@@ -82,6 +83,8 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'activity-empty', intercept: [EVENT_LIST, 'empty'], open: openActivity },
+  { name: 'activity-loading', intercept: [EVENT_LIST, 'loading'], open: openActivity },
+  { name: 'activity-error', intercept: [EVENT_LIST, 'internal_error'], open: openActivity },
   { name: 'event-failure', open: openOldestFailure },
   { name: 'event-not-found', intercept: [EVENT, 'not_found'], open: openOldestFailure },
   { name: 'notifications', open: ({ navigate }) => navigate('NotificationSettings') },

@@ -68,7 +68,10 @@ export function EventDetail({ event, onRefresh }: EventDetailProps) {
         </Section>
         <EventFacts event={event} />
         {failedAttempts.length > 0 && (
-          <Section title={t`Attempts`} detail={failedAttempts.length}>
+          <Section
+            title={t({ message: 'Attempts', comment: 'Attempts to publish a post.' })}
+            detail={failedAttempts.length}
+          >
             {failedAttempts.map((attempt, index) => (
               <AttemptRow key={index} attempt={attempt} attemptNumber={index + 1} />
             ))}

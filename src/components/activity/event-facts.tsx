@@ -42,13 +42,13 @@ export function EventFacts({ event }: { event: ActivityItem }) {
   const role = roleSchema.safeParse(event.details.role).data;
   const facts = [
     {
-      title: t({ message: 'By', comment: 'Label before the name of who did it.' }),
+      title: t({ message: 'Person', comment: 'Label of the name of who did it.' }),
       value: actorName,
     },
     { title: t`Role`, value: role && t(ROLE_LABELS[role]) },
-    { title: t`Scheduled for`, value: scheduledAt && formatDateTime(scheduledAt) },
-    { title: t`Expires`, value: expiresAt && formatDateTime(expiresAt) },
-    { title: t`Posts`, value: count },
+    { title: t`Scheduled time`, value: scheduledAt && formatDateTime(scheduledAt) },
+    { title: t`Kept until`, value: expiresAt && formatDateTime(expiresAt) },
+    { title: t({ message: 'Posts', comment: 'Noun: label of a number of posts.' }), value: count },
   ].filter(({ value }) => value);
   if (!targetName && facts.length === 0) return null;
   return (

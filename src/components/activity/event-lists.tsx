@@ -56,13 +56,20 @@ export function FailureList() {
   const { formatTimestamp } = useDateFormat();
   const unhandledQuery = useActivityQuery({ handled: false });
   const handledQuery = useActivityQuery({ handled: true });
-  const handledEvents = handledQuery.data ?? [];
-  // The two lists are fetched apart, so a failure that was just handled can be in both.
-  const handledIds = new Set(handledEvents.map(({ id }) => id));
-  const unhandledEvents = (unhandledQuery.data ?? []).filter(({ id }) => !handledIds.has(id));
+  // The two lists are fetched apart, so a failure that was just handled can be in either or both.
+  const handledIds = new Set(handledQuery.data?.map(({ id }) => id));
+  const recentEvents = (unhandledQuery.data ?? []).filter(({ id }) => !handledIds.has(id));
+  const unhandledEvents = recentEvents.filter(({ handled }) => !handled);
+  const handledEvents = [
+    ...recentEvents.filter(({ handled }) => handled),
+    ...(handledQuery.data ?? []),
+  ];
   const events = [...unhandledEvents, ...(unhandledQuery.hasNextPage ? [] : handledEvents)];
   const unhandledTitle = t`Not handled`;
-  const handledTitle = t`Handled`;
+  const handledTitle = t({
+    message: 'Handled',
+    comment: 'Of a failure: someone has dealt with it.',
+  });
 
   function renderTitle(title: string) {
     const [sectionEvents, { hasNextPage }] =

@@ -57,7 +57,10 @@ export const EVENT_TYPES: Record<ActivityType, EventLook> = {
   version_returned_to_draft: { title: msg`Returned to draft`, icon: 'create-outline' },
   version_scheduled: { title: msg`Scheduled`, icon: 'time-outline', tone: 'info' },
   version_rescheduled: { title: msg`Rescheduled`, icon: 'time-outline', tone: 'info' },
-  version_unscheduled: { title: msg`Unscheduled`, icon: 'time-outline' },
+  version_unscheduled: {
+    title: msg({ message: 'Unscheduled', comment: 'Event: a post was taken off the schedule.' }),
+    icon: 'time-outline',
+  },
   comment_added: { title: msg`New comment`, icon: 'chatbubble-outline' },
   manual_post_due: { title: msg`Time to post by hand`, icon: 'hand-left-outline', tone: 'warning' },
   version_published: { title: msg`Published`, icon: 'checkmark-done', tone: 'success' },

@@ -30,7 +30,13 @@ export function useEventDescription(event: ActivityItem) {
   const isSimulated = isDemo && type === 'version_published' && actorId === null;
   const summaryParts = isFailure
     ? [details.targetName, handled ? handledText : reason]
-    : [details.targetName, network, isSimulated ? t`Simulated` : actorName];
+    : [
+        details.targetName,
+        network,
+        isSimulated
+          ? t({ message: 'Simulated', comment: 'Of publishing in the demo.' })
+          : actorName,
+      ];
   return {
     icon,
     tone,

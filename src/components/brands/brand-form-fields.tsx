@@ -194,7 +194,7 @@ export function HashtagGroupFields({ control }: FieldProps) {
   return (
     <FieldList
       title={t`Hashtag groups`}
-      addLabel={t`Add group`}
+      addLabel={t({ message: 'Add group', comment: 'A group of hashtags.' })}
       canAdd={fields.length < MAX_HASHTAG_GROUP_COUNT}
       onAdd={() => append({ name: '', hashtags: '' })}
     >

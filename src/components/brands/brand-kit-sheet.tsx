@@ -54,7 +54,7 @@ function KitSections({ brand, onInsert, onEdit }: KitProps & { brand: BrandDetai
       <EmptyState
         icon="pricetag-outline"
         title={t`This kit is empty`}
-        message={t`The owner can add tone notes, hashtags and products.`}
+        message={t`The owner can add a tone of voice, hashtags and products.`}
         action={onEdit && { label: t`Edit brand`, variant: 'secondary', onPress: onEdit }}
       />
     );
@@ -118,7 +118,7 @@ export function BrandKitSheet({ isOpen, onClose, brandId, onInsert }: BrandKitSh
         <EmptyState
           icon="pricetag-outline"
           title={t`No brand`}
-          message={t`Choose a brand in the campaign’s idea to use its tone notes, hashtags and products.`}
+          message={t`Choose a brand in the campaign’s idea to use its tone of voice, hashtags and products.`}
         />
       ) : (
         <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={3} />}>

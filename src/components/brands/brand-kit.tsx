@@ -50,7 +50,7 @@ export function BrandKit({ brand: { colors, fonts, toneNotes, hashtagGroups } }:
                     key={index}
                     accessibilityLabel={t`Copy ${color}`}
                     onPress={() => copyText(color)}
-                    className="w-1/5 gap-1 px-[3px]"
+                    className="min-w-[20%] gap-1 px-[3px]"
                   >
                     <ColorSwatch color={color} className="h-12" />
                     <Text

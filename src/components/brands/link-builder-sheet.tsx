@@ -90,7 +90,7 @@ export function LinkBuilderSheet({
             label={`utm_${field}`}
             autoCapitalize="none"
             autoCorrect={false}
-            className="grow basis-2/5"
+            className="grow basis-[148px]"
           />
         ))}
       </View>

@@ -10,7 +10,7 @@ export function ProductRow({
 }: { product: Product } & Pick<RowProps, 'onPress' | 'trailing' | 'isDisabled'>) {
   const assetCount = product.assetIds.length;
   const assetCountText =
-    assetCount > 0 && plural(assetCount, { one: '# asset', other: '# assets' });
+    assetCount > 0 && plural({ count: assetCount }, { one: '# asset', other: '# assets' });
   const summary = [product.description.replace(/\s+/g, ' '), assetCountText]
     .filter(Boolean)
     .join(' · ');

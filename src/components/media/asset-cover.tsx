@@ -7,9 +7,9 @@ import { View } from 'react-native';
 
 import { Badge, COMPACT_FONT_SCALE, Icon, type IconName, Text } from '@/components/ui';
 import { useDateFormat } from '@/i18n/use-date-format';
+import { formatDuration } from '@/lib/format-duration';
 
 import { AssetImage } from './asset-image';
-import { formatDuration } from './asset-status';
 
 export function MediaPlaceholder({ icon, label }: { icon: IconName; label?: string }) {
   return (

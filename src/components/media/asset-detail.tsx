@@ -52,14 +52,16 @@ export function AssetDetail({
   const deleteAsset = useDeleteAssetMutation(asset.id);
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(assetFormSchema),
-    defaultValues: getFormValues(asset),
+    // The screen opens on a cached copy, and saving that would undo another member's edit.
+    values: getFormValues(asset),
+    resetOptions: { keepDirtyValues: true },
   });
   const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
 
   const save = handleSubmit((changes) =>
     updateAsset.mutate(changes, {
       onSuccess(savedAsset) {
-        reset(getFormValues(savedAsset));
+        reset(getFormValues(savedAsset), { keepDirtyValues: false });
         showToast(t`Saved`, { tone: 'success' });
       },
     }),

@@ -6,8 +6,9 @@ import { Icon, Row, Section } from '@/components/ui';
 import { useDeviceServices } from '@/contexts/device-services';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { useNumberFormat } from '@/i18n/use-number-format';
+import { formatDuration } from '@/lib/format-duration';
 
-import { formatDuration, getAssetStatus } from './asset-status';
+import { getAssetStatus } from './asset-status';
 
 export function AssetFacts({ asset, now }: { asset: Asset; now: Instant }) {
   const { t } = useLingui();

@@ -103,7 +103,9 @@ export function AssetPickerSheet({
   function selectAsset(asset: Asset): void {
     if (!isUsable(asset)) return;
     setSelectedAssets((assets) =>
-      isSingleImage ? [asset] : [...assets, asset].slice(0, maxCount),
+      isSingleImage
+        ? [asset]
+        : [...assets.filter(({ id }) => id !== asset.id), asset].slice(0, maxCount),
     );
   }
 

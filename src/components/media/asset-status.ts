@@ -29,9 +29,3 @@ export function getAssetStatus(asset: Asset, now: Instant): AssetStatus {
     ? { label, icon: 'hourglass-outline', tone: 'warning' }
     : { label };
 }
-
-/** 84 seconds is "1:24". */
-export function formatDuration(durationSeconds: number): string {
-  const wholeSeconds = Math.max(1, Math.round(durationSeconds));
-  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
-}

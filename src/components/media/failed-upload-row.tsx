@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { DomainError, errorStatuses } from '@yonkoma/domain/common/errors';
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button, FieldError, Icon, IconButton, Row } from '@/components/ui';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -44,24 +44,25 @@ export function FailedUploadRow({
         </MediaFrame>
       }
       action={
-        <View className="-me-3 flex-row items-center">
-          {isRetryable(error) && (
-            <Button
-              label={t`Retry`}
-              variant="outline"
-              size="small"
-              isDisabled={!isOnline}
-              onPress={onRetry}
-            />
-          )}
-          <IconButton
-            icon="close"
-            size={20}
-            accessibilityLabel={t({ message: 'Dismiss', comment: 'Hides an error.' })}
-            onPress={onDismiss}
-          />
-        </View>
+        <IconButton
+          icon="close"
+          size={20}
+          accessibilityLabel={t({ message: 'Dismiss', comment: 'Hides an error.' })}
+          onPress={onDismiss}
+        />
       }
-    />
+    >
+      {isRetryable(error) && (
+        <Button
+          label={t`Retry`}
+          icon="refresh"
+          variant="outline"
+          size="small"
+          className="mt-2 self-start"
+          isDisabled={!isOnline}
+          onPress={onRetry}
+        />
+      )}
+    </Row>
   );
 }

@@ -92,8 +92,8 @@ export function PinterestPreview({ content, connection, media, brand }: PreviewP
 export function TikTokPreview({ content, connection, media, brand }: PreviewProps) {
   return (
     <View
-      className="justify-end"
-      style={{ aspectRatio: 3 / 4, backgroundColor: VIDEO_PREVIEW_BACKGROUND }}
+      className="min-h-[440px] justify-end"
+      style={{ backgroundColor: VIDEO_PREVIEW_BACKGROUND }}
     >
       <PreviewMedia
         asset={media[0]}

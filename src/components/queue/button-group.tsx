@@ -13,7 +13,13 @@ export function ButtonGroup({ buttons, className }: ButtonGroupProps) {
   return (
     <View className={mergeClasses('flex-row flex-wrap gap-2', className)}>
       {buttons.map((button) => (
-        <Button key={button.label} size="small" variant="outline" {...button} />
+        <Button
+          key={button.label}
+          size="small"
+          variant="outline"
+          className="max-w-full"
+          {...button}
+        />
       ))}
     </View>
   );

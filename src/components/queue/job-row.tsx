@@ -14,6 +14,7 @@ import { useNumberFormat } from '@/i18n/use-number-format';
 
 import { ButtonGroup } from './button-group';
 import { JobProgressBar } from './job-progress-bar';
+import { useIsStackedLayout } from './use-is-stacked-layout';
 import { useJobButtons } from './use-job-buttons';
 import { useJobStatus } from './use-job-status';
 
@@ -63,6 +64,7 @@ export function JobRow({ job, onPostByHand }: JobRowProps) {
   const connection = useConnection(job.connectionId);
   const status = useJobStatus(job);
   const buttons = useJobButtons(job, () => onPostByHand(job));
+  const isButtonInline = !useIsStackedLayout() && buttons.length === 1;
   const { campaignName, versionId, state } = job;
   const isPostableByHand = state === 'awaiting_manual' && buttons.length > 0;
   const hasBar = status.barColor !== undefined;
@@ -98,13 +100,11 @@ export function JobRow({ job, onPostByHand }: JobRowProps) {
           </View>
         </Touchable>
         {hasBar && <JobTiming job={job} />}
-        {buttons.length === 1 && (
-          <ButtonGroup buttons={buttons} className="max-w-[40%] self-center" />
-        )}
+        {isButtonInline && <ButtonGroup buttons={buttons} className="max-w-[40%] self-center" />}
       </View>
       <View style={{ paddingStart: THUMBNAIL_SIZE + 12 }} className={hasBar ? 'pt-1' : ''}>
         <JobProgressBar job={job} status={status} />
-        {buttons.length > 1 && <ButtonGroup buttons={buttons} className="pt-2" />}
+        {!isButtonInline && <ButtonGroup buttons={buttons} className="pt-2" />}
       </View>
     </ListItem>
   );

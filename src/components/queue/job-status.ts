@@ -7,6 +7,7 @@ import type { IconName } from '@/components/ui';
 import type { DateFormat } from '@/i18n/date-format';
 import { i18n } from '@/i18n/i18n';
 import { getFailureReason } from '@/i18n/failure-reasons';
+import { formatDuration } from '@/lib/format-duration';
 import type { ColorName } from '@/theme/tokens';
 
 export interface JobStatus {
@@ -33,12 +34,6 @@ export function isAwaitingRetry({ state, attempts }: PublishJob): boolean {
   return state === 'queued' && attempts > 0;
 }
 
-/** "4:12" */
-function formatCountdown(now: Instant, end: Instant): string {
-  const seconds = Math.max(0, Math.ceil(getMillisecondsBetween(now, end) / SECOND_MS));
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
-
 /** "09:30" for today, and otherwise "21 Jan". */
 export function formatDueTime(
   { isToday, formatTime, formatDate }: DateFormat,
@@ -63,7 +58,7 @@ function getQueuedStatus(job: PublishJob, context: JobStatusContext): JobStatus 
   }
   const retryNumber = job.attempts;
   const retryCount = MAX_RETRY_COUNT;
-  const countdown = formatCountdown(now, job.runAt);
+  const countdown = formatDuration(getMillisecondsBetween(now, job.runAt) / SECOND_MS);
   return {
     icon: 'timer-outline',
     label: t({

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { isAssetExpired } from '@yonkoma/domain/assets/expiry';
 import { splitByEntities } from '@yonkoma/domain/text/find-entities';
 import type { Version } from '@yonkoma/domain/versions/schemas';
 import { useState } from 'react';
@@ -9,6 +10,7 @@ import { IconButton, Panel, showToast, Text } from '@/components/ui';
 import { useDeviceServices } from '@/contexts/device-services';
 import { useAssetsByIdsQuery } from '@/hooks/query/assets';
 import { useCopyText } from '@/hooks/use-copy-text';
+import { useNow } from '@/hooks/use-now';
 import { useShareAsset } from '@/hooks/use-share-asset';
 import { getErrorMessage } from '@/i18n/errors';
 
@@ -69,12 +71,17 @@ export function ShareStep({ version: { text, assetIds, altTexts } }: { version: 
   const assetsQuery = useAssetsByIdsQuery(assetIds);
   const shareAsset = useShareAsset();
   const [shareCount, setShareCount] = useState(0);
-  const assets = assetsQuery.data ?? [];
+  const now = useNow();
+  // A file that cannot be shared would keep the user from reaching the ones after it.
+  const assets = (assetsQuery.data ?? []).filter(
+    (asset) => !asset.isLinkBroken && !isAssetExpired(asset, now),
+  );
   const assetCount = assets.length;
   const assetIndex = assetCount === 0 ? 0 : shareCount % assetCount;
   const assetNumber = assetIndex + 1;
 
   async function share(): Promise<void> {
+    if (assetsQuery.error) throw assetsQuery.error;
     const asset = assets[assetIndex];
     if (!asset) return services.shareText(text);
     await services.copyText(text);

@@ -8,6 +8,7 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
+import { URL_FIELD_PROPS } from '@/components/media/url-field-props';
 import {
   Badge,
   Button,
@@ -32,6 +33,7 @@ import { playHaptic } from '@/theme/haptics';
 import { formatDueTime } from './job-status';
 import { CopyTextStep, ShareStep } from './manual-content-steps';
 import { ManualStep } from './manual-step';
+import { useIsStackedLayout } from './use-is-stacked-layout';
 
 const formSchema = z.object({ postUrl: z.union([z.string().trim().length(0), webUrlInputSchema]) });
 
@@ -39,20 +41,24 @@ function DestinationRow({ job }: { job: JobSummary }) {
   const { t } = useLingui();
   const connection = useConnection(job.connectionId);
   const time = formatDueTime(useDateFormat(), job.runAt);
+  const isStacked = useIsStackedLayout();
   if (!connection) return null;
+  const dueBadge = (
+    <Badge
+      tone="warning"
+      icon="hand-left-outline"
+      label={t({ message: `Due ${time}`, comment: 'When the post is to be posted.' })}
+    />
+  );
   return (
     <Row
       leading={<DestinationIcon destination={getDestination(connection)} />}
       title={getConnectionLabel(connection.displayName, getDestination(connection))}
       subtitle={job.campaignName}
-      trailing={
-        <Badge
-          tone="warning"
-          icon="hand-left-outline"
-          label={t({ message: `Due ${time}`, comment: 'When the post is to be posted.' })}
-        />
-      }
-    />
+      trailing={!isStacked && dueBadge}
+    >
+      {isStacked && <View className="items-start pt-1">{dueBadge}</View>}
+    </Row>
   );
 }
 
@@ -106,6 +112,7 @@ export function ManualPublishSheet({ job, isOpen, onClose }: ManualPublishSheetP
             <ShareStep version={version} />
             <ManualStep stepNumber={3} title={t`Add the post link`} note={t`Optional`}>
               <FormTextField
+                {...URL_FIELD_PROPS}
                 control={control}
                 name="postUrl"
                 label={t({
@@ -114,10 +121,6 @@ export function ManualPublishSheet({ job, isOpen, onClose }: ManualPublishSheetP
                 })}
                 isLabelHidden
                 icon="link-outline"
-                placeholder="https://"
-                inputMode="url"
-                autoCapitalize="none"
-                autoCorrect={false}
                 invalidMessage={t`Enter a link that starts with https://`}
                 trailing={
                   <Button

@@ -4,7 +4,7 @@ import type { JobSummary } from '@yonkoma/domain/jobs/schemas';
 import { toWallClock } from '@yonkoma/domain/time/time-zone';
 import { useState } from 'react';
 
-import { PushPrompt } from '@/components/notifications/push-prompt';
+import { ScheduledPushPrompt } from '@/components/notifications/push-prompt';
 import { EmptyState, List, NoMatchState, SectionHeader, useSheet } from '@/components/ui';
 import { useJobsQuery } from '@/hooks/query/jobs';
 import { useNow } from '@/hooks/use-now';
@@ -90,7 +90,7 @@ export function Queue({ connectionId, onClearFilter }: QueueProps) {
         getKey={(entry) => (isSection(entry) ? (entry.date ?? 'needs-user') : entry.id)}
         getItemType={(entry) => (isSection(entry) ? 'section' : 'job')}
         renderItem={renderEntry}
-        header={jobs.upcoming.length > 0 ? <PushPrompt /> : null}
+        header={<ScheduledPushPrompt posts={jobs.upcoming} />}
         empty={
           connectionId ? <NoMatchState onClear={onClearFilter} /> : <QueueEmptyState view={view} />
         }

@@ -1,6 +1,6 @@
 import type { JobSummary } from '@yonkoma/domain/jobs/schemas';
 
-import { PushPrompt } from '@/components/notifications/push-prompt';
+import { ScheduledPushPrompt } from '@/components/notifications/push-prompt';
 import { IconLabel, Section, Text, useSheet } from '@/components/ui';
 import { useVersionJobQuery } from '@/hooks/query/jobs';
 
@@ -29,7 +29,7 @@ function JobStatusSection({ job }: { job: JobSummary }) {
         {!isWaiting && job.state !== 'done' && <JobProgressBar job={job} status={status} />}
         <ButtonGroup buttons={buttons} />
       </Section>
-      {isWaiting && <PushPrompt />}
+      {isWaiting && <ScheduledPushPrompt posts={[job]} />}
       <ManualPublishSheet job={job} {...manualSheet.sheetProps} />
     </>
   );

@@ -58,6 +58,15 @@ describe('Library', () => {
     expect(screen.queryByRole('button', { name: 'Upload' })).toBeNull();
   });
 
+  test('a saved name stays in its field, and Save goes away', async () => {
+    const asset = await uploadDemoPhoto(team);
+    await openScreen('AssetDetail', { assetId: asset.id });
+    await fillField('Name', 'Flat white');
+    await pressButton('Save');
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).toBeNull());
+    expect(screen.getByDisplayValue('Flat white')).toBeOnTheScreen();
+  });
+
   test('deleting an asset that is in review is refused, naming the version', async () => {
     const asset = await uploadDemoPhoto(team);
     await createSubmittedVersion(team, { assetIds: [asset.id] });
