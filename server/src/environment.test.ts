@@ -40,6 +40,14 @@ test('a public URL without TLS is refused', () => {
   );
 });
 
+test("a network's address replaces only that network's default", () => {
+  const { networks } = readEnvironment({ ...environment, LINE_API_URL: 'https://relay.example/' });
+  expect(networks.serviceUrls).toMatchObject({
+    line: 'https://relay.example',
+    viber: 'https://chatapi.viber.com',
+  });
+});
+
 test('a partly configured service names what it lacks', () => {
   expect(() => readEnvironment({ ...environment, TWITCH_CLIENT_ID: 'id' })).toThrow(
     'TWITCH_CLIENT_SECRET: must be set',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Config } from './config';
-import type { NetworkOptions } from './publishers/network-clients';
+import { type NetworkOptions, SERVICE_URLS } from './publishers/network-clients';
 import type { StorageSettings } from './storage/create-media-storage';
 
 const ENCRYPTION_KEY_BYTES = 32;
@@ -40,6 +40,26 @@ const coreSchema = z.object({
   ANDROID_PACKAGE: textSchema.optional(),
   ANDROID_FINGERPRINTS: listSchema.default([]),
 });
+
+function createServiceUrlSchema(defaultUrl: string) {
+  return createUrlSchema(/^https?$/, defaultUrl)
+    .transform((url) => new URL(url).origin)
+    .default(defaultUrl);
+}
+
+const serviceUrlsSchema = z
+  .object({
+    VIBER_API_URL: createServiceUrlSchema(SERVICE_URLS.viber),
+    LINE_API_URL: createServiceUrlSchema(SERVICE_URLS.line),
+    TWITCH_IDENTITY_URL: createServiceUrlSchema(SERVICE_URLS.twitchIdentity),
+    TWITCH_API_URL: createServiceUrlSchema(SERVICE_URLS.twitchApi),
+  })
+  .transform((variables) => ({
+    viber: variables.VIBER_API_URL,
+    line: variables.LINE_API_URL,
+    twitchIdentity: variables.TWITCH_IDENTITY_URL,
+    twitchApi: variables.TWITCH_API_URL,
+  }));
 
 const directorySchema = z
   .object({ MEDIA_DIRECTORY: z.string({ error: 'must be set, unless S3_BUCKET is' }) })
@@ -134,6 +154,7 @@ export function readEnvironment(environment: Variables) {
   const storage: StorageSettings = s3 ? { s3 } : parseVariables(directorySchema, variables);
   const networks: NetworkOptions = {
     twitchApp: parseOptionalGroup('TWITCH_', twitchSchema, variables),
+    serviceUrls: parseVariables(serviceUrlsSchema, variables),
   };
   const config: Config = {
     databaseUrl: core.DATABASE_URL,

@@ -242,22 +242,30 @@ describe('browser authorization', () => {
     expect(await getErrorCode(authorize('twitch_chat', 'stranger'))).toBe('channel_not_found');
   });
 
+  async function getProbeStatus({ serverUrl, accessToken }) {
+    const headers = { authorization: `Bearer ${accessToken}` };
+    return (await fetch(`${serverUrl}/api/v1/accounts/verify_credentials`, { headers })).status;
+  }
+
+  test('has its token revoked when the workspace is deleted', async () => {
+    const probe = networks.feed_a.createAccount('deleted');
+    const otherTeam = await createTeam(server);
+    await authorize('feed_a', 'deleted', {}, otherTeam);
+    await otherTeam.owner.client.workspaces.delete({ params: { id: otherTeam.workspaceId } });
+    await server.waitUntilIdle();
+    expect(await getProbeStatus(probe)).toBe(401);
+  });
+
   test('has its token revoked only with the last connection to the account', async () => {
     const probe = networks.feed_a.createAccount('shared');
-    const getProbeStatus = async () =>
-      (
-        await fetch(`${probe.serverUrl}/api/v1/accounts/verify_credentials`, {
-          headers: { authorization: `Bearer ${probe.accessToken}` },
-        })
-      ).status;
     const otherTeam = await createTeam(server);
     const first = await authorize('feed_a', 'shared');
     const second = await authorize('feed_a', 'shared', {}, otherTeam);
 
     await connections.disconnect({ params: { id: first.id } });
-    expect(await getProbeStatus()).toBe(200);
+    expect(await getProbeStatus(probe)).toBe(200);
     await otherTeam.owner.client.connections.disconnect({ params: { id: second.id } });
-    expect(await getProbeStatus()).toBe(401);
+    expect(await getProbeStatus(probe)).toBe(401);
   });
 });
 

@@ -186,6 +186,29 @@ test('two Twitch announcements that fall due together each need one attempt', as
   ]);
 });
 
+describe.each(['feed_a', 'feed_b', 'video'])('two identical versions on %s', (network) => {
+  async function publishBoth(faults) {
+    const { account, version } = await schedule(network);
+    const secondVersion = await scheduleOn(account, { scheduledAt: version.scheduledAt });
+    for (const fault of faults) networks[network].injectFault(fault);
+    await server.advanceClock(MINUTES_UNTIL_LAST_ATTEMPT);
+    const versions = [await getVersion(team, version), await getVersion(team, secondVersion)];
+    return {
+      postCount: account.listPosts().length,
+      urlCount: new Set(versions.flatMap(({ publishedUrl }) => publishedUrl ?? [])).size,
+    };
+  }
+
+  test('each get a post when only the first request is lost', async () => {
+    expect(await publishBoth(['drop_before_accept'])).toEqual({ postCount: 2, urlCount: 2 });
+  });
+
+  test('each get a post when both outcomes are unknown', async () => {
+    const faults = ['drop_before_accept', 'drop_after_accept'];
+    expect(await publishBoth(faults)).toEqual({ postCount: 2, urlCount: 2 });
+  });
+});
+
 describe('Mastodon', () => {
   test.each([[[]], [[PHOTO_PATH]]])(
     'posts once on a server that ignores the idempotency key (media: %j)',
@@ -274,6 +297,22 @@ describe('PeerTube', () => {
     });
     expect(account.listPosts()).toHaveLength(1);
   });
+});
+
+test('refreshed tokens are stored although the first write fails', async () => {
+  const account = await connectAccount(server, team, 'video');
+  const transformQuery = vi.fn(({ node }) => node);
+  const database = server.database.withPlugin({
+    transformQuery,
+    transformResult: async ({ result }) => result,
+  });
+  const store = createCredentialStore({ ...server.dependencies, database }, account.id);
+  await store.read(z.unknown());
+  const credentials = await store.refresh(z.unknown(), async () => {
+    transformQuery.mockThrowOnce(new Error('connection was lost'));
+    return { accessToken: 'refreshed' };
+  });
+  expect(credentials).toEqual({ accessToken: 'refreshed' });
 });
 
 describe('Viber', () => {

@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 
+import { createConnectionEvent } from '@yonkoma/domain/connections/events';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 
 import { recordEvent } from '../activity/record-event';
+import { prepareQuery } from '../database/prepared';
 import type { Dependencies } from '../dependencies';
 import { PublishError } from '../publishers/publish-error';
 import { decryptCredentials, encryptCredentials } from '../security/credentials';
-import { createConnectionEvent } from '@yonkoma/domain/connections/events';
 
 /** One connection's credentials, for the length of one attempt or check. */
 export interface CredentialStore {
@@ -34,6 +35,15 @@ type StoreDependencies = Pick<Dependencies, 'database' | 'config' | 'clock'>;
 /** Longer than a request's timeout, so that only a dead process loses the lock. */
 const REFRESH_LOCK_DURATION = sql`interval '40 seconds'`;
 const REFRESH_POLL_INTERVAL_MS = 100;
+const WRITE_RETRY_INTERVAL_MS = 500;
+const MAX_WRITE_COUNT = 120;
+
+const queryCredentials = prepareQuery((database, { connectionId }: { connectionId: string }) =>
+  database
+    .selectFrom('connection_credentials')
+    .select(['encryptedCredentials', 'credentialsId'])
+    .where('connectionId', '=', connectionId),
+);
 
 export function createCredentialStore(
   { database, config, clock }: StoreDependencies,
@@ -48,11 +58,7 @@ export function createCredentialStore(
       .where('credentialsId', '=', credentialsId);
 
   async function read<Credentials>(schema: z.ZodType<Credentials>): Promise<Credentials> {
-    const row = await database
-      .selectFrom('connection_credentials')
-      .select(['encryptedCredentials', 'credentialsId'])
-      .where('connectionId', '=', connectionId)
-      .executeTakeFirst();
+    const [row] = await queryCredentials(database, { connectionId });
     if (!row) {
       const message = `connection has no credentials (connectionId=${connectionId})`;
       throw new PublishError('reconnect_required', message);
@@ -72,6 +78,24 @@ export function createCredentialStore(
     return numUpdatedRows > 0;
   }
 
+  /** Outlasts a restart of the database, because the network has already revoked the old tokens. */
+  async function storeRefreshed(staleId: string | null, credentials: unknown): Promise<void> {
+    const update = updateIfUnchanged(staleId).set({
+      encryptedCredentials: encryptCredentials(config.encryptionKeys, connectionId, credentials),
+      credentialsId: randomUUID(),
+      refreshLockedUntil: null,
+    });
+    for (let writeCount = 1; ; writeCount += 1) {
+      try {
+        await update.execute();
+        return;
+      } catch (error) {
+        if (writeCount === MAX_WRITE_COUNT) throw error;
+        await setTimeout(WRITE_RETRY_INTERVAL_MS);
+      }
+    }
+  }
+
   return {
     read,
 
@@ -84,18 +108,7 @@ export function createCredentialStore(
         credentials = await read(schema);
       }
       try {
-        const refreshed = await exchange(credentials);
-        await updateIfUnchanged(staleId)
-          .set({
-            encryptedCredentials: encryptCredentials(
-              config.encryptionKeys,
-              connectionId,
-              refreshed,
-            ),
-            credentialsId: randomUUID(),
-            refreshLockedUntil: null,
-          })
-          .execute();
+        await storeRefreshed(staleId, await exchange(credentials));
       } catch (error) {
         await updateIfUnchanged(staleId).set({ refreshLockedUntil: null }).execute();
         throw error;

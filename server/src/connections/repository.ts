@@ -99,24 +99,22 @@ export async function saveCredentials(
     .execute();
 }
 
-/** Returns the deleted credentials, still encrypted, if no other connection uses their account. */
-export async function deleteCredentials(
-  transaction: Transaction,
-  connectionId: string,
-): Promise<string | null> {
-  const deleted = await transaction
+export function deleteCredentials(transaction: Transaction, connectionId: string) {
+  return transaction
     .deleteFrom('connection_credentials')
     .where('connectionId', '=', connectionId)
     .returning(['accountKey', 'encryptedCredentials'])
     .executeTakeFirst();
-  if (!deleted) return null;
-  const otherUse = await transaction
+}
+
+export async function isAccountConnected(database: Database, accountKey: string): Promise<boolean> {
+  const row = await database
     .selectFrom('connection_credentials')
     .select('connectionId')
-    .where('accountKey', '=', deleted.accountKey)
+    .where('accountKey', '=', accountKey)
     .limit(1)
     .executeTakeFirst();
-  return otherUse ? null : deleted.encryptedCredentials;
+  return row !== undefined;
 }
 
 export async function listScheduledVersions(database: Database, connectionId: string) {

@@ -21,7 +21,6 @@ import { recordEvent } from '../activity/record-event';
 import type { Transaction } from '../database/database';
 import { requireReplay } from '../database/replay';
 import type { VerifiedAccount } from '../publishers/connector';
-import { decryptCredentials } from '../security/credentials';
 import { callNetwork, type ConnectionDependencies, getConnector } from './network-calls';
 import {
   deleteCredentials,
@@ -33,6 +32,7 @@ import {
   saveCredentials,
   updateConnection,
 } from './repository';
+import { revokeCredentials } from './revocation';
 
 /** Inserts the connection with its event and returns true, or returns false if it exists. */
 async function addConnection(
@@ -166,35 +166,13 @@ export function editConnection(
   });
 }
 
-/** Our copy is already deleted, so a network that cannot be reached does not fail the disconnect. */
-async function revokeAtNetwork(
-  dependencies: ConnectionDependencies,
-  connection: Connection,
-  encryptedCredentials: string,
-): Promise<void> {
-  if (connection.network === 'manual') return;
-  try {
-    const credentials = decryptCredentials(
-      dependencies.config.encryptionKeys,
-      connection.id,
-      encryptedCredentials,
-    );
-    await getConnector(dependencies, connection.network).revoke?.(connection, credentials);
-  } catch (error) {
-    dependencies.logger.warn(
-      { err: error, connectionId: connection.id },
-      'token revocation failed',
-    );
-  }
-}
-
 export async function disconnect(
   dependencies: ConnectionDependencies,
   id: string,
   actor: Actor,
 ): Promise<Connection> {
   const { database, clock } = dependencies;
-  const unusedCredentials = await database.transaction().execute(async (transaction) => {
+  const deletedCredentials = await database.transaction().execute(async (transaction) => {
     const connection = await lockConnection(transaction, id);
     if (connection.status === 'revoked') return null;
     await updateConnection(transaction, id, { status: 'revoked' });
@@ -205,6 +183,7 @@ export async function disconnect(
     return deleteCredentials(transaction, id);
   });
   const connection = await getConnection(database, id);
-  if (unusedCredentials) await revokeAtNetwork(dependencies, connection, unusedCredentials);
+  if (deletedCredentials)
+    await revokeCredentials(dependencies, { ...connection, ...deletedCredentials });
   return connection;
 }

@@ -12,6 +12,7 @@ import { enqueueTask, type Task, type TaskGroup } from '../worker/tasks';
 import { createCredentialStore } from './credential-store';
 import { getConnector } from './network-calls';
 import { findConnection, getNextCheckTime, updateConnection } from './repository';
+import { revokeCredentialsTask } from './revocation';
 
 /** Behind posts that are due. */
 const CHECK_PRIORITY = 10;
@@ -101,7 +102,7 @@ async function deleteExpiredAuthorizations({ database, clock }: Dependencies): P
 }
 
 export const connectionTasks: TaskGroup = {
-  queuedTasks: [checkConnectionTask],
+  queuedTasks: [checkConnectionTask, revokeCredentialsTask],
   periodicTasks: [
     { name: 'enqueue_connection_checks', intervalMs: HOUR_MS, run: enqueueDueChecks },
     { name: 'reencrypt_credentials', intervalMs: HOUR_MS, run: reencryptCredentials },

@@ -49,7 +49,7 @@ export interface Connector<N extends AutomaticNetwork> {
   /** Confirms that the stored credentials still work, refreshing them if needed. */
   check(connection: Connection, credentials: CredentialStore): Promise<PublishedLimits>;
   /** Absent where the network has no way to revoke a credential. */
-  revoke?(connection: Connection, credentials: unknown): Promise<void>;
+  revoke?(connection: Pick<Connection, 'serverUrl'>, credentials: unknown): Promise<void>;
 }
 
 /** Connects in two steps, between which the owner approves in a browser or picks a channel. */

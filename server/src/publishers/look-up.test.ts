@@ -9,6 +9,7 @@ const createPost = (text, minutesAgo) => ({ text, createdAt: getTimeAgo(minutesA
 function findOurs(posts, serverTime = getTimeAgo(0)) {
   const headers = new Headers({ date: new Date(serverTime).toUTCString() });
   return findRecentPost({
+    claimPost: async () => true,
     since: getTimeAgo(5),
     pageSize: 2,
     readPage: async ({ length }) => ({

@@ -1,6 +1,7 @@
 import { type Instant, SECOND_MS } from '@yonkoma/domain/common/instants';
 
 import { PublishError } from './publish-error';
+import type { Attempt } from './publisher';
 import type { Reply } from './transport';
 
 interface LookUp<Post> {
@@ -9,6 +10,7 @@ interface LookUp<Post> {
   /** Reads the account's posts, newest first, that follow `seenPosts`. */
   readPage(seenPosts: Post[]): Promise<Reply<Post[]>>;
   isMatch(post: Post): boolean;
+  claimPost: Attempt['claimPost'];
 }
 
 const MAX_PAGE_COUNT = 20;
@@ -20,8 +22,8 @@ function getClockLagMs({ headers }: Reply): number {
   return Math.max(0, Date.now() - Date.parse(headers.get('date') ?? '') || 0);
 }
 
-/** Finds the matching post among those made from `since` on, or returns null if there is none. */
-export async function findRecentPost<Post extends { createdAt: string }>(
+/** Finds a matching post, made from `since` on, that no other version owns. Null if there is none. */
+export async function findRecentPost<Post extends { id: string; createdAt: string }>(
   lookUp: LookUp<Post>,
 ): Promise<Post | null> {
   const seenPosts: Post[] = [];
@@ -29,8 +31,9 @@ export async function findRecentPost<Post extends { createdAt: string }>(
     const reply = await lookUp.readPage(seenPosts);
     const earliestTime = Date.parse(lookUp.since) - getClockLagMs(reply) - CLOCK_TOLERANCE_MS;
     const recentPosts = reply.body.filter((post) => Date.parse(post.createdAt) >= earliestTime);
-    const match = recentPosts.find((post) => lookUp.isMatch(post));
-    if (match) return match;
+    for (const post of recentPosts) {
+      if (lookUp.isMatch(post) && (await lookUp.claimPost(post.id))) return post;
+    }
     if (recentPosts.length < lookUp.pageSize) return null;
     seenPosts.push(...recentPosts);
   }

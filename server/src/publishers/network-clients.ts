@@ -33,7 +33,7 @@ export interface NetworkClients {
 }
 
 /** The networks that have one address. For the others, each connection names its server. */
-const SERVICE_URLS = {
+export const SERVICE_URLS = {
   viber: 'https://chatapi.viber.com',
   line: 'https://api.line.me',
   twitchIdentity: 'https://id.twitch.tv',

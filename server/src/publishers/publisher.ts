@@ -20,7 +20,10 @@ export interface PublishResult {
   externalId: string | null;
 }
 
-/** A publisher's own notes, such as an upload's id. Empty before the first attempt. */
+/**
+ * A publisher's own state, such as an upload's id. Empty before the first attempt. `postId` is
+ * reserved for the id of the post, once the network has created it.
+ */
 export type Checkpoint = Record<string, string | number>;
 
 export interface Attempt {
@@ -44,6 +47,8 @@ export interface Attempt {
    * confirms that this one was posted.
    */
   beginSend(checkpointIfSent?: Checkpoint): Promise<void>;
+  /** Takes a post that a look-up matched. Resolves to false when it is another version's. */
+  claimPost: (postId: string) => Promise<boolean>;
   /** A look-up showed that no earlier send made a post, which clears `unsettledSince`. */
   recordAbsent(): Promise<void>;
   /** Part of the post is live and more remains. Settles the last send and stores the checkpoint. */

@@ -48,10 +48,12 @@ function findStatus(
   { api, connection, accessToken, attempt }: Session,
   text: string,
   since: Instant,
+  claimPost: Attempt['claimPost'],
 ) {
   const mediaIds = getUploadedIds(attempt);
   const url = `${connection.serverUrl}/api/v1/accounts/${connection.externalId}/statuses`;
   return findRecentPost<z.output<typeof listedStatusSchema>>({
+    claimPost,
     since,
     pageSize: PAGE_SIZE,
     readPage(seenStatuses) {
@@ -131,9 +133,16 @@ export function createMastodonPublisher(api: NetworkApi): Publisher {
     async publish({ text }, connection, attempt) {
       const { accessToken } = await attempt.credentials.read(mastodonCredentialsSchema);
       const session = { api, connection, accessToken, attempt };
+      let idempotencyKey = String(attempt.checkpoint.idempotencyKey ?? attempt.idempotencyKey);
       // The idempotency key alone is not enough: it lasts an hour, and GoToSocial ignores it.
       if (attempt.unsettledSince) {
-        const status = await findStatus(session, text, attempt.unsettledSince);
+        const status = await findStatus(session, text, attempt.unsettledSince, async (postId) => {
+          if (await attempt.claimPost(postId)) return true;
+          // An identical version may have taken the status that this key made and would return.
+          idempotencyKey = `${attempt.idempotencyKey}:${postId}`;
+          await attempt.saveCheckpoint({ ...attempt.checkpoint, idempotencyKey });
+          return false;
+        });
         if (status) return { url: status.url, externalId: status.id };
         await attempt.recordAbsent();
       }
@@ -143,7 +152,7 @@ export function createMastodonPublisher(api: NetworkApi): Publisher {
         {
           url: `${connection.serverUrl}/api/v1/statuses`,
           accessToken,
-          headers: { 'idempotency-key': attempt.idempotencyKey },
+          headers: { 'idempotency-key': idempotencyKey },
           json: { status: text, media_ids: mediaIds, visibility: 'public' },
           sendFor: attempt,
         },

@@ -38,6 +38,7 @@ function findNote(
   since: Instant,
 ) {
   return findRecentPost<z.output<typeof noteSchema>>({
+    claimPost: attempt.claimPost,
     since,
     pageSize: PAGE_SIZE,
     readPage(seenNotes) {

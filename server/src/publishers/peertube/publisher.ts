@@ -27,12 +27,14 @@ const PUBLIC_PRIVACY = 1;
 const PUBLISHED_STATE = 1;
 const FAILED_STATES = [7, 8];
 
-const listedVideoSchema = z.object({
-  shortUUID: remoteIdSchema,
-  name: z.string(),
-  createdAt: remoteInstantSchema,
-  channel: z.object({ id: z.int() }),
-});
+const listedVideoSchema = z
+  .object({
+    shortUUID: remoteIdSchema,
+    name: z.string(),
+    createdAt: remoteInstantSchema,
+    channel: z.object({ id: z.int() }),
+  })
+  .transform((video) => ({ ...video, id: video.shortUUID }));
 const videoListSchema = z
   .object({ data: z.array(listedVideoSchema) })
   .transform(({ data }) => data);
@@ -42,10 +44,11 @@ const videoSchema = z.object({
 });
 
 async function findVideoByTitle(
-  { client, version, connection }: Session,
+  { client, version, connection, attempt }: Session,
   since: Instant,
 ): Promise<string | null> {
   const video = await findRecentPost<z.output<typeof listedVideoSchema>>({
+    claimPost: attempt.claimPost,
     since,
     pageSize: PAGE_SIZE,
     readPage(seenVideos) {
@@ -59,28 +62,25 @@ async function findVideoByTitle(
     isMatch: ({ name, channel }) =>
       name.trim() === version.title.trim() && String(channel.id) === connection.externalId,
   });
-  return video?.shortUUID ?? null;
+  return video?.id ?? null;
 }
 
 /** Returns the id of the video that an earlier attempt created, or else uploads it. */
 async function findOrUploadVideo(session: Session): Promise<string> {
   const { client, version, connection, attempt } = session;
   const { unsettledSince, checkpoint } = attempt;
-  const findEarlierVideo = async () => unsettledSince && findVideoByTitle(session, unsettledSince);
-  if (unsettledSince && checkpoint.videoId) return String(checkpoint.videoId);
-  const earlierVideoId = await findEarlierVideo();
-  if (earlierVideoId) return earlierVideoId;
+  if (unsettledSince && checkpoint.postId) return String(checkpoint.postId);
 
   const file = await attempt.media[0]?.openFile();
   if (!file)
     throw new PublishError('media_unavailable', `version has no video (versionId=${version.id})`);
   if (checkpoint.uploadId) {
     const upload = { client, attempt, file, uploadId: String(checkpoint.uploadId) };
+    // An incomplete upload proves that there is no video, whatever others have the same title.
     const state = await readUploadState(upload);
     if (state?.videoId) return state.videoId;
-    // An upload that is gone may have completed since the first look-up.
-    const completedVideoId = state ? null : await findEarlierVideo();
-    if (completedVideoId) return completedVideoId;
+    const videoId = !state && unsettledSince && (await findVideoByTitle(session, unsettledSince));
+    if (videoId) return videoId;
     await attempt.recordAbsent();
     if (state) return finishUpload(upload, state);
   }
@@ -124,7 +124,7 @@ export function createPeerTubePublisher(api: NetworkApi): Publisher {
       const client = await openPeerTubeClient(api, connection, attempt.credentials);
       const session = { client, version, connection, attempt };
       const videoId = await findOrUploadVideo(session);
-      await attempt.saveCheckpoint({ videoId });
+      await attempt.saveCheckpoint({ postId: videoId });
       attempt.reportProgress('posting', POSTING_PERCENT);
 
       // From here the video goes live without us, so any failure leaves the outcome unsettled.
