@@ -143,6 +143,14 @@ describeContract('versions', (backend) => {
     ]);
   });
 
+  test('a restore keeps the draft that it replaces', async () => {
+    const version = await createDraftVersion(team, { text: 'Unsubmitted draft' });
+    await edit(version, { text: 'Earlier wording', isRestore: true });
+    expect((await getHistory(version)).snapshots).toMatchObject([
+      { reason: 'restore', text: 'Unsubmitted draft' },
+    ]);
+  });
+
   test('deleting a version deletes its job', async () => {
     const { id } = await createScheduledVersion(team);
     await client.versions.delete({ params: { id } });

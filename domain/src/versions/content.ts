@@ -9,6 +9,10 @@ export function getContent({ text, title, assetIds, altTexts }: Content): Conten
   return { text, title, assetIds, altTexts };
 }
 
+export function getTitledText({ title, text }: Pick<Content, 'title' | 'text'>): string {
+  return [title, text].filter(Boolean).join('\n\n');
+}
+
 export function getExcerpt(text: string): string {
   // A code point takes at most two UTF-16 units.
   return [...text.slice(0, 2 * EXCERPT_LENGTH)].slice(0, EXCERPT_LENGTH).join('');

@@ -69,6 +69,7 @@ export function editVersion(
 
   if (isReadOnly(version.status)) throw createStatusError('editing', version);
   requireNotLive(state);
+  const snapshotReason = isStale ? 'conflict' : edit.isRestore && 'restore';
   return {
     version: {
       ...setPlannedTime(state, edit),
@@ -82,7 +83,7 @@ export function editVersion(
     event: wasApproved
       ? createVersionEvent('version_returned_to_draft', version, actor.userId, now)
       : undefined,
-    snapshot: isStale ? createSnapshot(version, 'conflict', now) : undefined,
+    snapshot: snapshotReason ? createSnapshot(version, snapshotReason, now) : undefined,
     isServerCopyNewer: false,
   };
 }

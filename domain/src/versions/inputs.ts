@@ -34,6 +34,8 @@ export const versionEditInputSchema = z.object({
   assetIds: assetIdsInputSchema.optional(),
   altTexts: z.record(idInputSchema, createTextInputSchema(MAX_ALT_TEXT_LENGTH)).optional(),
   scheduledAt: instantInputSchema.nullable().optional(),
+  /** Keeps the content that the edit replaces as a snapshot. */
+  isRestore: z.boolean().optional(),
   baseRevision: revisionInputSchema,
   updatedAt: instantInputSchema,
 });

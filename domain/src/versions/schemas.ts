@@ -106,8 +106,8 @@ export type Approval = z.infer<typeof approvalSchema>;
 export const snapshotSchema = contentSchema.extend({
   id: idSchema,
   versionId: idSchema,
-  /** `conflict` holds the content that lost to a concurrent edit. */
-  reason: z.enum(['submission', 'decision', 'conflict']),
+  /** `conflict` holds content that lost to a concurrent edit, and `restore` what a restore replaced. */
+  reason: z.enum(['submission', 'decision', 'conflict', 'restore']),
   /** The revision that had this content; null for a losing edit, which never became one. */
   revision: z.number().nullable(),
   authorId: idSchema.nullable(),

@@ -16,18 +16,18 @@ interface SnapshotRowProps {
 export function SnapshotRow({ snapshot, approvals, isCurrent, onPress }: SnapshotRowProps) {
   const { t } = useLingui();
   const { formatDayTime } = useDateFormat();
-  const isConflict = snapshot.reason === 'conflict';
+  const isReplaced = snapshot.reason === 'conflict' || snapshot.reason === 'restore';
   return (
     <Row
       leading={
         <View className="self-start">
           <IconCircle
-            icon={isConflict ? 'git-branch-outline' : 'document-text-outline'}
-            tone={isConflict ? 'warning' : 'neutral'}
+            icon={isReplaced ? 'git-branch-outline' : 'document-text-outline'}
+            tone={isReplaced ? 'warning' : 'neutral'}
           />
         </View>
       }
-      title={isConflict ? t`Replaced by another edit` : t`Submitted for review`}
+      title={isReplaced ? t`Replaced by another edit` : t`Submitted for review`}
       subtitle={[snapshot.authorName, formatDayTime(snapshot.createdAt)]
         .filter(Boolean)
         .join(' · ')}

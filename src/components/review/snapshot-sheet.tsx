@@ -42,7 +42,8 @@ export function SnapshotSheet({ snapshot, version, canEdit, ...sheetProps }: Sna
       confirmLabel: t`Replace`,
     });
     if (!isConfirmed) return;
-    updateMutation.mutate(getContent(snapshot), {
+    const changes = { ...getContent(snapshot), isRestore: true };
+    updateMutation.mutate(changes, {
       onSuccess({ isServerCopyNewer }) {
         if (!isServerCopyNewer) showToast(t`Restored`, { tone: 'success' });
         sheetProps.onClose();
