@@ -22,9 +22,8 @@ export function QueryProvider({ children }: PropsWithChildren) {
 
   useEffect(
     () =>
-      offline.subscribe((event) => {
-        if (event.type !== 'stale') return;
-        void queryClient.invalidateQueries({ queryKey: event.resource ? [event.resource] : [] });
+      offline.subscribeToStale((resource) => {
+        void queryClient.invalidateQueries({ queryKey: resource ? [resource] : [] });
       }),
     [offline, queryClient],
   );

@@ -6,31 +6,34 @@ import { useClients } from '@/contexts/clients';
 import { useDeviceServices } from '@/contexts/device-services';
 import { usePendingLinksStore } from '@/contexts/pending-links';
 import { useSessionStore } from '@/contexts/session';
+import { useDeviceUnregistration } from '@/hooks/use-device-unregistration';
+import { useOfflineStatus } from '@/hooks/use-offline-status';
 
 import { useLinkOpener } from './link-opener';
 import { navigationRef } from './navigation-ref';
 
+/** Reads state and no event, because the outbox can be sent before the navigator is ready. */
 function useConflictToast(): void {
   const { t } = useLingui();
-  const { offline } = useClients();
+  const { store } = useClients().offline;
   const sessionStore = useSessionStore();
   const linksStore = usePendingLinksStore();
-  useEffect(
-    () =>
-      offline.subscribe((event) => {
-        if (event.type !== 'conflict') return;
-        const { id, workspaceId } = event.version;
-        const openHistory = () => {
-          if (workspaceId === sessionStore.getState().workspaceId) {
-            navigationRef.navigate('VersionHistory', { versionId: id });
-          } else linksStore.setState({ heldLink: { kind: 'version', id } });
-        };
-        showToast(t`The server had a newer copy. Your text is in the history.`, {
-          action: { label: t`View`, onPress: openHistory },
-        });
-      }),
-    [offline, sessionStore, linksStore, t],
-  );
+  const conflictedVersion = useOfflineStatus((status) => status.conflictedVersion);
+  useEffect(() => {
+    if (!conflictedVersion) return;
+    const { id, workspaceId } = conflictedVersion;
+    function openHistory(): void {
+      if (workspaceId === sessionStore.getState().workspaceId) {
+        navigationRef.navigate('VersionHistory', { versionId: id });
+      } else {
+        linksStore.setState({ heldLink: { kind: 'version', id } });
+      }
+    }
+    store.setState({ conflictedVersion: null });
+    showToast(t`The server had a newer copy. Your text is in the history.`, {
+      action: { label: t`View`, onPress: openHistory },
+    });
+  }, [conflictedVersion, store, sessionStore, linksStore, t]);
 }
 
 function useExpiredSessionRedirect(): void {
@@ -49,6 +52,7 @@ export function SessionEffects() {
   const services = useDeviceServices();
   useEffect(() => services.hideSplashScreen(), [services]);
   useExpiredSessionRedirect();
+  useDeviceUnregistration();
   useLinkOpener();
   useConflictToast();
   return null;

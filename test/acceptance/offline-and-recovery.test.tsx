@@ -62,6 +62,24 @@ test('the edit of a version that was deleted meanwhile can be copied', async () 
   expect(app.services.state.clipboard).toBe('Orphaned text');
 });
 
+test('an edit that loses a conflict at launch is reported, and leads to its text', async () => {
+  const draft = await createDraftVersion(team);
+  const app = await openEditor(draft);
+  await editOffline(app, 'Offline text');
+  screen.unmount();
+  await server.advanceClock(1);
+  await team.owner.client.versions.update({
+    params: { id: draft.id },
+    body: { text: 'Server text', baseRevision: draft.revision, updatedAt: server.clock.now() },
+  });
+  app.services.setConnected(true);
+  await renderApp({ server, services: app.services });
+
+  await screen.findByText('The server had a newer copy. Your text is in the history.');
+  await pressButton('View');
+  expect(await screen.findByText('Offline text')).toBeOnTheScreen();
+});
+
 test('signing out asks about unsent edits', async () => {
   const app = await openEditor(await createDraftVersion(team));
   await editOffline(app, 'Offline text');

@@ -19,7 +19,7 @@ export async function startPhone(server, user, { clockErrorMs = 0 } = {}) {
     proxy,
     services,
     token: user.token,
-    events: [],
+    staleResources: [],
     get client() {
       return runtime.workspaceClient;
     },
@@ -27,13 +27,19 @@ export async function startPhone(server, user, { clockErrorMs = 0 } = {}) {
       return runtime.offline;
     },
     getStatus: () => runtime.offline.store.getState(),
-    async restart({ timeoutMs = 60_000 } = {}) {
+    async restart({ timeoutMs = 60_000, updateReplyTimeoutMs = timeoutMs } = {}) {
       stopRuntime();
       let isRunning = true;
       const getToken = () => (isRunning ? phone.token : null);
       const api = { baseUrl: proxy.url, getToken, timeoutMs };
-      runtime = await openAccountRuntime({ userId: user.id, api, services, createId: randomUUID });
-      runtime.offline.subscribe((event) => phone.events.push(event));
+      runtime = await openAccountRuntime({
+        userId: user.id,
+        api,
+        services,
+        createId: randomUUID,
+        updateReplyTimeoutMs,
+      });
+      runtime.offline.subscribeToStale((resource) => phone.staleResources.push(resource));
       const stop = runtime.start();
       stopRuntime = () => {
         isRunning = false;

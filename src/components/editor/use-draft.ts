@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { getTitledText } from '@yonkoma/domain/versions/content';
 import type { Version } from '@yonkoma/domain/versions/schemas';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
@@ -19,11 +20,11 @@ export function useDraft(version: Version): Draft {
   const [draft] = useState(() => createDraftStore({ version, clock, saveEdit }));
 
   useEffect(() => draft.receive(version), [draft, version]);
-  useRecoverableText(useCallback(() => draft.store.getState().content.text, [draft]));
+  useRecoverableText(useCallback(() => getTitledText(draft.store.getState().content), [draft]));
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') draft.flushImmediately();
+      if (appState !== 'active') void draft.flushImmediately();
     });
     return () => subscription.remove();
   }, [draft]);
@@ -33,7 +34,7 @@ export function useDraft(version: Version): Draft {
     const initialContent = draft.store.getState().content;
     return () => {
       const hadError = draft.store.getState().saveError !== null;
-      void draft.flush().then((isSaved) => {
+      void draft.flushImmediately().then((isSaved) => {
         const { content, saveError } = draft.store.getState();
         if (!isSaved && !hadError) showToast(getErrorMessage(saveError), { tone: 'danger' });
         if (content !== initialContent) invalidateResources(queryClient, VERSION_RESOURCES);

@@ -90,13 +90,13 @@ export function createDraftStore({ version, clock, saveEdit }: DraftOptions) {
     store,
     flush,
 
-    /** Saves without waiting for a save in flight, for when the app may be about to stop. */
-    flushImmediately(): void {
+    /** Saves without waiting for a save in flight, for when the editor or the app closes. */
+    flushImmediately(): Promise<boolean> {
       if (contentInFlight && contentInFlight !== store.getState().content) {
         // A failure is reported by the queued save below, which sends the same content.
         saveEdit(createEdit()).catch(() => undefined);
       }
-      void flush();
+      return flush();
     },
 
     edit(changes: Partial<Content>): void {

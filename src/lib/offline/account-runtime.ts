@@ -11,7 +11,7 @@ import { createRecordStore } from '../storage/record-store';
 import { getCachePrefix, getOutboxPrefix } from './account-storage';
 import { createCachedClient } from './cached-client';
 import { createOfflineClient } from './offline-client';
-import { createOfflineStore, type OfflineEvent, type OfflineState } from './offline-state';
+import { createOfflineStore, type OfflineState, type StaleListener } from './offline-state';
 import { Outbox } from './outbox';
 import { openResponseCache } from './response-cache';
 import { sendChange } from './send-change';
@@ -22,6 +22,7 @@ export interface AccountRuntimeOptions {
   api: ApiOptions & Required<Pick<ApiOptions, 'getToken'>>;
   services: Pick<DeviceServices, 'storage' | 'clock' | 'network' | 'uploadFile'>;
   createId: () => string;
+  updateReplyTimeoutMs?: number;
 }
 
 export interface AccountRuntime {
@@ -34,6 +35,7 @@ export interface AccountRuntime {
 }
 
 const SYNCHRONIZE_INTERVAL_MS = 5 * SECOND_MS;
+const UPDATE_REPLY_TIMEOUT_MS = 2 * SECOND_MS;
 
 const healthEndpoints = {
   check: { method: 'GET', path: '/health', summary: 'Check the server', access: 'public' },
@@ -44,8 +46,9 @@ export async function openAccountRuntime(options: AccountRuntimeOptions): Promis
   const { userId, api, services, createId } = options;
   const { storage, clock } = services;
   const store = createOfflineStore({});
-  const listeners = new Set<(event: OfflineEvent) => void>();
-  const emit = (event: OfflineEvent) => listeners.forEach((listener) => listener(event));
+  const listeners = new Set<StaleListener>();
+  const reportStale: StaleListener = (resource) =>
+    listeners.forEach((listener) => listener(resource));
   const isActive = () => api.getToken() !== null;
   const isOnline = () => store.getState().isOnline;
   let isDeviceConnected = true;
@@ -56,7 +59,7 @@ export async function openAccountRuntime(options: AccountRuntimeOptions): Promis
     store.setState({ isOnline: isReachable && isDeviceConnected });
     if (isReachable) store.setState({ lastSyncedAt: clock.now() });
     if (wasOnline || !isOnline()) return;
-    void outbox.flush().then(() => emit({ type: 'stale', resource: null }));
+    void outbox.flush().then(() => reportStale(null));
   }
 
   const apiOptions = { ...api, onRequestSettled: setReachable };
@@ -73,7 +76,9 @@ export async function openAccountRuntime(options: AccountRuntimeOptions): Promis
     recordStore: createRecordStore(storage, getOutboxPrefix(userId)),
     send: (change) => sendChange(httpClient, cache, change),
     canSend: () => isOnline() && isActive(),
-    emit,
+    updateReplyTimeoutMs: options.updateReplyTimeoutMs ?? UPDATE_REPLY_TIMEOUT_MS,
+    onStale: () => reportStale(null),
+    onConflict: (conflictedVersion) => store.setState({ conflictedVersion }),
     onEntriesChange: (entries) => store.setState({ entries }),
   });
   store.setState({
@@ -112,18 +117,25 @@ export async function openAccountRuntime(options: AccountRuntimeOptions): Promis
     httpClient,
     cache,
     isOnline,
-    onStale: (resource) => emit({ type: 'stale', resource }),
+    onStale: reportStale,
   });
 
   return {
     workspaceClient: {
-      ...createOfflineClient(cachedClient, { userId, clock, createId, cache, outbox }),
+      ...createOfflineClient(cachedClient, {
+        userId,
+        clock,
+        createId,
+        cache,
+        outbox,
+        lastReadVersions: new Map(),
+      }),
       media: createHttpMediaClient(apiOptions, services.uploadFile),
     },
     offline: {
       store,
       synchronize,
-      subscribe(listener) {
+      subscribeToStale(listener) {
         listeners.add(listener);
         return () => listeners.delete(listener);
       },

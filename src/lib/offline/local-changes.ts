@@ -26,6 +26,8 @@ export interface LocalContext {
   createId: () => string;
   cache: ResponseCache;
   outbox: Outbox;
+  /** An editor can still hold a version that the cache has dropped, as after a 404. */
+  lastReadVersions: Map<string, Version>;
 }
 
 /** Only the server checks the role, so that the text of a refused change reaches the outbox. */
@@ -92,7 +94,8 @@ export function predictVersionUpdate(
 ): VersionUpdate | null {
   const base =
     findPendingVersion(context.outbox.listPending(), id) ??
-    context.cache.get<Version>(createIdKey('versions.get', id));
+    context.cache.get<Version>(createIdKey('versions.get', id)) ??
+    context.lastReadVersions.get(id);
   if (!base) return null;
   const newAssetIds = edit.assetIds?.filter((assetId) => !base.assetIds.includes(assetId)) ?? [];
   // Applied as to a current draft, because the server decides on status and conflicts.

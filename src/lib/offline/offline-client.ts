@@ -91,6 +91,7 @@ export function createOfflineClient(
       async get(request) {
         const findPending = () => findPendingVersion(outbox.listPending(), request.params.id);
         const version = findPending() ?? (await versions.get(request));
+        context.lastReadVersions.set(version.id, version);
         // An edit may have been made while the request was under way.
         return findPending() ?? version;
       },

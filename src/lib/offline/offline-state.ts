@@ -16,18 +16,17 @@ export interface OfflineStatus {
   /** Stored demo records or unsent changes that could not be read. */
   unreadableRecordCount: number;
   isStorageFull: boolean;
+  /** The version whose newer server copy won over an edit, until the user has been told. */
+  conflictedVersion: Version | null;
 }
 
-export type OfflineEvent =
-  /** What screens have read may be out of date: one resource, or all when it is null. */
-  | { type: 'stale'; resource: ResourceName | null }
-  /** An edit lost to a newer server copy and is now in the version's history. */
-  | { type: 'conflict'; version: Version };
+/** What screens have read may be out of date: one resource, or all when it is null. */
+export type StaleListener = (resource: ResourceName | null) => void;
 
 /** What screens know about the connection and the outbox, and what they can do about it. */
 export interface OfflineState {
   store: StoreApi<OfflineStatus>;
-  subscribe: (listener: (event: OfflineEvent) => void) => Unsubscribe;
+  subscribeToStale: (listener: StaleListener) => Unsubscribe;
   /** Checks the connection and sends what is pending. */
   synchronize: () => Promise<void>;
   retryEntry: (sequence: number) => Promise<void>;
@@ -41,6 +40,7 @@ export function createOfflineStore(status: Partial<OfflineStatus>): StoreApi<Off
     entries: [],
     unreadableRecordCount: 0,
     isStorageFull: false,
+    conflictedVersion: null,
     ...status,
   }));
 }
@@ -50,7 +50,7 @@ export function createLocalOfflineState(unreadableRecordCount: number): OfflineS
   const doNothing = () => Promise.resolve();
   return {
     store: createOfflineStore({ unreadableRecordCount }),
-    subscribe: () => () => undefined,
+    subscribeToStale: () => () => undefined,
     synchronize: doNothing,
     retryEntry: doNothing,
     discardEntry: doNothing,

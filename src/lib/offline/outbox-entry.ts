@@ -1,5 +1,6 @@
 import type { Campaign } from '@yonkoma/domain/campaigns/schemas';
 import type { ErrorCode } from '@yonkoma/domain/common/errors';
+import { getTitledText } from '@yonkoma/domain/versions/content';
 import type { VersionEdit } from '@yonkoma/domain/versions/inputs';
 import type { Version } from '@yonkoma/domain/versions/schemas';
 
@@ -51,11 +52,14 @@ export function isPending(entry: OutboxEntry): boolean {
 
 /** The text that the user wrote, for copying. */
 export function getChangeText(change: Change): string {
-  const parts =
-    change.kind === 'create_campaign'
-      ? [change.campaign.ideaTitle, change.campaign.ideaBody]
-      : [change.version.title, change.version.text];
-  return parts.filter(Boolean).join('\n\n');
+  if (change.kind !== 'create_campaign') return getTitledText(change.version);
+  return getTitledText({ title: change.campaign.ideaTitle, text: change.campaign.ideaBody });
+}
+
+/** A restore stays a request of its own, because the server keeps the content that it replaces. */
+export function canMergeUpdates(earlier: VersionUpdate, later: VersionUpdate): boolean {
+  const hasRestore = earlier.edit.isRestore || later.edit.isRestore;
+  return !hasRestore && earlier.edit.baseRevision === later.edit.baseRevision;
 }
 
 /** One update with the effect of `earlier` followed by `later`. */

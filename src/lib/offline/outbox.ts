@@ -5,8 +5,8 @@ import type { Version } from '@yonkoma/domain/versions/schemas';
 import { isUnreachableError } from '../api/errors';
 import { createSerialQueue } from '../serial-queue';
 import type { RecordStore } from '../storage/record-store';
-import type { OfflineEvent } from './offline-state';
 import {
+  canMergeUpdates,
   type Change,
   getCampaignId,
   getTargetId,
@@ -24,7 +24,12 @@ export interface OutboxOptions {
   send: (change: Change) => Promise<ChangeReply>;
   /** False while offline and after the account has signed out. */
   canSend: () => boolean;
-  emit: (event: OfflineEvent) => void;
+  /** How long `submit` waits for the reply to a stored update before it reports it as pending. */
+  updateReplyTimeoutMs: number;
+  /** Called when a change is settled or discarded with no caller waiting for it. */
+  onStale: () => void;
+  /** Called with the server's copy when an edit lost to it. */
+  onConflict: (version: Version) => void;
   onEntriesChange: (entries: OutboxEntry[]) => void;
 }
 
@@ -44,6 +49,12 @@ const TRANSIENT_ERROR_CODES: ErrorCode[] = ['unauthenticated', 'rate_limited', '
 
 function isRejection(error: unknown): error is DomainError {
   return error instanceof DomainError && !TRANSIENT_ERROR_CODES.includes(error.code);
+}
+
+async function waitWithTimeout(task: Promise<void>, timeoutMs: number): Promise<void> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise((resolve) => (timer = setTimeout(resolve, timeoutMs)));
+  await Promise.race([task, timeout]).finally(() => clearTimeout(timer));
 }
 
 /** Default alt texts are left out, because the phone may not know them. */
@@ -100,8 +111,16 @@ export class Outbox {
     const slot = this.addChange(change);
     slot.isAwaited = true;
     const storing = this.store([slot]);
-    await storing.catch(() => undefined);
-    await this.flush();
+    const isStored = await storing.then(
+      () => true,
+      () => false,
+    );
+    // Autosave stores nothing further until this resolves, so a slow reply must not delay it.
+    if (isStored && change.kind === 'update_version') {
+      await waitWithTimeout(this.flush(), this.options.updateReplyTimeoutMs);
+    } else {
+      await this.flush();
+    }
     slot.isAwaited = false;
     this.options.onEntriesChange(this.listUnsent());
     if (slot.reply) return slot.reply;
@@ -142,7 +161,7 @@ export class Outbox {
     await this.remove(
       this.slots.filter(({ entry }) => entry === discarded || isWithinDiscarded(entry)),
     );
-    this.options.emit({ type: 'stale', resource: null });
+    this.options.onStale();
   }
 
   private addChange(change: Change): Slot {
@@ -159,7 +178,7 @@ export class Outbox {
       newChange.kind === 'update_version' &&
       lastSlot?.entry.kind === 'update_version' &&
       !lastSlot.mayBeSent &&
-      lastSlot.entry.edit.baseRevision === newChange.edit.baseRevision
+      canMergeUpdates(lastSlot.entry, newChange)
     ) {
       lastSlot.entry = { ...lastSlot.entry, ...mergeUpdates(lastSlot.entry, newChange) };
       return lastSlot;
@@ -193,7 +212,7 @@ export class Outbox {
         deferredCampaignIds.add(getCampaignId(slot.entry));
       }
     }
-    if (hasBackgroundOutcome) this.options.emit({ type: 'stale', resource: null });
+    if (hasBackgroundOutcome) this.options.onStale();
   }
 
   private async sendSlot(slot: Slot): Promise<void> {
@@ -206,7 +225,7 @@ export class Outbox {
     }
     const { entry, reply } = slot;
     if (entry.kind === 'update_version' && 'version' in reply) {
-      if (reply.isServerCopyNewer) this.options.emit({ type: 'conflict', version: reply.version });
+      if (reply.isServerCopyNewer) this.options.onConflict(reply.version);
       else if (isSavedAsShown(reply.version, entry.version)) {
         await this.recordOwnRevision(slot, entry, reply.version.revision);
       }
