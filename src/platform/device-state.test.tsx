@@ -22,11 +22,13 @@ jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(),
 }));
 jest.mock('expo-network', () => ({
+  NetworkStateType: { UNKNOWN: 'UNKNOWN' },
   getNetworkStateAsync: jest.fn(),
   addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this-device-only',
+  getItemAsync: jest.fn(),
   setItemAsync: jest.fn(),
 }));
 
@@ -64,6 +66,18 @@ test('the network monitor reports the current state and then each change', async
   await waitFor(() => expect(listener).toHaveBeenCalled());
   addNetworkStateListener.mock.lastCall[0]({ isConnected: true, isInternetReachable: false });
   expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+test('a transport of unknown type counts as connected', async () => {
+  getNetworkStateAsync.mockResolvedValue({ isConnected: false, type: 'UNKNOWN' });
+  const listener = jest.fn();
+  network.subscribe(listener);
+  await waitFor(() => expect(listener).toHaveBeenCalledWith(true));
+});
+
+test('a token that the keystore cannot decrypt reads as absent', async () => {
+  SecureStore.getItemAsync.mockRejectedValue(new Error('Could not decrypt the value'));
+  expect(await tokenStore.read()).toBeNull();
 });
 
 test('a week that starts on Sunday has first weekday 0', () => {

@@ -1,4 +1,9 @@
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  type NetworkState,
+  NetworkStateType,
+} from 'expo-network';
 import { AppState } from 'react-native';
 
 import type { NetworkMonitor } from './device-services';
@@ -7,8 +12,9 @@ import type { NetworkMonitor } from './device-services';
 export const network: NetworkMonitor = {
   subscribe(listener) {
     let isSubscribed = true;
-    function report({ isConnected = true }: { isConnected?: boolean }): void {
-      if (isSubscribed) listener(isConnected);
+    function report({ isConnected = true, type }: NetworkState): void {
+      // Android reports a transport that expo-network does not know as not connected.
+      if (isSubscribed) listener(isConnected || type === NetworkStateType.UNKNOWN);
     }
     // If the state cannot be read, requests decide whether the app is online.
     const readState = () => void getNetworkStateAsync().then(report, () => report({}));

@@ -8,7 +8,8 @@ const TOKEN_KEY = 'session-token';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokenStore: TokenStore = {
-  read: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+  // Android's keystore can fail to decrypt for good. Signing in again writes a readable token.
+  read: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS).catch(() => null),
   write: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
   clear: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
 };
