@@ -4,6 +4,7 @@ import {
   type UseMutationResult,
   useQueryClient,
 } from '@tanstack/react-query';
+import { hasErrorCode } from '@yonkoma/domain/common/errors';
 
 import { showToast } from '@/components/ui';
 import { useWorkspaceClient } from '@/contexts/clients';
@@ -44,6 +45,8 @@ export function useWorkspaceMutation<Input = void, Result = void, Cached = unkno
     onSuccess: (result, input) => onSuccess?.(result, input),
     onError: (error, _input, snapshots = []) => {
       for (const [queryKey, cached] of snapshots) queryClient.setQueryData(queryKey, cached);
+      // The member's role has changed, and the screens must stop offering this action.
+      if (hasErrorCode(error, 'forbidden')) invalidateResources(queryClient, ['workspaces']);
       if (showsErrorToast) showToast(getErrorMessage(error), { tone: 'danger' });
     },
     onSettled: () => invalidateResources(queryClient, invalidates),

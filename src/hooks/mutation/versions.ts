@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { DomainError } from '@yonkoma/domain/common/errors';
+import { type ErrorCode, hasErrorCode } from '@yonkoma/domain/common/errors';
 import type { Instant } from '@yonkoma/domain/common/instants';
 import type {
   CreateVersionInput,
@@ -25,6 +25,9 @@ export const VERSION_RESOURCES: ResourceName[] = [
   'assets',
   'activity',
 ];
+
+/** The refusals that mean that someone else edited, decided or deleted the version. */
+const CHANGED_VERSION_CODES: ErrorCode[] = ['stale_revision', 'invalid_status', 'not_found'];
 
 type VersionRevision = Pick<Version, 'id' | 'revision'>;
 
@@ -96,7 +99,7 @@ export function useDecideVersionMutation() {
   );
 }
 
-/** Approves each version at the given revision. One that is refused does not stop the rest. */
+/** Approves each version at the given revision. One that has changed does not stop the rest. */
 export function useApproveVersionsMutation() {
   return useWorkspaceMutation({
     async mutationFn(client, versions: VersionRevision[]) {
@@ -109,7 +112,7 @@ export function useApproveVersionsMutation() {
           });
           approvedCount += 1;
         } catch (error) {
-          if (!(error instanceof DomainError)) throw error;
+          if (!CHANGED_VERSION_CODES.some((code) => hasErrorCode(error, code))) throw error;
         }
       }
       return { approvedCount, refusedCount: versions.length - approvedCount };
