@@ -4,9 +4,10 @@ import type { Scene, SceneContext } from '../scene';
 
 const WINTER = 'Winter Ember launch';
 const VERSION = /^\/versions\/[^/]+$/;
+const HISTORY = /^\/versions\/[^/]+\/history$/;
 const VERSION_LIST = /^\/workspaces\/[^/]+\/versions$/;
 
-interface EditorSceneOptions extends Pick<Scene, 'session' | 'intercept'> {
+interface EditorSceneOptions extends Pick<Scene, 'session' | 'intercept' | 'expectsCrash'> {
   campaignName?: string;
   /** The controls to press once the editor is open. */
   labels?: (string | RegExp)[];
@@ -93,6 +94,27 @@ export const scenes: Scene[] = [
   createEditorScene('offline', 'in_review', { finish: (context) => context.goOffline() }),
   createEditorScene('loading', 'draft', { intercept: [VERSION, 'loading'] }),
   createEditorScene('not-found', 'draft', { intercept: [VERSION, 'not_found'] }),
+  createEditorScene('crash', 'draft', {
+    expectsCrash: true,
+    async finish({ waitUntilSettled, intercept, press }) {
+      await waitUntilSettled();
+      // A change of tab refetches the history, and the editor cannot render this reply.
+      await intercept(HISTORY, { json: {} });
+      await press('Comments');
+    },
+  }),
+  createEditorScene('load-error', 'draft', { intercept: [VERSION, 'internal_error'] }),
+  createEditorScene('forbidden', 'draft', { intercept: [VERSION, 'forbidden'] }),
+  createEditorScene('history-loading', 'draft', {
+    intercept: [HISTORY, 'loading'],
+    labels: ['More actions', 'History'],
+  }),
+  createEditorScene('history-error', 'draft', {
+    intercept: [HISTORY, 'internal_error'],
+    labels: ['More actions', 'History'],
+  }),
+  { name: 'inbox-loading', intercept: [VERSION_LIST, 'loading'], open: openInbox },
+  { name: 'inbox-error', intercept: [VERSION_LIST, 'internal_error'], open: openInbox },
   {
     name: 'inbox-selecting',
     async open(context) {

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { Banner } from '@/components/ui';
 import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
 import { getErrorMessage } from '@/i18n/errors';
+import { STATUS_LABELS } from '@/i18n/labels';
 import type { Draft } from '@/lib/editor/draft-store';
 
 import type { EditorSession } from './editor-session';
@@ -70,13 +71,13 @@ export function EditingBanner({
       />
     );
   }
-  if (version.status !== 'changes_requested' || !lastApproval?.note) return null;
+  if (version.status !== 'changes_requested' || !lastApproval) return null;
   return (
     <Banner
       tone="changes"
       icon="arrow-undo-outline"
       title={lastApproval.approverName ?? undefined}
-      message={shortenNote(lastApproval.note)}
+      message={shortenNote(lastApproval.note) || t(STATUS_LABELS.changes_requested)}
       action={{ label: t`Comments`, onPress: onShowComments }}
     />
   );

@@ -4,7 +4,7 @@ import { isReadOnly } from '@yonkoma/domain/versions/actions';
 import { useStore } from 'zustand';
 
 import { CommentThread } from '@/components/comments/comment-thread';
-import { PushPrompt } from '@/components/notifications/push-prompt';
+import { ScheduledPushPrompt } from '@/components/notifications/push-prompt';
 import { VersionJobStatus } from '@/components/queue/version-job-status';
 import { VersionResults } from '@/components/results/version-results';
 import { ChangesSinceDecision } from '@/components/review/changes-since-decision';
@@ -58,7 +58,7 @@ export function ReadTab({ session, baseline, onRefresh }: ReadTabProps) {
   return (
     <ScrollArea onRefresh={onRefresh}>
       {version.status === 'scheduled' ? (
-        <PushPrompt />
+        <ScheduledPushPrompt posts={[version]} />
       ) : (
         <VersionJobStatus versionId={version.id} />
       )}

@@ -18,6 +18,7 @@ import {
   StageBar,
   type Tab,
   TopTabs,
+  useIsNarrowScreen,
   useSheet,
 } from '@/components/ui';
 import { useUpdateVersionMutation } from '@/hooks/mutation/versions';
@@ -53,6 +54,7 @@ interface VersionEditorProps extends Pick<EditorSession, 'version' | 'connection
 export function VersionEditor({ version, connection, tab, onTabChange }: VersionEditorProps) {
   const { t } = useLingui();
   const { isManga } = useTheme();
+  const showsTitleIcon = !useIsNarrowScreen() && !isManga;
   const isOnline = useIsOnline();
   const queryClient = useQueryClient();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -139,7 +141,7 @@ export function VersionEditor({ version, connection, tab, onTabChange }: Version
         title={getConnectionTitle(connection)}
         subtitle={campaign?.name}
         titleIcon={
-          !isManga && <DestinationIcon destination={getDestination(connection)} size={20} />
+          showsTitleIcon && <DestinationIcon destination={getDestination(connection)} size={20} />
         }
         hasBorder={false}
         end={

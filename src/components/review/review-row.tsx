@@ -4,6 +4,7 @@ import { getDestination } from '@yonkoma/domain/connections/schemas';
 import type { VersionSummary } from '@yonkoma/domain/versions/schemas';
 import { View } from 'react-native';
 
+import { getConnectionTitle } from '@/components/editor/connection-title';
 import { AssetThumbnail } from '@/components/media/asset-thumbnail';
 import {
   Avatar,
@@ -17,8 +18,6 @@ import {
 import { useConnection } from '@/hooks/query/connections';
 import { STATUS_LABELS } from '@/i18n/labels';
 import { useDateFormat } from '@/i18n/use-date-format';
-
-import { getConnectionTitle } from '@/components/editor/connection-title';
 
 interface ReviewRowProps {
   version: VersionSummary;

@@ -46,7 +46,7 @@ async function createDraftWithImage(connectionBody) {
 }
 
 describe('writing', () => {
-  it('re-renders only the text field, counter and checks on a keystroke', async () => {
+  test('re-renders only the text field, counter and checks on a keystroke', async () => {
     await openEditor('editor', await createDraftVersion(team));
     await selectTab('Preview');
     await selectTab('Write');
@@ -69,7 +69,7 @@ describe('writing', () => {
     expect(new Set(rootIndexes)).toEqual(new Set([0, 1, 2]));
   });
 
-  it('keeps text and alt text through a change of tab and a restart', async () => {
+  test('keeps text and alt text through a change of tab and a restart', async () => {
     const version = await createDraftWithImage({ network: 'feed_a', displayName: 'Emberlark' });
     const app = await openEditor('editor', version);
     await fillField('Post text', 'Toffee and dark cherry');
@@ -86,7 +86,7 @@ describe('writing', () => {
     expect(await screen.findByLabelText('Alt text')).toHaveDisplayValue('A red cup');
   });
 
-  it('shows the last keystroke after going back and reopening', async () => {
+  test('shows the last keystroke after going back and reopening', async () => {
     const version = await createDraftVersion(team);
     const app = await openEditor('editor', version);
     await fillField('Post text', 'Last words');
@@ -95,7 +95,7 @@ describe('writing', () => {
     expect(await screen.findByDisplayValue('Last words')).toBeOnTheScreen();
   });
 
-  it('submits the text typed just before', async () => {
+  test('submits the text typed just before', async () => {
     await openEditor('owner', await createDraftVersion(team));
     await fillField('Post text', 'Final text');
     await pressButton('Submit for review');
@@ -105,7 +105,13 @@ describe('writing', () => {
     expect(await screen.findByText('Current text')).toBeOnTheScreen();
   });
 
-  it('clears a finding with its fix', async () => {
+  test('leads from a request for changes without a note to the comments', async () => {
+    await openEditor('editor', await requestChanges(await createSubmittedVersion(team)));
+    await pressButton('Comments');
+    expect(await screen.findByLabelText('Add a comment')).toBeOnTheScreen();
+  });
+
+  test('clears a finding with its fix', async () => {
     await openEditor(
       'editor',
       await createDraftWithImage({ network: 'twitch_chat', displayName: 'Chat' }),
@@ -114,7 +120,7 @@ describe('writing', () => {
     expect(screen.queryByText('This network takes text only.')).toBeNull();
   });
 
-  it('restores the text of an earlier submission', async () => {
+  test('restores the text of an earlier submission', async () => {
     const version = await createSubmittedVersion(team, { text: 'First wording' });
     await editText(await requestChanges(version), 'Second wording');
     await openEditor('editor', version);
@@ -127,16 +133,28 @@ describe('writing', () => {
     await pressButton('Back');
     expect(await screen.findByDisplayValue('First wording')).toBeOnTheScreen();
   });
+
+  test('lists the draft that a restore replaced', async () => {
+    const version = await createSubmittedVersion(team, { text: 'First wording' });
+    await editText(await requestChanges(version), 'Second wording');
+    const app = await renderApp({ services: team.services, demoRole: 'editor' });
+    await app.navigate('VersionHistory', { versionId: version.id });
+    await pressButton(/^Submitted for review/);
+    await pressButton('Restore');
+    await pressButton('Replace');
+    await screen.findByText('Replaced by another edit');
+    expect(screen.getByText('Second wording')).toBeOnTheScreen();
+  });
 });
 
 describe('reviewing', () => {
-  it('shows a viewer the text and no way to change or comment on it', async () => {
+  test('shows a viewer the text and no way to change or comment on it', async () => {
     await openEditor('viewer', await createSubmittedVersion(team));
     expect(await screen.findByText('Winter Ember is back.')).toBeOnTheScreen();
     expect(screen.queryByLabelText(/^(Post text|Add a comment|Approve)$/)).toBeNull();
   });
 
-  it('shows an approver the words changed since the last decision', async () => {
+  test('shows an approver the words changed since the last decision', async () => {
     const version = await createSubmittedVersion(team, { text: 'Back on Saturday' });
     await editText(await requestChanges(version), 'Back on Friday');
     await team.editor.client.versions.submit({ params: { id: version.id } });
@@ -144,7 +162,7 @@ describe('reviewing', () => {
     expect(await screen.findByLabelText(/Removed: Saturday\. Added: Friday\./)).toBeOnTheScreen();
   });
 
-  it('shows the note of a request for changes in the thread', async () => {
+  test('shows the note of a request for changes in the thread', async () => {
     await openEditor('approver', await createSubmittedVersion(team));
     await pressButton('Request changes');
     await fillField('What should change?', 'Name the price');
@@ -154,7 +172,7 @@ describe('reviewing', () => {
     expect(await screen.findByText('Name the price')).toBeOnTheScreen();
   });
 
-  it('completes a mention in a comment', async () => {
+  test('completes a mention in a comment', async () => {
     await openEditor('approver', await createSubmittedVersion(team));
     await fillField('Add a comment', 'Over to @');
     await pressButton(/^Editor/);
@@ -162,7 +180,7 @@ describe('reviewing', () => {
     expect(await screen.findByText(/^@Editor[^@]*$/)).toBeOnTheScreen();
   });
 
-  it('resolves a comment', async () => {
+  test('resolves a comment', async () => {
     const version = await createSubmittedVersion(team);
     await team.approver.client.comments.create({
       params: { id: version.id },
@@ -173,7 +191,7 @@ describe('reviewing', () => {
     expect(await screen.findByText('Resolved')).toBeOnTheScreen();
   });
 
-  it('approves only the selected versions from the inbox', async () => {
+  test('approves only the selected versions from the inbox', async () => {
     const connectionId = (await createConnection(team)).id;
     for (const name of ['Winter', 'Spring', 'Summer']) {
       await createSubmittedVersion(team, { name, connectionId });
