@@ -1,9 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { insertText, replaceAssets } from '@/lib/editor/content-edits';
 
 describe('insertText', () => {
-  it.each([
+  test.each([
     ['', 0, '#tag'],
     ['New blend', Infinity, 'New blend #tag'],
     ['New blend', 4, 'New #tag blend'],
@@ -16,14 +16,14 @@ describe('insertText', () => {
 describe('replaceAssets', () => {
   const media = { assetIds: ['a', 'b'], altTexts: { a: 'Edited A', b: 'Edited B' } };
 
-  it('puts a replacement at the index of the removed asset, with its default alt text', () => {
+  test('puts a replacement at the index of the removed asset, with its default alt text', () => {
     expect(replaceAssets(media, ['a'], [{ id: 'c', altText: 'Default C' }])).toEqual({
       assetIds: ['c', 'b'],
       altTexts: { c: 'Default C', b: 'Edited B' },
     });
   });
 
-  it('does not attach an asset twice', () => {
+  test('does not attach an asset twice', () => {
     expect(replaceAssets(media, [], [{ id: 'a', altText: 'Default A' }])).toEqual(media);
   });
 });

@@ -1,7 +1,7 @@
 import { systemClock } from '@yonkoma/domain/common/instants';
 import { editVersion } from '@yonkoma/domain/versions/edit';
 import fc from 'fast-check';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { AUTOSAVE_DELAY_MS, createDraftStore } from '@/lib/editor/draft-store';
 
@@ -39,14 +39,14 @@ describe('createDraftStore', () => {
   beforeEach(() => vi.useFakeTimers());
   afterEach(() => vi.useRealTimers());
 
-  it('saves a burst of typing once', async () => {
+  test('saves a burst of typing once', async () => {
     const { draft, server } = createFixture();
     for (const text of ['a', 'ab', 'abc']) draft.edit({ text });
     await vi.runAllTimersAsync();
     expect(server.receivedTexts).toEqual(['abc']);
   });
 
-  it('resolves flush only after the text typed during an earlier save is stored', async () => {
+  test('resolves flush only after the text typed during an earlier save is stored', async () => {
     const { draft, server } = createFixture();
     draft.edit({ text: 'a' });
     await vi.advanceTimersByTimeAsync(AUTOSAVE_DELAY_MS);
@@ -56,7 +56,7 @@ describe('createDraftStore', () => {
     expect(await storedText).toBe('ab');
   });
 
-  it('hands over the newest text at once when the app is about to stop', async () => {
+  test('hands over the newest text at once when the app is about to stop', async () => {
     const { draft, server } = createFixture();
     draft.edit({ text: 'a' });
     await vi.advanceTimersByTimeAsync(AUTOSAVE_DELAY_MS);
@@ -65,14 +65,14 @@ describe('createDraftStore', () => {
     expect(server.receivedTexts).toEqual(['a', 'ab']);
   });
 
-  it("shows a teammate's edit when nothing is unsaved", () => {
+  test("shows a teammate's edit when nothing is unsaved", () => {
     const { draft, server, editElsewhere, getText } = createFixture();
     editElsewhere({ text: 'Theirs' });
     draft.receive(server.version);
     expect(getText()).toBe('Theirs');
   });
 
-  it("shows a teammate's edit once the user has undone their own", async () => {
+  test("shows a teammate's edit once the user has undone their own", async () => {
     const { draft, server, editElsewhere, getText } = createFixture();
     draft.edit({ text: 'Mine' });
     editElsewhere({ text: 'Theirs' });
@@ -82,7 +82,7 @@ describe('createDraftStore', () => {
     expect(getText()).toBe('Theirs');
   });
 
-  it('keeps all typing as conflicts when the version was edited and approved meanwhile', async () => {
+  test('keeps all typing as conflicts when the version was edited and approved meanwhile', async () => {
     const { draft, server, editElsewhere, getText } = createFixture();
     editElsewhere({ text: 'Theirs', status: 'approved' });
     draft.edit({ text: 'a' });
@@ -93,7 +93,7 @@ describe('createDraftStore', () => {
     expect(getText()).toBe('Theirs');
   });
 
-  it('keeps the text after a failed save and stores it on the next flush', async () => {
+  test('keeps the text after a failed save and stores it on the next flush', async () => {
     const { draft, server } = createFixture();
     server.error = new Error('storage is full');
     draft.edit({ text: 'Mine' });
@@ -107,7 +107,7 @@ describe('createDraftStore', () => {
     expect(server.version.text).toBe('Mine');
   });
 
-  it('never changes typed text, whatever the order of typing, saves and late refetches', async () => {
+  test('never changes typed text, whatever the order of typing, saves and late refetches', async () => {
     const step = fc.oneof(
       fc.record({ text: fc.constantFrom('First', 'a', 'b') }),
       fc.record({ waitMs: fc.integer({ min: 1, max: 1_500 }) }),

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { findBaseline } from './baseline';
 import { diffMedia } from './diff-media';
@@ -10,7 +10,7 @@ const joinWithout = (segments, type) =>
   segments.map((segment) => (segment.type === type ? '' : segment.text)).join('');
 
 describe('diffWords', () => {
-  it('marks whole words and counts them', () => {
+  test('marks whole words and counts them', () => {
     expect(diffWords('A free gift.', 'A free cup of filter.')).toEqual({
       segments: [
         { type: 'unchanged', text: 'A free ' },
@@ -23,12 +23,12 @@ describe('diffWords', () => {
     });
   });
 
-  it('shows a rewritten phrase as one change', () => {
+  test('shows a rewritten phrase as one change', () => {
     const { segments } = diffWords('Open every Saturday', 'Open this Friday');
     expect(segments.map(({ text }) => text)).toEqual(['Open ', 'every Saturday', 'this Friday']);
   });
 
-  it('leaves the space after a change unmarked', () => {
+  test('leaves the space after a change unmarked', () => {
     const { segments } = diffWords('Dark cherry', 'Toffee, dark cherry');
     expect(segments.filter(({ type }) => type !== 'unchanged').map(({ text }) => text)).toEqual([
       'Dark',
@@ -36,17 +36,17 @@ describe('diffWords', () => {
     ]);
   });
 
-  it('marks single characters in Japanese', () => {
+  test('marks single characters in Japanese', () => {
     const { segments } = diffWords('土曜日に発売', '金曜日に発売');
     expect(segments.map(({ text }) => text)).toEqual(['土', '金', '曜日に発売']);
   });
 
-  it('treats two unrelated long texts as one replacement', () => {
+  test('treats two unrelated long texts as one replacement', () => {
     const { segments } = diffWords('a '.repeat(50_000), 'b,'.repeat(50_000));
     expect(segments.map(({ type }) => type)).toEqual(['removed', 'added']);
   });
 
-  it('returns segments from which both texts can be rebuilt', () => {
+  test('returns segments from which both texts can be rebuilt', () => {
     const text = fc.string({ unit: fc.constantFrom('cup', 'of', ' ', '\n', '東', '👍🏽', '.') });
     fc.assert(
       fc.property(text, text, (before, after) => {
@@ -67,11 +67,11 @@ describe('diffMedia', () => {
       ({ assetId, type }) => `${assetId} ${type}`,
     );
 
-  it('does not call an attachment moved because another was removed', () => {
+  test('does not call an attachment moved because another was removed', () => {
     expect(getTypes(['a', 'b'], ['b', 'c'])).toEqual(['b unchanged', 'c added', 'a removed']);
   });
 
-  it('reports a change of order', () => {
+  test('reports a change of order', () => {
     expect(getTypes(['a', 'b'], ['b', 'a'])).toEqual(['b moved', 'a moved']);
   });
 });
@@ -79,12 +79,12 @@ describe('diffMedia', () => {
 describe('findBaseline', () => {
   const snapshots = [{ revision: 5 }, { revision: null }, { revision: 3 }, { revision: 1 }];
 
-  it('pairs the last decision with the content that it was about', () => {
+  test('pairs the last decision with the content that it was about', () => {
     const baseline = findBaseline({ approvals: [{ revision: 3 }, { revision: 1 }], snapshots });
     expect(baseline.snapshot).toBe(snapshots[2]);
   });
 
-  it('is null before the first decision', () => {
+  test('is null before the first decision', () => {
     expect(findBaseline({ approvals: [], snapshots })).toBeNull();
   });
 });
@@ -96,7 +96,7 @@ describe('mentions', () => {
     { userId: 'mika', displayName: '美香' },
   ];
 
-  it.each([
+  test.each([
     ['Thanks, @Ann.', ['ann']],
     ['@Ann Lee, please check', ['ann-lee']],
     ['@美香さん、お願いします', ['mika']],
@@ -105,11 +105,11 @@ describe('mentions', () => {
     expect(findMentionedUserIds(body, members)).toEqual(expectedUserIds);
   });
 
-  it('suggests members by the start of any part of their name', () => {
+  test('suggests members by the start of any part of their name', () => {
     expect(suggestMentions('Ask @le', members)).toEqual([members[1]]);
   });
 
-  it('completes the mention at the caret', () => {
+  test('completes the mention at the caret', () => {
     expect(completeMention('Ask @le today', 7, members[1])).toBe('Ask @Ann Lee today');
   });
 });

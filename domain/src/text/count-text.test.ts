@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import twitterText from 'twitter-text';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { MAX_TEXT_LENGTH } from '../common/limits';
 import { getDestinationRules } from '../validation/destination-rules';
@@ -18,11 +18,11 @@ function countFor(name, text, serverLimits = {}) {
 }
 
 describe('countText', () => {
-  it.each(lengthCases)('$network: $reason', ({ network, text, expectedLength }) => {
+  test.each(lengthCases)('$network: $reason', ({ network, text, expectedLength }) => {
     expect(countFor(network, text)).toBe(expectedLength);
   });
 
-  it.each([
+  test.each([
     ['peertube', 'ignores a variation selector', 'I \u2764\uFE0F it', 6],
     ['threads', 'counts an emoji as its UTF-8 bytes', 'é😀', 5],
     ['youtube', 'counts UTF-8 bytes', 'é東', 5],
@@ -37,17 +37,17 @@ describe('countText', () => {
     expect(countFor(network, text)).toBe(expectedLength);
   });
 
-  it("uses a Mastodon server's own URL length", () => {
+  test("uses a Mastodon server's own URL length", () => {
     expect(countFor('mastodon', 'https://t.co', { urlLength: 30 })).toBe(30);
   });
 
-  it('counts plain code points for GoToSocial', () => {
+  test('counts plain code points for GoToSocial', () => {
     expect(countFor('mastodon', 'https://t.co', { urlLength: 25, countsCodePoints: true })).toBe(
       12,
     );
   });
 
-  it('agrees with Intl.Segmenter on graphemes', () => {
+  test('agrees with Intl.Segmenter on graphemes', () => {
     const segmenter = new Intl.Segmenter();
     fc.assert(
       fc.property(fc.string({ unit: 'grapheme' }), (text) => {
@@ -57,7 +57,7 @@ describe('countText', () => {
     );
   });
 
-  it('agrees with twitter-text on X', () => {
+  test('agrees with twitter-text on X', () => {
     // prettier-ignore
     const word = fc.constantFrom(
       'coffee', 'cafe\u0301', '東京', 'สวัสดี', '👍🏽', '🇯🇵', '1️⃣', '…', '—', '#tag', '@mika', '4.50', 'e.g',
@@ -82,7 +82,7 @@ describe('countText', () => {
   });
 
   // A quadratic step on any of these texts would exceed the test timeout.
-  it.each([
+  test.each([
     'a',
     'a.',
     'a.co/(',

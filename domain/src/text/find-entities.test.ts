@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { splitByEntities } from './find-entities';
 
 describe('splitByEntities', () => {
-  it('separates hashtags, mentions and links from plain text', () => {
+  test('separates hashtags, mentions and links from plain text', () => {
     const segments = splitByEntities(
       '#珈琲 by @mika@example.org, mika@example.org, example.com/#a.',
     );
@@ -15,14 +15,14 @@ describe('splitByEntities', () => {
     ]);
   });
 
-  it('takes any host for a link when it has a scheme', () => {
+  test('takes any host for a link when it has a scheme', () => {
     expect(splitByEntities('notes.txt https://shop.example/a').map(({ type }) => type)).toEqual([
       'text',
       'url',
     ]);
   });
 
-  it('returns segments that join to the text', () => {
+  test('returns segments that join to the text', () => {
     const unit = fc.constantFrom('a', '.com', '#', '@', ' ', 'https://', '/', '(', ')', '😀', '.');
     fc.assert(
       fc.property(fc.string({ unit, maxLength: 40, size: 'max' }), (text) => {

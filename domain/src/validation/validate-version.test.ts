@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { addMilliseconds, DAY_MS } from '../common/instants';
 import { MEGABYTE } from '../common/limits';
@@ -49,7 +49,7 @@ const repeatWords = (count, createWord) =>
 const expireIn = (dayCount) => ({ ...image, expiresAt: addMilliseconds(NOW, dayCount * DAY_MS) });
 
 describe('validateVersion', () => {
-  it.each([
+  test.each([
     ['text_empty', 'feed_a', { text: ' \n', media: [image] }],
     ['text_too_long', 'feed_a', { text: 'a'.repeat(501) }],
     ['text_too_long', 'custom', { text: 'abcd', charLimit: 3 }],
@@ -80,7 +80,7 @@ describe('validateVersion', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['too_many_hashtags', 'threads', { text: '#coffee #東京' }],
     ['links_inert', 'instagram', { text: 'See example.com', media: [image] }],
     ['asset_expiring', 'feed_a', { media: [expireIn(6)] }],
@@ -94,7 +94,7 @@ describe('validateVersion', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['text at the limit', 'feed_a', { text: 'a'.repeat(500) }],
     ['the longer caption of a photo post', 'tiktok', { text: 'a'.repeat(4_000), media: [image] }],
     [
@@ -110,14 +110,14 @@ describe('validateVersion', () => {
     expect(validateVersion(createInput(destination, options))).toEqual([]);
   });
 
-  it('names the attachments that no longer exist', () => {
+  test('names the attachments that no longer exist', () => {
     const input = { ...createInput('feed_a', { media: [image] }), assets: [] };
     expect(validateVersion(input)).toMatchObject([
       { code: 'asset_missing', assetIds: ['asset-0'] },
     ]);
   });
 
-  it('accepts the media that remains after removing what each error names', () => {
+  test('accepts the media that remains after removing what each error names', () => {
     const media = fc.array(fc.constantFrom(image, video, pageLink, expireIn(-1)), {
       maxLength: 35,
     });
@@ -141,7 +141,7 @@ describe('validateVersion', () => {
 });
 
 describe('requireValidVersion', () => {
-  it('throws the first error with its limit', () => {
+  test('throws the first error with its limit', () => {
     const input = createInput('x', { text: '東'.repeat(141), status: 'expired' });
     expect(() => requireValidVersion(input)).toThrow(
       expect.objectContaining({
@@ -151,7 +151,7 @@ describe('requireValidVersion', () => {
     );
   });
 
-  it('lets warnings pass', () => {
+  test('lets warnings pass', () => {
     expect(() => requireValidVersion(createInput('x', { status: 'expired' }))).not.toThrow();
   });
 });
