@@ -30,6 +30,7 @@ export function findFreeSlots(
   timeZone: string,
   now: Instant,
 ): Instant[] {
+  if (slots.length === 0) return [];
   const occupiedMinutes = new Set(occupiedInstants.map(toEpochMinute));
   const today = toWallClock(now, timeZone).date;
   // A set, because a time that daylight saving skips can land on another slot.

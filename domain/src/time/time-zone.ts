@@ -76,8 +76,16 @@ export function toInstant({ date, time }: WallClock, timeZone: string): Instant 
   return new Date(wallClockMs - offset).toISOString();
 }
 
+const MAX_CACHED_DAY_COUNT = 10_000;
+/** Every read of results converts the same days, and `formatToParts` is slow. */
+const dayStartByKey = new Map<string, Instant>();
+
 export function getStartOfDay(date: LocalDate, timeZone: string): Instant {
-  return toInstant({ date, time: '00:00' }, timeZone);
+  if (dayStartByKey.size >= MAX_CACHED_DAY_COUNT) dayStartByKey.clear();
+  const key = `${timeZone} ${date}`;
+  const dayStart = dayStartByKey.get(key) ?? toInstant({ date, time: '00:00' }, timeZone);
+  dayStartByKey.set(key, dayStart);
+  return dayStart;
 }
 
 /** Returns the offset at `instant` as "GMT+9", "GMT-3:30" or "GMT". */

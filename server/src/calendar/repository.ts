@@ -12,6 +12,11 @@ import { coverAssetId, excerpt } from '../versions/summaries';
 /** The expression of the calendar's index on `versions`. */
 export const startsAt = sql<Instant>`coalesce(versions."publishedAt", versions."scheduledAt")`;
 
+/** A subquery, so that the planner starts from the date range and not from a brand's campaigns. */
+const campaignBrandId = sql<
+  string | null
+>`(select "brandId" from campaigns where id = versions."campaignId")`;
+
 /** Selects a workspace's calendar versions from `from` on, joined to `campaigns`. */
 export function selectCalendarVersions(
   database: Database,
@@ -24,7 +29,7 @@ export function selectCalendarVersions(
     .where('versions.workspaceId', '=', workspaceId)
     .where('versions.status', 'in', CALENDAR_STATUSES)
     .where(startsAt, '>=', from);
-  if (brandId) selection = selection.where('campaigns.brandId', '=', brandId);
+  if (brandId) selection = selection.where(campaignBrandId, '=', brandId);
   if (connectionId) selection = selection.where('versions.connectionId', '=', connectionId);
   return selection;
 }

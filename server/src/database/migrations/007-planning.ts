@@ -1,7 +1,7 @@
 export const planningMigration = `
   create index on versions ("workspaceId", coalesce("publishedAt", "scheduledAt"))
     where status in ('scheduled', 'publishing', 'published', 'failed');
-  create index on versions ("publishedAt") where status = 'published';
+  create index on versions ("publishedAt") where "publishedAt" is not null;
   create index on versions ("workspaceId", "createdAt", id);
   create index on versions ("connectionId", md5(text));
 
