@@ -88,7 +88,10 @@ function ComposerSlot({ slant, onPress }: SlotProps) {
     <Touchable
       accessibilityLabel={t`New idea`}
       onPress={onPress}
-      className={mergeClasses('items-center justify-center', isManga ? 'w-[14%]' : 'w-[17%]')}
+      className={mergeClasses(
+        'min-w-11 items-center justify-center',
+        isManga ? 'w-[14%]' : 'w-[17%]',
+      )}
     >
       {isManga && <InkFrame slant={slant} fill="accentFill" borderWidth={CONTROL_BORDER_WIDTH} />}
       <View
@@ -106,6 +109,7 @@ function ComposerSlot({ slant, onPress }: SlotProps) {
 /** Four tabs around a center button that opens the composer, for roles that can edit. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { isManga } = useTheme();
+  const isNarrowScreen = useIsNarrowScreen();
   const canEdit = usePermission('edit');
   const slots = canEdit
     ? [...state.routes.slice(0, COMPOSER_INDEX), null, ...state.routes.slice(COMPOSER_INDEX)]
@@ -119,7 +123,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View
-      className={mergeClasses('bg-background', isManga ? 'px-3 pt-2' : 'border-t border-border')}
+      className={mergeClasses(
+        'bg-background',
+        isManga ? ['pt-2', isNarrowScreen ? 'px-1' : 'px-3'] : 'border-t border-border',
+      )}
       style={{ paddingBottom: Math.max(insets.bottom, isManga ? 8 : 0) }}
     >
       <View role="tablist" className="h-14 flex-row">

@@ -109,7 +109,9 @@ export function CampaignSplashPanel({ campaign, onPress }: CampaignRowProps) {
             <Text variant="title" numberOfLines={3} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {campaign.name}
             </Text>
-            <Text variant="caption">{summary}</Text>
+            <Text variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              {summary}
+            </Text>
           </View>
           {nextDate && (
             <SpeechBubble variant="burst" fill="accentFill" className="px-7 py-5">

@@ -1,10 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import Svg, { Polygon } from 'react-native-svg';
 
-import { EmptyState, Icon } from '@/components/ui';
-import { LOGO_PANELS } from '@/components/ui/logo';
+import { EmptyState, Icon, Logo } from '@/components/ui';
 import { usePermission } from '@/contexts/workspace';
 import { useTheme } from '@/theme/theme';
 import { ThemeScope } from '@/theme/theme-scope';
@@ -18,24 +16,10 @@ const STAGE_ICONS = [
 ] as const;
 
 function StagesIllustration() {
-  const { colors, name } = useTheme();
+  const { name } = useTheme();
   return (
     <ThemeScope aria-hidden themeName={name} direction="ltr">
-      <Svg width={SIZE} height={SIZE * 1.12} viewBox="0 0 100 112">
-        {LOGO_PANELS.map((points, index) => {
-          const color = index === 0 ? colors.accentFill : colors.surface;
-          return (
-            <Polygon
-              key={points}
-              points={points}
-              fill={color}
-              stroke={color}
-              strokeWidth={6}
-              strokeLinejoin="round"
-            />
-          );
-        })}
-      </Svg>
+      <Logo size={SIZE} panelColors={['accentFill', 'surface', 'surface', 'surface']} />
       <View className="absolute flex-row flex-wrap" style={{ width: SIZE, height: SIZE }}>
         {STAGE_ICONS.map((icon, index) => (
           <View

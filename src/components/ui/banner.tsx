@@ -5,7 +5,7 @@ import { type Tone, TONES } from '@/theme/tokens';
 
 import { Icon, type IconName } from './icon';
 import { mergeClasses } from './merge-classes';
-import { Text } from './text';
+import { CONTROL_FONT_SCALE, Text } from './text';
 import { Touchable } from './touchable';
 import { useAnnouncement } from './use-announcement';
 
@@ -46,7 +46,12 @@ export function Banner({
       style={{ backgroundColor: colors[fill] }}
     >
       {icon && <Icon name={icon} size={18} color={text} />}
-      <Text variant="meta" color={text} className="flex-1 py-2.5">
+      <Text
+        variant="meta"
+        color={text}
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+        className="flex-1 py-2.5"
+      >
         {title ? <Text weight="bold">{`${title}  `}</Text> : null}
         {message}
       </Text>
@@ -61,7 +66,14 @@ export function Banner({
             action.isDisabled && 'opacity-50',
           )}
         >
-          <Text variant="meta" weight="bold" color={text} align="end" className="underline">
+          <Text
+            variant="meta"
+            weight="bold"
+            color={text}
+            align="end"
+            maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+            className="underline"
+          >
             {action.label}
           </Text>
         </Touchable>

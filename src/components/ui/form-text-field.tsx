@@ -10,11 +10,7 @@ import {
 import { TextField, type TextFieldProps } from './text-field';
 
 /** A schema's own messages are technical English, so the user's text comes from the issue code. */
-export function getFieldErrorText(
-  error: FieldError,
-  value: string,
-  invalidMessage?: string,
-): string {
+function getFieldErrorText(error: FieldError, value: string, invalidMessage?: string): string {
   if (error.type === 'server' && error.message) return error.message;
   if (value.trim() === '') return t`Fill in this field.`;
   if (error.type === 'too_big') return invalidMessage ?? t`This is too long.`;

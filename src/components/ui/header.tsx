@@ -17,6 +17,8 @@ import { useIsNarrowScreen } from './use-is-narrow-screen';
 /** Banners about the whole workspace, such as Offline, that every Header shows below itself. */
 export const HeaderBannersContext = createContext<ReactNode>(null);
 
+const MAX_LARGE_TITLE_LENGTH = 16;
+
 interface HeaderProps {
   title: string;
   subtitle?: string | null;
@@ -55,7 +57,9 @@ export function Header({
   const isPushed = route && !isTabScreen && navigation.getState()?.routes[0]?.key !== route.key;
   // The start side copies the end side's width, which keeps the title centered where there is room.
   const [endWidth, setEndWidth] = useState(MIN_TARGET_SIZE);
-  const maxStartWidth = (useIsNarrowScreen() ? 1 : 2) * MIN_TARGET_SIZE;
+  const isNarrowScreen = useIsNarrowScreen();
+  const maxStartWidth = (isNarrowScreen ? 1 : 2) * MIN_TARGET_SIZE;
+  const isTitleSmall = Boolean(subtitle) || isNarrowScreen || title.length > MAX_LARGE_TITLE_LENGTH;
 
   const backButton = (onBack !== undefined || isPushed) && (
     <IconButton
@@ -70,7 +74,7 @@ export function Header({
         {titleIcon}
         <Text
           role="heading"
-          variant={subtitle || title.length > 16 ? 'header' : 'screenTitle'}
+          variant={isTitleSmall ? 'header' : 'screenTitle'}
           align="center"
           numberOfLines={1}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}

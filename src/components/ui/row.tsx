@@ -8,7 +8,7 @@ import { Icon, type IconName } from './icon';
 import type { Slant } from './manga/geometry';
 import { InkFrame } from './manga/ink-frame';
 import { mergeClasses } from './merge-classes';
-import { Text } from './text';
+import { CONTROL_FONT_SCALE, Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
 /** True inside a Section or Sheet, where manga rows share one frame instead of having one each. */
@@ -130,33 +130,45 @@ export function Row({
     accessibilityLabel ??
     [title, typeof subtitle === 'string' && subtitle, value].filter(Boolean).join(', ');
   const isPlainTitle = !subtitle && !leading && !isManga;
+  const hasDetails = Boolean(subtitle) || Boolean(children);
   const content = (
     <View className="flex-row items-center gap-3">
       {leading ?? (icon && <Icon name={icon} size={22} color={titleColor} />)}
-      <View className="flex-1">
-        <Text
-          variant={isPlainTitle ? 'input' : 'rowTitle'}
-          weight={isPlainTitle ? 'medium' : undefined}
-          color={titleColor}
-          numberOfLines={3}
-        >
-          {title}
-          {titleDetail && <Text variant="meta" color="textTertiary">{`  ${titleDetail}`}</Text>}
-        </Text>
-        {typeof subtitle === 'string' ? (
-          <Text variant="meta" color="textTertiary" numberOfLines={3}>
-            {subtitle}
+      {/* A value that does not fit beside a bare title moves below it. */}
+      <View
+        className={mergeClasses('flex-1 flex-row items-center gap-x-3', !hasDetails && 'flex-wrap')}
+      >
+        <View className={hasDetails ? 'flex-1' : 'shrink grow'}>
+          <Text
+            variant={isPlainTitle ? 'input' : 'rowTitle'}
+            weight={isPlainTitle ? 'medium' : undefined}
+            color={titleColor}
+            numberOfLines={3}
+          >
+            {title}
+            {titleDetail && <Text variant="meta" color="textTertiary">{`  ${titleDetail}`}</Text>}
           </Text>
-        ) : (
-          subtitle
+          {typeof subtitle === 'string' ? (
+            <Text variant="meta" color="textTertiary" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle
+          )}
+          {children}
+        </View>
+        {value !== undefined && (
+          <Text
+            color="textTertiary"
+            align="end"
+            numberOfLines={2}
+            maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+            className={hasDetails ? 'max-w-[50%]' : 'shrink'}
+          >
+            {value}
+          </Text>
         )}
-        {children}
       </View>
-      {value !== undefined && (
-        <Text color="textTertiary" align="end" numberOfLines={2} className="max-w-[50%]">
-          {value}
-        </Text>
-      )}
       {trailing && <View className="max-w-[50%] flex-row items-center gap-2">{trailing}</View>}
       {hasChevron && (
         <Icon name="chevron-forward" size={18} color={isDestructive ? 'danger' : 'textTertiary'} />

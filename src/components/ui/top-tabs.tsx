@@ -13,6 +13,7 @@ import { InkFrame } from './manga/ink-frame';
 import { mergeClasses } from './merge-classes';
 import { COMPACT_FONT_SCALE, Text } from './text';
 import { Touchable } from './touchable';
+import { useIsNarrowScreen } from './use-is-narrow-screen';
 
 const SLOT_SLANT = 6;
 
@@ -49,6 +50,7 @@ interface TopTabsProps<Key extends string> {
 
 export function TopTabs<Key extends string>({ tabs, value, onChange }: TopTabsProps<Key>) {
   const { isManga } = useTheme();
+  const isNarrowScreen = useIsNarrowScreen();
   const [width, setWidth] = useState(0);
   const selectedIndex = tabs.findIndex((tab) => tab.key === value);
   return (
@@ -74,7 +76,8 @@ export function TopTabs<Key extends string>({ tabs, value, onChange }: TopTabsPr
               onChange(key);
             }}
             className={mergeClasses(
-              'flex-1 flex-row items-center justify-center gap-1.5 px-2',
+              'flex-1 flex-row items-center justify-center',
+              isNarrowScreen ? 'gap-0.5 px-0.5' : 'gap-1.5 px-2',
               isManga ? 'min-h-10' : 'min-h-11',
             )}
           >
@@ -91,7 +94,7 @@ export function TopTabs<Key extends string>({ tabs, value, onChange }: TopTabsPr
               align="center"
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              maxFontSizeMultiplier={isNarrowScreen ? 1 : COMPACT_FONT_SCALE}
               className="shrink"
             >
               {label}
