@@ -1,8 +1,10 @@
 // Playwright serializes these functions into the page, so each must be self-contained.
 
-/** Lists the clipped text, overlapping text and unlabelled controls that a user could see. */
+/** Lists the clipped, overlapping or broken text and the unlabelled controls that a user could see. */
 export function findLayoutProblems(): string[] {
   const TOLERANCE = 2;
+  // An address, a compound or a word of a script with no spaces may wrap anywhere.
+  const UNBREAKABLE_WORD = /^[\p{Script=Latin}\d,]{2,14}$/u;
   const CONTROLS =
     'input, textarea, button, [role=button], [role=link], [role=tab], [role=switch], [role=checkbox], [role=radio]';
   const isExposed = (element: Element) =>
@@ -30,8 +32,9 @@ export function findLayoutProblems(): string[] {
       const hasEllipsis = style.textOverflow === 'ellipsis' || style.webkitLineClamp !== 'none';
       const isCutAcross =
         visible.width - clipped.width > TOLERANCE && !/auto|scroll/.test(style.overflowX);
-      const isCutAlong =
-        visible.height - clipped.height > word.height / 4 && !/auto|scroll/.test(style.overflowY);
+      // react-native-web renders a locked ScrollView with hidden overflow and no touch action.
+      const scrollsAlong = /auto|scroll/.test(style.overflowY) || style.touchAction === 'none';
+      const isCutAlong = visible.height - clipped.height > word.height / 4 && !scrollsAlong;
       isHiddenOnPurpose ||= hasEllipsis && (isCutAcross || isCutAlong);
       if ((isCutAcross || isCutAlong) && !isHiddenOnPurpose)
         problems.add(`clipped text: "${text}"`);
@@ -52,10 +55,13 @@ export function findLayoutProblems(): string[] {
       const range = document.createRange();
       range.setStart(walker.currentNode, word.index);
       range.setEnd(walker.currentNode, word.index + word[0].length);
-      for (const wordRect of range.getClientRects()) {
-        const rect = clipWord(element, wordRect, text);
-        if (rect.width > 0 && rect.height > 0) words.push({ element, text, rect });
-      }
+      const rects = [...range.getClientRects()]
+        .map((wordRect) => clipWord(element, wordRect, text))
+        .filter((rect) => rect.width > 0 && rect.height > 0);
+      words.push(...rects.map((rect) => ({ element, text, rect })));
+      const lineCount = new Set(rects.map((rect) => rect.bottom)).size;
+      if (lineCount > 1 && UNBREAKABLE_WORD.test(word[0]))
+        problems.add(`broken word: "${word[0]}"`);
     }
   }
 
@@ -70,6 +76,9 @@ export function findLayoutProblems(): string[] {
       .every((layer) => getComputedStyle(layer).backgroundColor.startsWith('rgba'));
   }
 
+  // Hit testing would otherwise miss a layer that lets touches through, such as a toast.
+  const hitTestStyle = document.head.appendChild(document.createElement('style'));
+  hitTestStyle.textContent = '* { pointer-events: auto !important }';
   words.forEach((first, index) => {
     for (const second of words.slice(index + 1)) {
       const shared = intersect(first.rect, second.rect);
@@ -85,6 +94,7 @@ export function findLayoutProblems(): string[] {
       }
     }
   });
+  hitTestStyle.remove();
 
   for (const control of root.querySelectorAll<HTMLElement & { labels?: NodeList | null }>(
     CONTROLS,

@@ -11,6 +11,16 @@ import { createSceneContext, interceptRequests, type Scene } from './scene';
 export const THEME_NAMES = ['light', 'dark', 'manga'] as const;
 export type ThemeName = (typeof THEME_NAMES)[number];
 
+/** A theme and language in which each scene is captured. */
+export interface Variant {
+  themeName: ThemeName;
+  locale: string;
+}
+
+export function getVariantName({ themeName, locale }: Variant): string {
+  return locale === 'en' ? themeName : `${themeName}.${locale}`;
+}
+
 export interface CaptureOptions {
   phone: BrowserContext;
   server: DevServer;
@@ -18,8 +28,7 @@ export interface CaptureOptions {
   previewUrl: string;
   consoleUrl: string;
   outputDirectory: string;
-  themeNames: ThemeName[];
-  locale: string;
+  variants: Variant[];
   width: number;
   fontScale: number;
 }
@@ -100,12 +109,12 @@ export function getScreenshotPath(
   outputDirectory: string,
   area: string,
   sceneName: string,
-  themeName: ThemeName,
+  variant: Variant,
 ): string {
-  return join(outputDirectory, area, `${sceneName}.${themeName}.png`);
+  return join(outputDirectory, area, `${sceneName}.${getVariantName(variant)}.png`);
 }
 
-/** Saves `scene` in each theme, and returns the problems that the audit and the console report. */
+/** Saves `scene` in each variant, and returns the problems that the audit and the console report. */
 export async function captureScene(
   area: string,
   scene: Scene,
@@ -144,13 +153,14 @@ export async function captureScene(
     } catch (error) {
       problems.add(`scene failed: ${String(error).slice(0, 300)}`);
     }
-    for (const themeName of options.themeNames) {
+    for (const variant of options.variants) {
+      const { themeName, locale } = variant;
       await page.emulateMedia({ colorScheme: themeName === 'dark' ? 'dark' : 'light' });
       await page.evaluate(
         (settings) => (window as unknown as PreviewWindow).preview?.settings.setState(settings),
         {
           theme: themeName === 'manga' ? 'manga' : 'standard',
-          locale: options.locale,
+          locale,
         },
       );
       await waitUntilSettled();
@@ -159,10 +169,10 @@ export async function captureScene(
         await waitUntilSettled();
       }
       await page.screenshot({
-        path: getScreenshotPath(options.outputDirectory, area, scene.name, themeName),
+        path: getScreenshotPath(options.outputDirectory, area, scene.name, variant),
       });
       for (const problem of await page.evaluate(findLayoutProblems))
-        problems.add(`${themeName}: ${problem}`);
+        problems.add(`${getVariantName(variant)}: ${problem}`);
     }
     await scene.cleanUp?.(context);
   } finally {

@@ -16,6 +16,7 @@ import {
   captureScene,
   createPhone,
   getScreenshotPath,
+  getVariantName,
   THEME_NAMES,
 } from './capture-scene';
 import { SCREENSHOTS_PER_SHEET, writeContactSheet } from './contact-sheet';
@@ -38,12 +39,13 @@ function parseOptions(knownAreas: string[]) {
       readme: { type: 'boolean', default: false },
     },
   });
+  const themeNames = z.enum(THEME_NAMES).array().parse(values.theme.split(','));
+  const locales = localeSchema.array().parse(values.locale.split(','));
   return {
     areas: z.enum(knownAreas).array().parse(values.area.split(',')),
     scenePattern: new RegExp(values.scene),
     isForReadme: values.readme,
-    themeNames: z.enum(THEME_NAMES).array().parse(values.theme.split(',')),
-    locale: localeSchema.parse(values.locale),
+    variants: themeNames.flatMap((themeName) => locales.map((locale) => ({ themeName, locale }))),
     width: z.coerce.number().int().min(280).parse(values.width),
     fontScale: z.coerce.number().positive().parse(values['font-scale']),
     outputDirectory: values.output,
@@ -54,12 +56,12 @@ async function writeContactSheets(
   page: Page,
   area: string,
   scenes: Scene[],
-  { themeNames, outputDirectory, width }: CaptureOptions,
+  { variants, outputDirectory, width }: CaptureOptions,
 ): Promise<void> {
-  const screenshots = themeNames.flatMap((themeName) =>
+  const screenshots = variants.flatMap((variant) =>
     scenes.map(({ name }) => ({
-      caption: `${name} · ${themeName}`,
-      path: getScreenshotPath(outputDirectory, area, name, themeName),
+      caption: `${name} · ${getVariantName(variant)}`,
+      path: getScreenshotPath(outputDirectory, area, name, variant),
     })),
   );
   for (let start = 0; start < screenshots.length; start += SCREENSHOTS_PER_SHEET) {

@@ -10,7 +10,7 @@ const IMAGE_DIRECTORY = join(import.meta.dirname, '../../docs/images');
 /** The name of the scene that each area contributes, from left to right. */
 const SCENE_NAMES: Record<string, string> = {
   campaigns: 'list',
-  editor: 'write',
+  editor: 'changes',
   planning: 'month',
   publishing: 'queue',
 };
@@ -28,7 +28,7 @@ export async function writeReadmeImages(
 ): Promise<void> {
   for (const [fileName, themeName] of Object.entries(IMAGE_THEMES)) {
     const screenshots = Object.entries(SCENE_NAMES).map(([area, sceneName]) => ({
-      path: getScreenshotPath(outputDirectory, area, sceneName, themeName),
+      path: getScreenshotPath(outputDirectory, area, sceneName, { themeName, locale: 'en' }),
     }));
     await writeContactSheet(page, screenshots, width, join(IMAGE_DIRECTORY, fileName));
   }
