@@ -120,8 +120,6 @@ export const scenes: Scene[] = [
   }),
   createScene('month-drag', async (context) => {
     await selectTomorrow(context);
-    // A drag locks scrolling, so the audit would report rows below the fold as clipped.
-    for (const label of ['Filters', 'Kitefoot', 'Done']) await context.press(label);
     await dragEntry(context, { x: 40, y: -130 });
   }),
   createScene('week-crowded', openCrowdedWeek),
@@ -147,6 +145,8 @@ export const scenes: Scene[] = [
   { name: 'month-loading', intercept: [CALENDAR, 'loading'], open: openCalendar },
   { name: 'month-error', intercept: [CALENDAR, 'internal_error'], open: openCalendar },
   { name: 'week-error', intercept: [CALENDAR, 'internal_error'], open: openWeek },
+  createScene('month-offline', (context) => selectTomorrow(context).then(context.goOffline)),
+  { name: 'results-error', intercept: [RESULTS, 'internal_error'], open: openResults },
   { name: 'results-empty', session: 'demo', open: openResults },
   { name: 'results-loading', intercept: [RESULTS, 'loading'], open: openResults },
   createScene('results-top-posts', async (context) => {
@@ -155,14 +155,16 @@ export const scenes: Scene[] = [
   }),
   createScene('results-campaign', async ({ navigate, getCampaignId, scrollTo }) => {
     await navigate('CampaignDetail', { campaignId: getCampaignId('Latte art night') });
-    await scrollTo('By network');
+    await scrollTo(/^Results$/);
   }),
   createScene('results-version', openManualPost),
   createScene('results-typed', openManualPost, 'Enter results'),
   createScene('slots', openSlots),
   createScene('slots-add', openSlots, 'Add a time'),
   { name: 'slots-empty', intercept: [/\/slots$/, { json: { slots: [] } }], open: openSlots },
+  { name: 'slots-viewer', session: 'ines', open: openSlots },
   createScene('import', ({ navigate }) => navigate('CsvImport')),
+  { name: 'import-forbidden', session: 'ines', open: ({ navigate }) => navigate('CsvImport') },
   createScene(
     'import-setup',
     (context) => chooseFile(context, Buffer.from(SAMPLE_CSV)),
@@ -184,6 +186,7 @@ export const scenes: Scene[] = [
     chooseFile(context, Buffer.from('Text\nCafé', 'latin1')),
   ),
   createScene('export', ({ navigate }) => navigate('CsvExport')),
+  createScene('export-offline', ({ navigate, goOffline }) => navigate('CsvExport').then(goOffline)),
   createScene('feed-off', ({ navigate }) => navigate('CalendarFeed')),
   {
     ...createScene('feed-link', ({ navigate }) => navigate('CalendarFeed'), 'Create link'),

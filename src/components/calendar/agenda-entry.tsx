@@ -6,14 +6,18 @@ import { AssetImage } from '@/components/media/asset-image';
 import {
   COMPACT_FONT_SCALE,
   DestinationIcon,
+  Icon,
   mergeClasses,
   Screentone,
   StatusChip,
   Text,
   Touchable,
+  useIsNarrowScreen,
 } from '@/components/ui';
+import { STATUS_STYLES } from '@/constants/statuses';
 import { STATUS_LABELS } from '@/i18n/labels';
 import { useDateFormat } from '@/i18n/use-date-format';
+import { TONES } from '@/theme/tokens';
 
 import { useIsDragged } from './drag-context';
 import { type EntryActions, useEntryPressProps } from './entry-actions';
@@ -46,7 +50,7 @@ export function EntrySummary({ entry }: { entry: LocalEntry }) {
       </Text>
       <PostThumbnail post={entry} />
       <View className="flex-1">
-        <Text variant="rowTitle" numberOfLines={1}>
+        <Text variant="rowTitle" numberOfLines={2}>
           {entry.campaignName}
         </Text>
         <Text variant="meta" color="textTertiary" numberOfLines={1}>
@@ -59,6 +63,8 @@ export function EntrySummary({ entry }: { entry: LocalEntry }) {
 }
 
 export function AgendaRow({ entry, actions }: AgendaEntryProps) {
+  const isNarrowScreen = useIsNarrowScreen();
+  const { icon, tone } = STATUS_STYLES[entry.status];
   const isDragged = useIsDragged(entry.id);
   return (
     <Touchable
@@ -69,7 +75,11 @@ export function AgendaRow({ entry, actions }: AgendaEntryProps) {
       )}
     >
       <EntrySummary entry={entry} />
-      <StatusChip status={entry.status} className="max-w-[35%]" />
+      {isNarrowScreen ? (
+        <Icon name={icon} size={18} color={TONES[tone].text} />
+      ) : (
+        <StatusChip status={entry.status} className="max-w-[35%]" />
+      )}
     </Touchable>
   );
 }

@@ -12,6 +12,7 @@ import Animated, {
 import { useStore } from 'zustand';
 
 import { useRefreshControl } from '@/components/ui/use-refresh-control';
+import { PANEL_BORDER_WIDTH } from '@/theme/tokens';
 
 import { DragContext } from './drag-context';
 import { DragPreview } from './drag-preview';
@@ -19,6 +20,9 @@ import { type DropGrid, getDropWallClock } from './drop-target';
 import { useDragGesture } from './use-drag-gesture';
 import { useEdgeScroll } from './use-edge-scroll';
 import { useSwipeGesture } from './use-swipe-gesture';
+
+/** The margin and the border at each side of a manga grid. */
+export const MANGA_INSET = 12 + PANEL_BORDER_WIDTH;
 
 export interface SurfaceCallbacks {
   /** Shows the period `offset` periods later. */

@@ -47,7 +47,7 @@ export function EntryTile({
           <ExcerptTile excerpt={entry.excerpt} height={PICTURE_HEIGHT + 1} />
         )}
       </View>
-      <View className="flex-1 flex-row items-center justify-between px-[3px]">
+      <View className="flex-1 flex-row items-center justify-around">
         {otherCount > 0 ? (
           <Text
             variant="tabLabel"

@@ -11,17 +11,15 @@ import { View } from 'react-native';
 import { COMPACT_FONT_SCALE, mergeClasses, Screentone, Text } from '@/components/ui';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { useTheme } from '@/theme/theme';
-import { PANEL_BORDER_WIDTH } from '@/theme/tokens';
 
 import { Agenda } from './agenda';
-import { CalendarSurface } from './calendar-surface';
+import { CalendarSurface, MANGA_INSET } from './calendar-surface';
 import { DayCell } from './day-cell';
 import { useDropTarget } from './drag-context';
 import type { CalendarViewProps } from './view-props';
 
 const ROW_HEIGHT = 56;
 const STANDARD_INSET = 6;
-const MANGA_INSET = 12 + PANEL_BORDER_WIDTH;
 
 function WeekdayHeader({ firstDate }: { firstDate: LocalDate }) {
   const { isManga } = useTheme();

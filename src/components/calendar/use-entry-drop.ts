@@ -25,13 +25,9 @@ export function useEntryDrop(): (entry: LocalEntry, wallClock: WallClock) => voi
       return;
     }
     const time = formatDateTime(scheduledAt);
-    const undoMove = () =>
-      moveEntry({
-        entry: { ...entry, scheduledAt, startsAt: scheduledAt },
-        scheduledAt: entry.startsAt,
-      });
+    const undoMove = () => moveEntry({ id: entry.id, scheduledAt: entry.startsAt });
     moveEntry(
-      { entry, scheduledAt },
+      { id: entry.id, scheduledAt },
       {
         onSuccess: () => {
           playHaptic('success');

@@ -16,8 +16,10 @@ export function getMinuteOffset(minuteOfDay: number): number {
 /** Leaves room for a tile at the last minute of the day. */
 export const DAY_HEIGHT = getMinuteOffset(MINUTES_PER_DAY) + HOUR_HEIGHT;
 
-export const WEEK_GRID: DropGrid = {
-  startInset: GUTTER_WIDTH,
-  endInset: 0,
-  rowHeight: (HOUR_HEIGHT * DRAG_STEP_MINUTES) / MINUTES_PER_HOUR,
-};
+export function getWeekGrid(inset: number): DropGrid {
+  return {
+    startInset: inset + GUTTER_WIDTH,
+    endInset: inset,
+    rowHeight: (HOUR_HEIGHT * DRAG_STEP_MINUTES) / MINUTES_PER_HOUR,
+  };
+}

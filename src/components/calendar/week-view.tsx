@@ -23,7 +23,7 @@ import {
 import { useDateFormat } from '@/i18n/use-date-format';
 import { useTheme } from '@/theme/theme';
 
-import { CalendarSurface } from './calendar-surface';
+import { CalendarSurface, MANGA_INSET } from './calendar-surface';
 import { ClusterSheet } from './cluster-sheet';
 import { DayColumn } from './day-column';
 import { DayNumber } from './day-number';
@@ -31,7 +31,7 @@ import { useDropTarget } from './drag-context';
 import { TILE_HEIGHT } from './entry-tile';
 import { usePhoneTime } from './use-phone-time';
 import type { CalendarViewProps } from './view-props';
-import { DAY_HEIGHT, getMinuteOffset, GUTTER_WIDTH, WEEK_GRID } from './week-metrics';
+import { DAY_HEIGHT, getMinuteOffset, getWeekGrid, GUTTER_WIDTH } from './week-metrics';
 
 const HOUR_STARTS = Array.from({ length: 24 }, (_, hour) => hour * MINUTES_PER_HOUR);
 const FIRST_VISIBLE_MINUTE = 6.75 * MINUTES_PER_HOUR;
@@ -54,7 +54,7 @@ function WeekHeader({ firstDate, today, isLoading, onSelectDate, onShift }: Week
   const isPhoneTimeDifferent = usePhoneTime(weekStart) !== undefined;
   return (
     <View
-      className={mergeClasses('flex-row border-border', isManga ? 'border-y-[3px]' : 'border-b')}
+      className={mergeClasses('flex-row border-border', isManga ? 'mx-3 border-[3px]' : 'border-b')}
     >
       <View className="items-center justify-center" style={{ width: GUTTER_WIDTH }}>
         {isLoading && <Spinner />}
@@ -180,6 +180,7 @@ export function WeekView({
   onSelectDate,
   ...callbacks
 }: CalendarViewProps) {
+  const { isManga } = useTheme();
   const clusterSheet = useSheet();
   const [clusterEntries, setClusterEntries] = useState<LocalEntry[]>([]);
 
@@ -191,7 +192,7 @@ export function WeekView({
   return (
     <>
       <CalendarSurface
-        grid={WEEK_GRID}
+        grid={getWeekGrid(isManga ? MANGA_INSET : 0)}
         firstDate={period.start}
         initialScrollOffset={getMinuteOffset(FIRST_VISIBLE_MINUTE)}
         header={
@@ -205,7 +206,13 @@ export function WeekView({
         }
         {...callbacks}
       >
-        <View className="flex-row" style={{ height: DAY_HEIGHT }}>
+        <View
+          className={mergeClasses(
+            'flex-row',
+            isManga && 'mx-3 border-x-[3px] border-b-[3px] border-text',
+          )}
+          style={{ height: DAY_HEIGHT }}
+        >
           <HourLines />
           <View style={{ width: GUTTER_WIDTH }} />
           {listDates(period.start, period.dayCount).map((date) => (

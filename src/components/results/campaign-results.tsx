@@ -38,7 +38,13 @@ export function CampaignResults({ campaignId }: { campaignId: string }) {
             </Section>
             {postCount > 1 && <DailyChartSection days={summary.days} metric={metric} />}
             <NetworkTable summary={summary} sortMetric={metric} />
-            {postCount > 1 && <TopPosts query={topPostsQuery} metric={metric} />}
+            {postCount > 1 && (
+              <TopPosts
+                query={topPostsQuery}
+                metric={metric}
+                getTitle={(post) => post.excerpt || post.campaignName}
+              />
+            )}
           </>
         );
       }}

@@ -141,7 +141,7 @@ function DailyChart({ days, metric }: DailyChartProps) {
           <View style={{ flex: selectedIndex }} />
           <View className="rounded-md bg-text px-2.5 py-1">
             <Text variant="caption" color="background" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-              {`${dateText} `}
+              {`${dateText} · `}
               <Text weight="bold">{valueText}</Text>
             </Text>
           </View>

@@ -64,7 +64,12 @@ function MetricTile({
         {t(METRIC_LABELS[metric])}
       </Text>
       <View>
-        <Text variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text
+          variant="title"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {formatCompact(value)}
         </Text>
         {change !== null && (

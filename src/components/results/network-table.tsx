@@ -33,7 +33,7 @@ function Cell(textProps: TextProps) {
       numberOfLines={1}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      className="w-[20%]"
+      className="w-[21%]"
       {...textProps}
     />
   );

@@ -105,6 +105,7 @@ export function ResultsTab({ connectionId }: { connectionId?: string }) {
               <TopPosts
                 query={topPostsQuery}
                 metric={metric}
+                getTitle={(post) => post.campaignName}
                 onShowMore={
                   limit < Math.min(results.postCount, MAX_PAGE_SIZE)
                     ? () => setLimit(Math.min(limit + MORE_POST_COUNT, MAX_PAGE_SIZE))

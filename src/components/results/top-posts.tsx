@@ -13,7 +13,7 @@ import { METRIC_LABELS } from './metric-labels';
 
 export const TOP_POST_COUNT = 5;
 
-function TopPostRow({ post, metric }: { post: TopPost; metric: MetricName }) {
+function TopPostRow({ post, title, metric }: { post: TopPost; title: string; metric: MetricName }) {
   const { t } = useLingui();
   const navigation = useNavigation();
   const { formatDate } = useDateFormat();
@@ -29,9 +29,9 @@ function TopPostRow({ post, metric }: { post: TopPost; metric: MetricName }) {
   return (
     <Row
       leading={<PostThumbnail post={post} size={40} />}
-      title={post.campaignName}
+      title={title}
       subtitle={subtitle}
-      accessibilityLabel={`${post.campaignName}, ${subtitle}, ${metricLabel} ${value ?? t`Not reported`}`}
+      accessibilityLabel={`${title}, ${subtitle}, ${metricLabel} ${value ?? t`Not reported`}`}
       onPress={() => navigation.navigate('VersionEditor', { versionId: post.id })}
       trailing={
         <View>
@@ -50,17 +50,22 @@ function TopPostRow({ post, metric }: { post: TopPost; metric: MetricName }) {
 interface TopPostsProps {
   query: QueryState<TopPost[]>;
   metric: MetricName;
+  getTitle: (post: TopPost) => string;
   /** Offered when there are more posts. */
   onShowMore?: () => void;
 }
 
-export function TopPosts({ query, metric, onShowMore }: TopPostsProps) {
+export function TopPosts({ query, metric, getTitle, onShowMore }: TopPostsProps) {
   const { t } = useLingui();
   return (
     <>
       <Section title={t`Top posts`} variant="plain">
         <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={3} />}>
-          {(posts) => posts.map((post) => <TopPostRow key={post.id} post={post} metric={metric} />)}
+          {(posts) =>
+            posts.map((post) => (
+              <TopPostRow key={post.id} post={post} title={getTitle(post)} metric={metric} />
+            ))
+          }
         </QueryBoundary>
       </Section>
       {onShowMore && <Button label={t`Show more`} variant="link" onPress={onShowMore} />}

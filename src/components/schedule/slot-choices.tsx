@@ -40,6 +40,8 @@ export function SlotChoices({ instants, value, onChange }: SlotChoicesProps) {
                   variant="meta"
                   weight={isSelected ? 'semibold' : undefined}
                   color={isSelected ? 'accentText' : 'textTertiary'}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
                   maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 >
                   {formatDay(instant)}

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { CalendarEntry } from '@yonkoma/domain/calendar/schemas';
 import type { Instant } from '@yonkoma/domain/common/instants';
 import { createStatusError } from '@yonkoma/domain/versions/transition';
@@ -11,31 +10,20 @@ import { VERSION_RESOURCES } from './versions';
 
 /** Shows the entry at its new time at once, and back at its old time if the move is refused. */
 export function useMoveEntryMutation() {
-  const queryClient = useQueryClient();
-
-  function showEntry(entry: CalendarEntry): void {
-    queryClient.setQueriesData<CalendarEntry[]>({ queryKey: CALENDAR_ENTRIES_KEY }, (entries) =>
-      entries?.map((cachedEntry) => (cachedEntry.id === entry.id ? entry : cachedEntry)),
-    );
-  }
-
   return useWorkspaceMutation({
-    async mutationFn(
-      client,
-      { entry, scheduledAt }: { entry: CalendarEntry; scheduledAt: Instant },
-    ) {
-      const params = { id: entry.id };
-      await queryClient.cancelQueries({ queryKey: CALENDAR_ENTRIES_KEY });
-      showEntry({ ...entry, scheduledAt, startsAt: scheduledAt });
-      try {
-        // `schedule` also accepts an approved version, which would undo a teammate's Unschedule.
-        const version = await client.versions.get({ params });
-        if (version.status !== 'scheduled') throw createStatusError('moving', version);
-        return await client.versions.schedule({ params, body: { scheduledAt } });
-      } catch (error) {
-        showEntry(entry);
-        throw error;
-      }
+    async mutationFn(client, { id, scheduledAt }: { id: string; scheduledAt: Instant }) {
+      const params = { id };
+      // `schedule` also accepts an approved version, which would undo a teammate's Unschedule.
+      const version = await client.versions.get({ params });
+      if (version.status !== 'scheduled') throw createStatusError('moving', version);
+      return client.versions.schedule({ params, body: { scheduledAt } });
+    },
+    optimisticUpdate: {
+      queryKey: CALENDAR_ENTRIES_KEY,
+      apply: (entries: CalendarEntry[], { id, scheduledAt }) =>
+        entries.map((entry) =>
+          entry.id === id ? { ...entry, scheduledAt, startsAt: scheduledAt } : entry,
+        ),
     },
     invalidates: VERSION_RESOURCES,
   });
