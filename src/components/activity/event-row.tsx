@@ -34,8 +34,8 @@ export function EventRow({ event, timeText }: { event: ActivityItem; timeText: s
       >
         <IconCircle icon={icon} tone={tone} />
         <View className="flex-1 justify-center">
-          <View className="flex-row items-baseline gap-2">
-            <Text variant="rowTitle" className="flex-1">
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <Text variant="rowTitle" className="shrink grow">
               {title}
             </Text>
             <Text variant="meta" color="textTertiary" isTabular>
