@@ -1,5 +1,7 @@
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { createRotatedPhoto, describePhoto, UPRIGHT_PHOTO } from '../support/media';
 import { expect, test } from './support/fixtures';
 
 const PHOTO_PATH = join(__dirname, '../../dev/sample-media/latte.jpg');
@@ -46,4 +48,18 @@ test('a renamed text file is refused with its cause', async ({ page, server, tea
   });
 
   await expect(page.getByText('Choose a photo, or an MP4 or MOV video.')).toBeVisible();
+});
+
+test('a photo shared from the demo is upright and has no location', async ({ page, openApp }) => {
+  const app = await openApp({ demoRole: 'owner' });
+  await app.navigate('Library');
+  const buffer = await createRotatedPhoto();
+  await uploadFiles(page, { name: 'latte.jpg', mimeType: 'image/jpeg', buffer });
+  await page.getByRole('button', { name: 'latte, 180 days left' }).click();
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Share' }).click();
+
+  const sharedPhoto = await readFile(await (await download).path());
+  expect(await describePhoto(sharedPhoto)).toEqual(UPRIGHT_PHOTO);
 });
