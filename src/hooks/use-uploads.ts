@@ -41,6 +41,8 @@ interface PickOptions {
   kinds?: MediaKind[];
   selectionLimit?: number;
   onUploaded?: (asset: Asset) => void;
+  /** While true, the grid shows a failure with its cause, and a toast would only cover that. */
+  isGridVisible?: () => boolean;
 }
 
 /** Returns a function that opens the phone's picker and uploads what the user chooses. */
@@ -66,6 +68,7 @@ export function usePickAndUpload() {
     kinds = ['image', 'video'],
     selectionLimit = MAX_ASSETS_PER_VERSION,
     onUploaded,
+    isGridVisible,
   }: PickOptions): Promise<void> {
     const result = await device.pickMedia({ kinds, selectionLimit });
     if (result.status === 'denied') return offerSettings();
@@ -78,8 +81,9 @@ export function usePickAndUpload() {
           workspaceId: workspace.id,
           brandId,
           file,
-          // The grid shows the cause, but the user may have left it by then.
-          onFailed: () => showToast(t`Couldn’t upload ${fileName}`, { tone: 'danger' }),
+          onFailed() {
+            if (!isGridVisible?.()) showToast(t`Couldn’t upload ${fileName}`, { tone: 'danger' });
+          },
           onUploaded(asset) {
             queryClient.setQueryData(getAssetQueryKey(asset.id), asset);
             onUploaded?.(asset);

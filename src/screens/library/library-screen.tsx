@@ -48,7 +48,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
 
   function upload(): void {
     showNewAssets();
-    pickAndUpload({ brandId });
+    pickAndUpload({ brandId, isGridVisible: () => navigation.isFocused() });
   }
 
   return (
