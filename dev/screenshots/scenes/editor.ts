@@ -7,7 +7,10 @@ const VERSION = /^\/versions\/[^/]+$/;
 const HISTORY = /^\/versions\/[^/]+\/history$/;
 const VERSION_LIST = /^\/workspaces\/[^/]+\/versions$/;
 
-interface EditorSceneOptions extends Pick<Scene, 'session' | 'intercept' | 'expectsCrash'> {
+interface EditorSceneOptions extends Pick<
+  Scene,
+  'session' | 'intercept' | 'expectsCrash' | 'cleanUp'
+> {
   campaignName?: string;
   /** The controls to press once the editor is open. */
   labels?: (string | RegExp)[];
@@ -33,6 +36,28 @@ function createEditorScene(
   };
 }
 
+function createOverLimitScene(): Scene {
+  let originalText = '';
+  return createEditorScene('over-limit', 'draft', {
+    async finish({ page }) {
+      const field = page.getByLabel('Post text', { exact: true });
+      originalText = await field.inputValue();
+      await Promise.all([
+        page.waitForResponse((response) => response.request().method() === 'PATCH'),
+        field.fill('Toffee, dark cherry and a little smoke. '.repeat(14)),
+      ]);
+    },
+    async cleanUp({ client, findVersionId }) {
+      const params = { id: await findVersionId(WINTER, 'draft') };
+      const { revision, updatedAt } = await client.versions.get({ params });
+      await client.versions.update({
+        params,
+        body: { text: originalText, baseRevision: revision, updatedAt },
+      });
+    },
+  });
+}
+
 function openInbox({ navigate }: SceneContext) {
   return navigate('Tabs', { screen: 'Publish', params: { tab: 'review' } });
 }
@@ -53,13 +78,15 @@ export const scenes: Scene[] = [
   createEditorScene('comments', 'in_review', { labels: ['Comments'] }),
   { name: 'inbox', open: openInbox },
   createEditorScene('findings', 'draft', { campaignName: 'Brew school' }),
-  createEditorScene('over-limit', 'draft', {
-    async finish({ fill, waitUntilSettled, intercept }) {
+  createOverLimitScene(),
+  createEditorScene('save-error', 'draft', {
+    async finish({ page, waitUntilSettled, intercept }) {
       await waitUntilSettled();
       await intercept(VERSION, 'forbidden');
-      await fill('Post text', 'Toffee, dark cherry and a little smoke. '.repeat(14));
-      await waitUntilSettled();
-      await waitUntilSettled();
+      // The closing page can still save this edit, so it is one that later scenes do not show.
+      const field = page.getByLabel('Post text', { exact: true });
+      await field.fill(`${await field.inputValue()} `);
+      await page.getByText('Not saved').waitFor();
     },
   }),
   createEditorScene('changes-requested', 'changes_requested', {

@@ -46,7 +46,7 @@ export function CharacterCounter({ draft, rules }: { draft: Draft; rules: Destin
       testID="character-counter"
       accessible
       accessibilityLabel={t`Length: ${count} of ${limit}`}
-      className="flex-row items-center gap-2"
+      className="flex-row items-center gap-2 ps-2"
     >
       <Text
         color={isOverLimit ? 'danger' : 'textTertiary'}

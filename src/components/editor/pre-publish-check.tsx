@@ -3,7 +3,7 @@ import type { Finding } from '@yonkoma/domain/validation/findings';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, Icon, IconLabel, mergeClasses, Text } from '@/components/ui';
+import { Button, COMPACT_FONT_SCALE, Icon, IconLabel, mergeClasses, Text } from '@/components/ui';
 import { usePermission } from '@/contexts/workspace';
 import { findingMessages } from '@/i18n/errors/findings';
 import { useTheme } from '@/theme/theme';
@@ -53,11 +53,16 @@ function CheckSummary({ findings }: { findings: Finding[] }) {
   return (
     <View
       className={mergeClasses(
-        'flex-row items-center gap-3 pt-2.5',
+        'flex-row flex-wrap items-center gap-x-3 pt-2.5',
         findings.length === 0 && 'pb-2.5',
       )}
     >
-      <Text role="heading" variant="section" className="flex-1">{t`Pre-publish check`}</Text>
+      <Text
+        role="heading"
+        variant="section"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        className="shrink grow"
+      >{t`Pre-publish check`}</Text>
       {!hasTextFinding && <IconLabel icon="checkmark" color="success" label={t`Text`} />}
       {!hasMediaFinding && <IconLabel icon="checkmark" color="success" label={t`Media`} />}
     </View>
