@@ -102,8 +102,9 @@ test('choosing a theme saves it to the account', async () => {
   await waitFor(() => expect(user.theme).toBe('manga'));
 });
 
-test('signing out forgets the token even when the server is unreachable', async () => {
+async function signOutWhileUnreachable() {
   const { app, accounts } = await openSignIn();
+  app.services.state.permission = 'granted';
   await signIn();
   await waitForRoute(app, 'WorkspacePicker');
   await app.navigate('Settings');
@@ -112,7 +113,21 @@ test('signing out forgets the token even when the server is unreachable', async 
   await screen.findByText('Sign out?');
   await pressButton('Sign out');
   await waitForRoute(app, 'Welcome');
+  return { app, accounts };
+}
+
+test('signing out forgets the token even when the server is unreachable', async () => {
+  const { app } = await signOutWhileUnreachable();
   expect(app.services.state.token).toBeNull();
+});
+
+test('a phone that signed out offline stops its pushes once it is connected', async () => {
+  const { app, accounts } = await signOutWhileUnreachable();
+  accounts.isReachable = true;
+  await app.setConnected(true);
+  await waitFor(() =>
+    expect(accounts.unregisteredDeviceTokens).toEqual([app.services.state.pushToken.token]),
+  );
 });
 
 test.each([

@@ -42,6 +42,18 @@ test('a viewer has no control that would be refused', async () => {
   expect(screen.queryByRole('button', { name: /^(Invite someone|Theo)/ })).toBeNull();
 });
 
+test('an owner who transferred the workspace elsewhere loses the controls at the first refusal', async () => {
+  const { team } = await openScreen('owner', 'Team');
+  await pressButton('Theo, Editor');
+  await team.owner.client.workspaces.transfer({
+    params: { id: team.workspaceId },
+    body: { userId: team.approver.id },
+  });
+  fireEvent.press(await screen.findByRole('radio', { name: /^Viewer/ }));
+  await screen.findByRole('button', { name: 'Leave workspace' });
+  expect(screen.queryByRole('button', { name: 'Invite someone' })).toBeNull();
+});
+
 test('a member who leaves returns to a picker without that workspace', async () => {
   await openScreen('editor', 'Team');
   await pressButton('Leave workspace');
