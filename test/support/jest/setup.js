@@ -27,6 +27,14 @@ require('react-native-css-interop').StyleSheet.registerCompiled(
 require('axios').default.defaults.adapter =
   require('../../../node_modules/axios/dist/node/axios.cjs').getAdapter('http');
 
+// An unused query is collected after five minutes, and that timer must not keep Jest running.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
 
 // Queries, lists and storage update the whole app on their own schedule, and tests wait for the
