@@ -10,7 +10,7 @@ import {
 } from '../common/schemas';
 import { failureCodeSchema } from '../connections/failure-codes';
 
-export const jobStateSchema = z.enum([
+const jobStateSchema = z.enum([
   'queued',
   'uploading',
   'posting',
@@ -63,7 +63,7 @@ export const jobSummarySchema = publishJobSchema.extend({
 });
 export type JobSummary = z.infer<typeof jobSummarySchema>;
 
-export const jobGroupSchema = z.enum(['needs_user', 'upcoming', 'done']);
+const jobGroupSchema = z.enum(['needs_user', 'upcoming', 'done']);
 export type JobGroup = z.infer<typeof jobGroupSchema>;
 
 export const JOB_STATES_BY_GROUP: Record<JobGroup, JobState[]> = {

@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import { paginate } from '../database/paginate';
 
-export function selectComments(database: Database) {
+function selectComments(database: Database) {
   return database
     .selectFrom('comments')
     .leftJoin('users', 'users.id', 'comments.authorId')

@@ -31,8 +31,9 @@ function createTypeParsers(): pg.CustomTypesConfig {
 function addStatementNames(client: pg.PoolClient): PostgresPoolClient {
   let hasStaleStatement = false;
   async function runQuery(text: string, values: unknown[]) {
+    const name = getStatementName(text);
     try {
-      return await client.query({ name: getStatementName(text), text, values });
+      return await client.query(name ? { name, text } : text, values);
     } catch (error) {
       hasStaleStatement ||= (error as pg.DatabaseError).code === STALE_STATEMENT_CODE;
       throw error;

@@ -28,22 +28,33 @@ class Placeholder {
   constructor(readonly key: PropertyKey) {}
 }
 
+type BuildQuery<Values, Row> = (database: Database, values: Values) => Compilable<Row>;
+
 /**
- * Like `executePrepared`, and the SQL is built only once. `buildQuery` receives a placeholder for
- * each value, so it can pass values to the builder but cannot inspect, spread or branch on them.
+ * Builds a query's SQL once. `buildQuery` receives a placeholder for each value, so it can pass
+ * values to the builder but cannot inspect, spread or branch on them.
  */
-export function prepareQuery<Values extends object, Row>(
-  buildQuery: (database: Database, values: Values) => Compilable<Row>,
-): (database: Database, values: Values) => Promise<Row[]> {
+export function compileOnce<Values extends object, Row>(
+  buildQuery: BuildQuery<Values, Row>,
+): (database: Database, values: Values) => CompiledQuery<Row> {
   const placeholders = new Proxy({}, { get: (_target, key) => new Placeholder(key) }) as Values;
   let template: CompiledQuery<Row> | undefined;
-  return async (database, values) => {
+  return (database, values) => {
     template ??= buildQuery(database, placeholders).compile();
     const parameters = template.parameters.map((parameter) =>
       parameter instanceof Placeholder ? values[parameter.key as keyof Values] : parameter,
     );
-    return (await executePrepared<Row>(database, { ...template, parameters })).rows;
+    return { ...template, parameters };
   };
+}
+
+/** Combines `compileOnce` and `executePrepared`, and has the conditions of both. */
+export function prepareQuery<Values extends object, Row>(
+  buildQuery: BuildQuery<Values, Row>,
+): (database: Database, values: Values) => Promise<Row[]> {
+  const getQuery = compileOnce(buildQuery);
+  return async (database, values) =>
+    (await executePrepared<Row>(database, getQuery(database, values))).rows;
 }
 
 /** Selects properties by name, which also works on the placeholders of `prepareQuery`. */

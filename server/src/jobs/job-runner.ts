@@ -16,8 +16,8 @@ import { enqueuePublishing } from './save-job';
 /** Bounds the slots that one slow server can hold, and lets a post overtake a long upload. */
 const MAX_LOOPS_PER_CONNECTION = 3;
 
-/** Half of the connection pool, so that a burst in one workspace leaves room for the others. */
-const MAX_DATABASE_OPERATIONS_PER_WORKSPACE = 8;
+/** Fewer than the pool's connections, so that a burst in one workspace leaves room for the others. */
+const MAX_DATABASE_OPERATIONS_PER_WORKSPACE = 12;
 
 const SHUTDOWN_GRACE_MS = 20 * SECOND_MS;
 

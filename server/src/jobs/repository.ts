@@ -1,4 +1,5 @@
 import { createPage } from '@yonkoma/domain/common/cursor';
+import { requireFound } from '@yonkoma/domain/common/errors';
 import type { Instant } from '@yonkoma/domain/common/instants';
 import type { Page } from '@yonkoma/domain/common/schemas';
 import {
@@ -13,7 +14,7 @@ import { sql } from 'kysely';
 import { countUpToLimit } from '../activity/count-up-to-limit';
 import type { Database } from '../database/database';
 import { paginate } from '../database/paginate';
-import { prepareQuery } from '../database/prepared';
+import { compileOnce, prepareQuery } from '../database/prepared';
 import { coverAssetId } from '../versions/summaries';
 import { JOB_COLUMNS } from './save-job';
 
@@ -74,28 +75,34 @@ export function selectRunnableJobs(database: Database, now: Instant) {
   return selectDueJobs(database, now).where(IS_NOT_PAUSED);
 }
 
-export function countJobs(
+const getJobCountsQuery = compileOnce(
+  (database, { workspaceId, now }: { workspaceId: string; now: Instant }) => {
+    const jobsNeedingUser = database
+      .selectFrom('publish_jobs')
+      .select('id')
+      .where('workspaceId', '=', workspaceId)
+      .where(isInGroup('needs_user'));
+    const overdueJobs = selectDueJobs(database, now)
+      .select('id')
+      .where('workspaceId', '=', workspaceId);
+    return database
+      .selectFrom('workspaces')
+      .select([
+        'pausedAt',
+        countUpToLimit(jobsNeedingUser).as('needsUserCount'),
+        countUpToLimit(overdueJobs).as('overdueCount'),
+      ])
+      .where('id', '=', workspaceId);
+  },
+);
+
+export async function countJobs(
   database: Database,
   workspaceId: string,
   now: Instant,
 ): Promise<JobCounts> {
-  const jobsNeedingUser = database
-    .selectFrom('publish_jobs')
-    .select('id')
-    .where('workspaceId', '=', workspaceId)
-    .where(isInGroup('needs_user'));
-  const overdueJobs = selectDueJobs(database, now)
-    .select('id')
-    .where('workspaceId', '=', workspaceId);
-  return database
-    .selectFrom('workspaces')
-    .select([
-      'pausedAt',
-      countUpToLimit(jobsNeedingUser).as('needsUserCount'),
-      countUpToLimit(overdueJobs).as('overdueCount'),
-    ])
-    .where('id', '=', workspaceId)
-    .executeTakeFirstOrThrow();
+  const { rows } = await database.executeQuery(getJobCountsQuery(database, { workspaceId, now }));
+  return requireFound(rows[0], 'workspace');
 }
 
 export async function findOldestOverdueTime(

@@ -112,26 +112,32 @@ export async function applyTransition<Result extends Transition>(
   return transition;
 }
 
+const queryApprovals = prepareQuery((database, { versionId }: { versionId: string }) =>
+  database
+    .selectFrom('approvals')
+    .leftJoin('users', 'users.id', 'approvals.approverId')
+    .selectAll('approvals')
+    .select((builder) =>
+      builder.fn.coalesce('users.displayName', 'approvals.guestName').as('approverName'),
+    )
+    .where('versionId', '=', versionId)
+    .orderBy('at', 'desc'),
+);
+
+const querySnapshots = prepareQuery((database, { versionId }: { versionId: string }) =>
+  database
+    .selectFrom('snapshots')
+    .leftJoin('users', 'users.id', 'snapshots.authorId')
+    .selectAll('snapshots')
+    .select('users.displayName as authorName')
+    .where('versionId', '=', versionId)
+    .orderBy('snapshots.createdAt', 'desc'),
+);
+
 export async function findHistory(database: Database, versionId: string): Promise<VersionHistory> {
   const [approvals, snapshots] = await Promise.all([
-    database
-      .selectFrom('approvals')
-      .leftJoin('users', 'users.id', 'approvals.approverId')
-      .selectAll('approvals')
-      .select((builder) =>
-        builder.fn.coalesce('users.displayName', 'approvals.guestName').as('approverName'),
-      )
-      .where('versionId', '=', versionId)
-      .orderBy('at', 'desc')
-      .execute(),
-    database
-      .selectFrom('snapshots')
-      .leftJoin('users', 'users.id', 'snapshots.authorId')
-      .selectAll('snapshots')
-      .select('users.displayName as authorName')
-      .where('versionId', '=', versionId)
-      .orderBy('snapshots.createdAt', 'desc')
-      .execute(),
+    queryApprovals(database, { versionId }),
+    querySnapshots(database, { versionId }),
   ]);
   return { approvals, snapshots };
 }

@@ -1,4 +1,5 @@
 import { createPage } from '@yonkoma/domain/common/cursor';
+import { requireFound } from '@yonkoma/domain/common/errors';
 import type { Page, PageQuery } from '@yonkoma/domain/common/schemas';
 import type { VersionListQuery } from '@yonkoma/domain/versions/inputs';
 import {
@@ -11,6 +12,7 @@ import { sql } from 'kysely';
 import { countUpToLimit } from '../activity/count-up-to-limit';
 import type { Database } from '../database/database';
 import { paginate } from '../database/paginate';
+import { compileOnce } from '../database/prepared';
 
 export const excerpt = sql<string>`left(versions.text, ${sql.lit(EXCERPT_LENGTH)})`.as('excerpt');
 export const coverAssetId = sql<string | null>`versions."assetIds"[1]`.as('coverAssetId');
@@ -82,7 +84,7 @@ export async function listVersionsByCampaign(
   return createPage(rows, query.limit, ({ createdAt, id }) => ({ instant: createdAt, id }));
 }
 
-export function countVersionsInReview(database: Database, workspaceId: string) {
+const getReviewCountsQuery = compileOnce((database, { workspaceId }: { workspaceId: string }) => {
   const countByStatus = (status: VersionStatus) =>
     countUpToLimit(
       database
@@ -91,10 +93,13 @@ export function countVersionsInReview(database: Database, workspaceId: string) {
         .where('workspaceId', '=', workspaceId)
         .where('status', '=', status),
     );
-  return database
-    .selectNoFrom([
-      countByStatus('in_review').as('inReviewCount'),
-      countByStatus('changes_requested').as('changesRequestedCount'),
-    ])
-    .executeTakeFirstOrThrow();
+  return database.selectNoFrom([
+    countByStatus('in_review').as('inReviewCount'),
+    countByStatus('changes_requested').as('changesRequestedCount'),
+  ]);
+});
+
+export async function countVersionsInReview(database: Database, workspaceId: string) {
+  const { rows } = await database.executeQuery(getReviewCountsQuery(database, { workspaceId }));
+  return requireFound(rows[0], 'workspace');
 }

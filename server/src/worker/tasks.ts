@@ -43,7 +43,3 @@ export async function enqueueTask(
     run_at => ${runAt}::timestamptz, job_key => ${key ?? null}::text, priority => ${priority}::integer
   )`.execute(database);
 }
-
-export async function cancelTask(database: Database, key: string): Promise<void> {
-  await sql`select graphile_worker.remove_job(${key})`.execute(database);
-}
