@@ -89,6 +89,8 @@ export async function startDevServer(options: DevServerOptions) {
   app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
   app.addHook('onSend', async (_request, reply) => {
     reply.header('cross-origin-resource-policy', 'cross-origin');
+    // The access check answers before the CORS plugin's own hook runs.
+    reply.header('access-control-allow-origin', '*');
   });
   await app.listen({ host, port });
   const url = `http://${publicHost}:${(app.server.address() as AddressInfo).port}`;
