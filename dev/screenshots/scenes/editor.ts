@@ -83,7 +83,6 @@ export const scenes: Scene[] = [
     async finish({ page, waitUntilSettled, intercept }) {
       await waitUntilSettled();
       await intercept(VERSION, 'forbidden');
-      // The closing page can still save this edit, so it is one that later scenes do not show.
       const field = page.getByLabel('Post text', { exact: true });
       await field.fill(`${await field.inputValue()} `);
       await page.getByText('Not saved').waitFor();
