@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { useIsDemo } from '@/contexts/session';
 import { getFailureReason } from '@/i18n/failure-reasons';
+import { joinFacts } from '@/i18n/join-facts';
 
 import { EVENT_TYPES, type EventLook } from './event-types';
 
@@ -45,6 +46,6 @@ export function useEventDescription(event: ActivityItem) {
     actorName,
     handledText: handled ? handledText : undefined,
     title: isFailure && network ? t`${network} post failed` : t(EVENT_TYPES[type].title),
-    summary: summaryParts.filter(Boolean).join(' · '),
+    summary: joinFacts(summaryParts),
   };
 }

@@ -3,6 +3,7 @@ import type { Product } from '@yonkoma/domain/brands/schemas';
 
 import { AssetThumbnail } from '@/components/media/asset-thumbnail';
 import { Row, type RowProps, Text } from '@/components/ui';
+import { joinFacts } from '@/i18n/join-facts';
 
 export function ProductRow({
   product,
@@ -11,9 +12,7 @@ export function ProductRow({
   const assetCount = product.assetIds.length;
   const assetCountText =
     assetCount > 0 && plural({ count: assetCount }, { one: '# asset', other: '# assets' });
-  const summary = [product.description.replace(/\s+/g, ' '), assetCountText]
-    .filter(Boolean)
-    .join(' · ');
+  const summary = joinFacts([product.description.replace(/\s+/g, ' '), assetCountText]);
   return (
     <Row
       title={product.name}

@@ -15,6 +15,7 @@ import {
   useIsNarrowScreen,
 } from '@/components/ui';
 import { STATUS_STYLES } from '@/constants/statuses';
+import { joinFacts } from '@/i18n/join-facts';
 import { STATUS_LABELS } from '@/i18n/labels';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { TONES } from '@/theme/tokens';
@@ -131,7 +132,7 @@ export function AgendaPanel({ entry, actions }: AgendaEntryProps) {
               color={entry.status === 'failed' ? 'danger' : 'textSecondary'}
               className="shrink"
             >
-              {`${name} · ${t(STATUS_LABELS[entry.status])}`}
+              {joinFacts([name, t(STATUS_LABELS[entry.status])])}
             </Text>
           </View>
           <PhoneTime entry={entry} />

@@ -8,6 +8,7 @@ import { ActivityBell } from '@/components/activity/activity-bell';
 import { Header, IconButton, TopTabs, useSheet } from '@/components/ui';
 import { useBrand } from '@/hooks/query/brands';
 import { useConnection } from '@/hooks/query/connections';
+import { joinFacts } from '@/i18n/join-facts';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { useTheme } from '@/theme/theme';
 
@@ -40,12 +41,10 @@ export function CalendarHeader({
   const { formatLocalDate } = useDateFormat();
   const monthSheet = useSheet();
   const filterSheet = useSheet();
-  const filterNames = [
+  const filterNames = joinFacts([
     useBrand(filter.brandId)?.name,
     useConnection(filter.connectionId)?.displayName,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
   const weekTitle = [period.start, addDays(period.start, period.dayCount - 1)]
     .map((date) => formatLocalDate(date, 'dayMonth'))
     .join(' – ');

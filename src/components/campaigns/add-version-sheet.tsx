@@ -17,6 +17,7 @@ import {
 import { usePermission } from '@/contexts/workspace';
 import { useCreateVersionsMutation } from '@/hooks/mutation/versions';
 import { useConnectionsQuery } from '@/hooks/query/connections';
+import { joinFacts } from '@/i18n/join-facts';
 import { getDestinationName } from '@/i18n/labels';
 
 import { useConnectionSelection } from './use-connection-selection';
@@ -73,7 +74,7 @@ export function AddVersionSheet({
       <CheckRow
         key={connection.id}
         title={getDestinationName(destination)}
-        subtitle={notes.filter(Boolean).join(' · ')}
+        subtitle={joinFacts(notes)}
         leading={<DestinationIcon destination={destination} />}
         value={selectedIds.includes(connection.id)}
         onValueChange={(isSelected) => setSelected(connection.id, isSelected)}

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { UnsentBadge } from '@/components/offline/unsent-badge';
 import { DestinationIcon, IconLabel, Row, StatusChip, Text } from '@/components/ui';
 import { useConnection } from '@/hooks/query/connections';
+import { joinFacts } from '@/i18n/join-facts';
 import { getDestinationName, STATUS_LABELS } from '@/i18n/labels';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { useNumberFormat } from '@/i18n/use-number-format';
@@ -40,7 +41,7 @@ function useVersionDetail({
       });
     }
     default:
-      return [authorName, formatRelative(updatedAt)].filter(Boolean).join(' · ');
+      return joinFacts([authorName, formatRelative(updatedAt)]);
   }
 }
 

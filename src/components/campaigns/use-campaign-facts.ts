@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { CampaignSummary, StatusCounts } from '@yonkoma/domain/campaigns/schemas';
 
 import { useBrand } from '@/hooks/query/brands';
+import { joinFacts } from '@/i18n/join-facts';
 import { useDateFormat } from '@/i18n/use-date-format';
 
 export function formatVersionCount(statusCounts: StatusCounts): string {
@@ -27,7 +28,7 @@ export function useCampaignFacts({
   const nextLabel = nextDate
     ? t({ message: `Next: ${nextDate}`, comment: 'The date of the next scheduled post.' })
     : t`No next date`;
-  const summary = [brand?.name, formatVersionCount(statusCounts)].filter(Boolean).join(' · ');
+  const summary = joinFacts([brand?.name, formatVersionCount(statusCounts)]);
   const failures =
     failedCount > 0 ? plural(failedCount, { one: '# failed', other: '# failed' }) : null;
   const accessibilityLabel = [name, summary, nextLabel, failures].filter(Boolean).join(', ');

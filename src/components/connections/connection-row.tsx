@@ -6,6 +6,7 @@ import { Button, DestinationIcon, IconLabel, Row } from '@/components/ui';
 import { useIsDemo } from '@/contexts/session';
 import { usePermission } from '@/contexts/workspace';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { joinFacts } from '@/i18n/join-facts';
 import { getDestinationName } from '@/i18n/labels';
 
 import { getStatusStyle } from './connection-status';
@@ -32,7 +33,7 @@ export function ConnectionRow({ connection }: { connection: Connection }) {
         subtitle={
           <IconLabel
             {...statusStyle}
-            label={`${t(label)} · ${connection.displayName}`}
+            label={joinFacts([t(label), connection.displayName])}
             numberOfLines={2}
           />
         }

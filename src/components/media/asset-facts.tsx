@@ -4,6 +4,7 @@ import type { Instant } from '@yonkoma/domain/common/instants';
 
 import { Icon, Row, Section } from '@/components/ui';
 import { useDeviceServices } from '@/contexts/device-services';
+import { joinFacts } from '@/i18n/join-facts';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { useNumberFormat } from '@/i18n/use-number-format';
 import { formatDuration } from '@/lib/format-duration';
@@ -31,7 +32,7 @@ export function AssetFacts({ asset, now }: { asset: Asset; now: Instant }) {
           onPress={() => void device.openUrl(sourceUrl)}
         />
       )}
-      {fileFacts.length > 0 && <Row title={t`File`} value={fileFacts.join(' · ')} />}
+      {fileFacts.length > 0 && <Row title={t`File`} value={joinFacts(fileFacts)} />}
       <Row
         title={t({ message: 'Added', context: 'label of a date' })}
         value={formatDate(createdAt)}
@@ -39,7 +40,7 @@ export function AssetFacts({ asset, now }: { asset: Asset; now: Instant }) {
       {expiresAt && (
         <Row
           title={t`Kept until`}
-          value={`${formatDate(expiresAt, 'dayMonth')} · ${getAssetStatus(asset, now).label}`}
+          value={joinFacts([formatDate(expiresAt, 'dayMonth'), getAssetStatus(asset, now).label])}
         />
       )}
     </Section>

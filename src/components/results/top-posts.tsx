@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { PostThumbnail, useDestination } from '@/components/calendar/post-thumbnail';
 import { Button, QueryBoundary, Row, Section, SkeletonRows, Text } from '@/components/ui';
 import type { QueryState } from '@/components/ui/query-boundary';
+import { joinFacts } from '@/i18n/join-facts';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { useNumberFormat } from '@/i18n/use-number-format';
 
@@ -18,12 +19,10 @@ function TopPostRow({ post, title, metric }: { post: TopPost; title: string; met
   const navigation = useNavigation();
   const { formatDate } = useDateFormat();
   const { formatNumber } = useNumberFormat();
-  const subtitle = [
+  const subtitle = joinFacts([
     useDestination(post.connectionId).name,
     post.publishedAt && formatDate(post.publishedAt),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
   const value = post.metrics?.[metric] ?? null;
   const metricLabel = t(METRIC_LABELS[metric]);
   return (

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Baseline } from '@yonkoma/domain/review/baseline';
 import type { Content } from '@yonkoma/domain/versions/schemas';
 
+import { joinFacts } from '@/i18n/join-facts';
 import { STATUS_LABELS } from '@/i18n/labels';
 import { useDateFormat } from '@/i18n/use-date-format';
 
@@ -22,9 +23,7 @@ export function ChangesSinceDecision({
       title={
         decision === 'approved' ? t`Changes since last approval` : t`Changes since last review`
       }
-      subtitle={[t(STATUS_LABELS[decision]), approverName, formatDay(at)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinFacts([t(STATUS_LABELS[decision]), approverName, formatDay(at)])}
       before={baseline.snapshot}
       after={content}
     />

@@ -16,6 +16,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useConnection } from '@/hooks/query/connections';
+import { joinFacts } from '@/i18n/join-facts';
 import { STATUS_LABELS } from '@/i18n/labels';
 import { useDateFormat } from '@/i18n/use-date-format';
 
@@ -72,7 +73,7 @@ export function ReviewRow({ version, isSelected, onPress, onLongPress }: ReviewR
           <View className="shrink flex-row items-center gap-2">
             {authorName && <Avatar name={authorName} id={version.authorId} size={22} />}
             <Text variant="meta" color="textTertiary" numberOfLines={1} className="shrink">
-              {[authorName, connectionTitle].filter(Boolean).join(' · ')}
+              {joinFacts([authorName, connectionTitle])}
             </Text>
             {commentCount > 0 && (
               <IconLabel icon="chatbubble-outline" label={String(commentCount)} />

@@ -3,6 +3,7 @@ import type { Approval, Snapshot } from '@yonkoma/domain/versions/schemas';
 import { View } from 'react-native';
 
 import { Badge, IconCircle, Row, StatusChip, Text } from '@/components/ui';
+import { joinFacts } from '@/i18n/join-facts';
 import { useDateFormat } from '@/i18n/use-date-format';
 
 interface SnapshotRowProps {
@@ -28,9 +29,7 @@ export function SnapshotRow({ snapshot, approvals, isCurrent, onPress }: Snapsho
         </View>
       }
       title={isReplaced ? t`Replaced by another edit` : t`Submitted for review`}
-      subtitle={[snapshot.authorName, formatDayTime(snapshot.createdAt)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinFacts([snapshot.authorName, formatDayTime(snapshot.createdAt)])}
       onPress={onPress}
     >
       <Text color="textSecondary" numberOfLines={3} className="mt-1">

@@ -4,6 +4,7 @@ import type { Invite } from '@yonkoma/domain/team/schemas';
 import { IconCircle, MenuSheet, Row, showToast, useConfirm, useSheet } from '@/components/ui';
 import { useResendInviteMutation, useRevokeInviteMutation } from '@/hooks/mutation/team';
 import { useNow } from '@/hooks/use-now';
+import { joinFacts } from '@/i18n/join-facts';
 import { ROLE_LABELS } from '@/i18n/labels';
 import { useDateFormat } from '@/i18n/use-date-format';
 
@@ -38,7 +39,7 @@ export function InviteRow({ invite, canManage }: { invite: Invite; canManage: bo
     <>
       <Row
         title={email}
-        subtitle={`${t(ROLE_LABELS[invite.role])} · ${expiry}`}
+        subtitle={joinFacts([t(ROLE_LABELS[invite.role]), expiry])}
         leading={
           <IconCircle
             icon={isExpired ? 'time-outline' : 'mail-outline'}

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { CheckRow, List, NoMatchState, SearchField, Sheet, type SheetProps } from '@/components/ui';
 import { useDeviceServices } from '@/contexts/device-services';
 import { useNow } from '@/hooks/use-now';
+import { joinFacts } from '@/i18n/join-facts';
 
 interface TimeZoneListProps {
   value: string;
@@ -48,7 +49,7 @@ function TimeZoneList({ value, onChange }: TimeZoneListProps) {
           <CheckRow
             role="radio"
             title={getTimeZoneCity(timeZone)}
-            subtitle={`${formatUtcOffset(now, timeZone)} · ${timeZone}`}
+            subtitle={joinFacts([formatUtcOffset(now, timeZone), timeZone])}
             value={timeZone === value}
             onValueChange={() => onChange(timeZone)}
           />

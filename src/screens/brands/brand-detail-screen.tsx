@@ -31,6 +31,7 @@ import {
 import { usePermission } from '@/contexts/workspace';
 import { useBrandDetailQuery } from '@/hooks/query/brands';
 import { useOfflineReason } from '@/hooks/use-offline-reason';
+import { joinFacts } from '@/i18n/join-facts';
 import type { ScreenProps } from '@/navigation/param-lists';
 
 function BrandSummary({ brand, onEdit }: { brand: BrandDetail; onEdit: (() => void) | undefined }) {
@@ -54,7 +55,7 @@ function BrandSummary({ brand, onEdit }: { brand: BrandDetail; onEdit: (() => vo
               {brand.name}
             </Text>
             <Text variant="meta" color="textTertiary">
-              {counts.join(' · ')}
+              {joinFacts(counts)}
             </Text>
           </View>
         </View>

@@ -29,6 +29,7 @@ import { usePermission } from '@/contexts/workspace';
 import { useConnectionQuery } from '@/hooks/query/connections';
 import { useSlotsQuery } from '@/hooks/query/slots';
 import { useOfflineReason } from '@/hooks/use-offline-reason';
+import { joinFacts } from '@/i18n/join-facts';
 import { getDestinationName } from '@/i18n/labels';
 import { useNumberFormat } from '@/i18n/use-number-format';
 import type { ScreenProps } from '@/navigation/param-lists';
@@ -61,9 +62,7 @@ function ConnectionOverview({ connection }: { connection: Connection }) {
           <View className="flex-1 gap-0.5">
             <Text variant="title">{connection.displayName}</Text>
             <Text variant="meta" color="textTertiary">
-              {[getDestinationName(destination), serverUrl && getLinkHost(serverUrl)]
-                .filter(Boolean)
-                .join(' · ')}
+              {joinFacts([getDestinationName(destination), serverUrl && getLinkHost(serverUrl)])}
             </Text>
             <IconLabel {...statusStyle} label={t(label)} />
           </View>
