@@ -176,6 +176,8 @@ export async function captureScene(
     }
     await scene.cleanUp?.(context);
   } finally {
+    // Closing a page releases its intercepted requests, which must not change the sample workspace.
+    await phone.setOffline(true);
     await page.close();
   }
   return [...problems];

@@ -40,7 +40,6 @@ function TabSlot({
 }: SlotProps & { name: TabName; isSelected: boolean }) {
   const { t } = useLingui();
   const { isManga } = useTheme();
-  const isNarrowScreen = useIsNarrowScreen();
   const label = t(TABS[name].label);
   const mangaColor = isSelected ? 'background' : 'text';
   const standardColor = isSelected ? 'accentText' : 'textTertiary';
@@ -53,9 +52,8 @@ function TabSlot({
       onPress={onPress}
       className={mergeClasses(
         'items-center justify-center gap-0.5',
-        isManga && 'px-1',
         // Equal widths would leave a long label no room inside its frame.
-        isManga && isNarrowScreen ? 'shrink grow' : 'flex-1',
+        isManga ? 'min-w-[17%] shrink grow px-1' : 'flex-1',
       )}
     >
       {isManga && (

@@ -26,3 +26,8 @@ test('Thai lines are taller, for their stacked marks', () => {
   const getLineHeight = (script) => createTheme('light', script).typography.tabLabel.lineHeight;
   expect(getLineHeight('thai')).toBeGreaterThan(getLineHeight('latin'));
 });
+
+test('in Japanese, only large manga headings use the display font', () => {
+  const { screenTitle, section } = createTheme('manga', 'japanese').typography;
+  expect([screenTitle.weight, section.weight]).toEqual(['display', 'extrabold']);
+});

@@ -30,6 +30,9 @@ const JAPANESE_FONTS: Fonts = {
   display: { fontFamily: FONT_FAMILIES.display, fontWeight: '400' },
 };
 
+/** Below this size, the strokes of Dela Gothic One's kanji merge. */
+const MIN_KANJI_DISPLAY_SIZE = 16;
+
 /** `minLineHeight` is a multiple of the font size, with room for the script's stacked marks. */
 const SCRIPT_STYLES = {
   latin: { fonts: BUNDLED_FONTS, minLineHeight: 1 },
@@ -57,6 +60,9 @@ export function adaptTypography(typography: Typography, script: Script): Typogra
     variant,
     {
       ...token,
+      ...(script === 'japanese' &&
+        token.weight === 'display' &&
+        token.fontSize < MIN_KANJI_DISPLAY_SIZE && { weight: 'extrabold' }),
       lineHeight: Math.max(token.lineHeight, Math.round(token.fontSize * minLineHeight)),
       // The tracking is tuned for the bundled fonts, and would break up joined letters.
       ...(fonts === BUNDLED_FONTS && { letterSpacing }),

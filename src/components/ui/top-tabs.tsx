@@ -77,7 +77,7 @@ export function TopTabs<Key extends string>({ tabs, value, onChange }: TopTabsPr
             }}
             className={mergeClasses(
               'flex-1 flex-row items-center justify-center',
-              isNarrowScreen ? 'gap-0.5 px-0.5' : 'gap-1.5 px-2',
+              isNarrowScreen ? 'gap-0.5 px-0.5' : 'gap-1 px-1',
               isManga ? 'min-h-10' : 'min-h-11',
             )}
           >

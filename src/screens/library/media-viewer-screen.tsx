@@ -7,6 +7,7 @@ import { ViewerPage } from '@/components/media/viewer-page';
 import { Header, IconButton, Screen, Text } from '@/components/ui';
 import { useAssetQuery } from '@/hooks/query/assets';
 import type { ScreenProps } from '@/navigation/param-lists';
+import { useDirection } from '@/theme/direction';
 import { ThemeScope } from '@/theme/theme-scope';
 
 function AltTextCaption({ assetId, altText }: { assetId: string; altText: string | undefined }) {
@@ -20,10 +21,11 @@ function AltTextCaption({ assetId, altText }: { assetId: string; altText: string
   );
 }
 
-/** Dark and left to right in every theme, because media is never recolored or mirrored. */
+/** Dark, and left to right below its header, because media is never recolored or mirrored. */
 export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>) {
   const { assetIds, initialIndex, altTexts } = route.params;
   const { t } = useLingui();
+  const direction = useDirection();
   const { width } = useWindowDimensions();
   const pagerRef = useRef<ScrollView>(null);
   const [index, setIndex] = useState(initialIndex);
@@ -39,7 +41,9 @@ export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>) {
     <ThemeScope themeName="dark" direction="ltr" style={{ flex: 1 }}>
       <StatusBar style="light" />
       <Screen>
-        <Header title={t`Media ${position} of ${total}`} isModal hasBorder={false} />
+        <ThemeScope themeName="dark" direction={direction}>
+          <Header title={t`Media ${position} of ${total}`} isModal hasBorder={false} />
+        </ThemeScope>
         <ScrollView
           ref={pagerRef}
           horizontal

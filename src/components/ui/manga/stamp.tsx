@@ -2,6 +2,7 @@ import { type PropsWithChildren, useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { useTheme } from '@/theme/theme';
 import { DURATIONS } from '@/theme/tokens';
 
 import { mergeClasses } from '../merge-classes';
@@ -22,6 +23,7 @@ function Impression({ children }: PropsWithChildren) {
 }
 
 export function Stamp({ label, size = 'large', className }: StampProps) {
+  const { typography } = useTheme();
   const isSmall = size === 'small';
   const mark = (
     <View
@@ -36,7 +38,7 @@ export function Stamp({ label, size = 'large', className }: StampProps) {
       >
         <Text
           variant={isSmall ? 'caption' : 'label'}
-          weight="display"
+          weight={typography.section.weight}
           color="accentText"
           align="center"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
