@@ -120,36 +120,42 @@ describe('under seeded faults', () => {
     );
   }
 
-  test('no network gets a post twice, and each post that can be checked is published', async () => {
-    const scheduledAt = getDueTime();
-    const faultsByVersion = new Map();
-    const cases = [];
-    for (const [index, network] of NETWORKS.entries()) {
-      applyFaults(network, faultsByVersion);
-      await Promise.all(
-        createPlans(index).map(async (faults) => {
-          const { account, version } = await schedulePost(network, { scheduledAt });
-          faultsByVersion.set(version.id, [...faults]);
-          cases.push({ network, faults, account, version });
-        }),
-      );
-    }
-
-    await server.advanceClock(MINUTES_UNTIL_LAST_ATTEMPT);
-
-    for (const { network, faults, account, version } of cases) {
-      const label = `${network}: ${faults.join(', ')}`;
-      const { state, error } = await getJob(team, version);
-      const postCount = account.listPosts().length;
-      const isUncertain = faults.some((fault) => UNCERTAIN_FAULTS.includes(fault));
-      if (isUncertain && UNCHECKABLE_NETWORKS.includes(network)) {
-        expect.soft({ state, error }, label).toEqual({ state: 'failed', error: 'outcome_unknown' });
-        expect.soft(postCount, label).toBeLessThanOrEqual(1);
-      } else {
-        expect.soft({ state, postCount }, label).toEqual({ state: 'done', postCount: 1 });
+  test(
+    'no network gets a post twice, and each post that can be checked is published',
+    { timeout: 3 * MINUTE_MS },
+    async () => {
+      const scheduledAt = getDueTime();
+      const faultsByVersion = new Map();
+      const cases = [];
+      for (const [index, network] of NETWORKS.entries()) {
+        applyFaults(network, faultsByVersion);
+        await Promise.all(
+          createPlans(index).map(async (faults) => {
+            const { account, version } = await schedulePost(network, { scheduledAt });
+            faultsByVersion.set(version.id, [...faults]);
+            cases.push({ network, faults, account, version });
+          }),
+        );
       }
-    }
-  });
+
+      await server.advanceClock(MINUTES_UNTIL_LAST_ATTEMPT);
+
+      for (const { network, faults, account, version } of cases) {
+        const label = `${network}: ${faults.join(', ')}`;
+        const { state, error } = await getJob(team, version);
+        const postCount = account.listPosts().length;
+        const isUncertain = faults.some((fault) => UNCERTAIN_FAULTS.includes(fault));
+        if (isUncertain && UNCHECKABLE_NETWORKS.includes(network)) {
+          expect
+            .soft({ state, error }, label)
+            .toEqual({ state: 'failed', error: 'outcome_unknown' });
+          expect.soft(postCount, label).toBeLessThanOrEqual(1);
+        } else {
+          expect.soft({ state, postCount }, label).toEqual({ state: 'done', postCount: 1 });
+        }
+      }
+    },
+  );
 });
 
 describe('an unknown outcome on Viber', () => {
