@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Packages that ship ES modules or untranspiled source. */
 const transformedPackages = [
   '(jest-)?react-native',
@@ -18,6 +20,8 @@ module.exports = {
   globalSetup: '<rootDir>/test/support/jest/compile-styles.js',
   // The first test of a run also pays for transforming React Native.
   testTimeout: 180_000,
+  // Each file's server holds connections, and PostgreSQL allows 100 by default.
+  maxWorkers: Math.min(3, availableParallelism()),
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -8,7 +8,7 @@ export default defineConfig({
   tsconfig: './tsconfig.json',
   timeout: 180_000,
   expect: { timeout: 30_000 },
-  workers: 1,
+  workers: 2,
   reporter: 'line',
   use: {
     viewport: { width: 390, height: 844 },
