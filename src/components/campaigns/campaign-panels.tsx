@@ -15,6 +15,7 @@ import {
   Touchable,
   useRowSlant,
 } from '@/components/ui';
+import { joinFacts } from '@/i18n/join-facts';
 
 import type { CampaignRowProps } from './campaign-row';
 import { useCampaignFacts } from './use-campaign-facts';
@@ -36,7 +37,7 @@ function Cover({ campaign }: Pick<CampaignRowProps, 'campaign'>) {
 
 /** A campaign in the manga theme: its cover and its facts as two neighboring panels. */
 export function CampaignPanel({ campaign, onPress }: CampaignRowProps) {
-  const { summary, nextLabel, failures, accessibilityLabel } = useCampaignFacts(campaign);
+  const { brandName, nextLabel, failures, accessibilityLabel } = useCampaignFacts(campaign);
   const { top = 0, bottom = 0 } = useRowSlant();
   const splitSlant = (widthRatio: number) => ({
     top: top * widthRatio,
@@ -73,15 +74,10 @@ export function CampaignPanel({ campaign, onPress }: CampaignRowProps) {
           {campaign.name}
         </Text>
         <View className="flex-row flex-wrap items-center gap-1">
-          <View className="min-w-32 flex-1">
-            <Text variant="caption" numberOfLines={2}>
-              {summary}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {nextLabel}
-            </Text>
-          </View>
-          {failures && <Stamp label={failures} size="small" />}
+          <Text variant="caption" numberOfLines={2} className="min-w-32 flex-1">
+            {joinFacts([nextLabel, brandName])}
+          </Text>
+          {failures && <Stamp label={failures} size="small" className="-my-1" />}
           <UnsentBadge id={campaign.id} />
         </View>
         <StageBar counts={campaign.statusCounts} className="mt-2" />

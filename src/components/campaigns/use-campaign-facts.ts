@@ -20,7 +20,7 @@ export function useCampaignFacts({
 }: CampaignSummary) {
   const { t } = useLingui();
   const { isToday, formatDay, formatDayTime } = useDateFormat();
-  const brand = useBrand(brandId);
+  const brandName = useBrand(brandId)?.name;
   const failedCount = statusCounts.failed ?? 0;
 
   const isDueToday = nextScheduledAt !== null && isToday(nextScheduledAt);
@@ -28,9 +28,9 @@ export function useCampaignFacts({
   const nextLabel = nextDate
     ? t({ message: `Next: ${nextDate}`, comment: 'The date of the next scheduled post.' })
     : t`No next date`;
-  const summary = joinFacts([brand?.name, formatVersionCount(statusCounts)]);
+  const summary = joinFacts([brandName, formatVersionCount(statusCounts)]);
   const failures =
     failedCount > 0 ? plural(failedCount, { one: '# failed', other: '# failed' }) : null;
   const accessibilityLabel = [name, summary, nextLabel, failures].filter(Boolean).join(', ');
-  return { summary, nextDate, nextLabel, isDueToday, failures, accessibilityLabel };
+  return { brandName, summary, nextDate, nextLabel, isDueToday, failures, accessibilityLabel };
 }

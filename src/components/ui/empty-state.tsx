@@ -48,7 +48,7 @@ export function EmptyState({
       {isManga ? (
         <SpeechPanel
           memberId={title}
-          mood={tone === 'danger' ? 'alert' : 'ask'}
+          mood={tone === 'danger' || tone === 'warning' ? 'alert' : 'ask'}
           figureSize={Math.min(108, windowWidth / 4)}
           className="self-stretch pt-6"
         >
