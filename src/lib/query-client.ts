@@ -18,3 +18,11 @@ export function createQueryClient(): QueryClient {
 export function invalidateResources(queryClient: QueryClient, resources: ResourceName[]): void {
   for (const resource of resources) void queryClient.invalidateQueries({ queryKey: [resource] });
 }
+
+/** Screens stay mounted behind others, so returning to one would not otherwise refresh it. */
+export function refetchAfterNavigation(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries(
+    { type: 'active', stale: true, predicate: ({ meta }) => !meta?.skipsNavigationRefetch },
+    { cancelRefetch: false },
+  );
+}

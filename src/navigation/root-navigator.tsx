@@ -10,6 +10,7 @@ import { CrashBoundary } from '@/components/shell/crash-boundary';
 import { HeaderBannersContext, SheetHost } from '@/components/ui';
 import { useSessionStage } from '@/contexts/session';
 import { useOptionalWorkspace } from '@/contexts/workspace';
+import { refetchAfterNavigation } from '@/lib/query-client';
 import { NotFoundScreen } from '@/screens/shell/not-found-screen';
 import { UnsentEditsScreen } from '@/screens/shell/unsent-edits-screen';
 import { useDirection } from '@/theme/direction';
@@ -101,10 +102,7 @@ export function RootNavigator() {
       direction={useDirection()}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
-      // Screens stay mounted behind others, so returning to one would not otherwise refresh it.
-      onStateChange={() =>
-        void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false })
-      }
+      onStateChange={() => void refetchAfterNavigation(queryClient)}
     >
       <HeaderBannersContext value={HEADER_BANNERS}>
         <StackNavigator />

@@ -106,5 +106,7 @@ export function useAssetSourceQuery(assetId: string | null, variant: AssetVarian
   return useQuery({
     queryKey: ['assets', 'source', assetId, variant],
     queryFn: assetId === null ? skipToken : () => client.media.getSource(assetId, variant),
+    // A refetch renders the image again, and the screens behind the top one hold hundreds.
+    meta: { skipsNavigationRefetch: true },
   });
 }
