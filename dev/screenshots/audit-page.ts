@@ -4,7 +4,7 @@
 export function findLayoutProblems(): string[] {
   const TOLERANCE = 2;
   // An address, a compound or a word of a script with no spaces may wrap anywhere.
-  const UNBREAKABLE_WORD = /^[\p{Script=Latin}\d,]{2,14}$/u;
+  const UNBREAKABLE_WORD = /^[\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}\d,]{2,14}$/u;
   const CONTROLS =
     'input, textarea, button, [role=button], [role=link], [role=tab], [role=switch], [role=checkbox], [role=radio]';
   const isExposed = (element: Element) =>

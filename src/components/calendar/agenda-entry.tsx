@@ -79,7 +79,7 @@ export function AgendaRow({ entry, actions }: AgendaEntryProps) {
       {isNarrowScreen ? (
         <Icon name={icon} size={18} color={TONES[tone].text} />
       ) : (
-        <StatusChip status={entry.status} className="max-w-[35%]" />
+        <StatusChip status={entry.status} className="max-w-[40%]" />
       )}
     </Touchable>
   );

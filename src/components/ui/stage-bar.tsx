@@ -16,7 +16,8 @@ import { Icon } from './icon';
 import { InkFrame } from './manga/ink-frame';
 import type { Texture } from './manga/texture';
 import { mergeClasses } from './merge-classes';
-import { COMPACT_FONT_SCALE, Text } from './text';
+import { COMPACT_FONT_SCALE, Text, type TextProps } from './text';
+import { useIsNarrowScreen } from './use-is-narrow-screen';
 
 const STAGE_TEXTURES: Partial<Record<Stage, Texture>> = { review: 'dense', scheduled: 'hatch' };
 
@@ -72,40 +73,52 @@ function FillingSegment({ stage, isFilled }: { stage: Stage; isFilled: boolean }
 /** The room for a count and its spacing, in characters. */
 const COUNT_LENGTH = 3;
 
+/** With more characters than this in the four labels, each count goes above its label. */
+const MAX_INLINE_LABEL_LENGTH = 31;
+
 function StageCounts({ counts, className }: { counts: StatusCounts; className?: string }) {
   const { t, i18n } = useLingui();
   const { isManga } = useTheme();
   const stageCounts = countByStage(counts);
+  const labelLength = STAGES.reduce((sum, stage) => sum + t(STAGE_LABELS[stage]).length, 0);
+  const isStacked = useIsNarrowScreen() || labelLength > MAX_INLINE_LABEL_LENGTH;
   return (
     <View className={mergeClasses('flex-row gap-0.5', className)}>
       {STAGES.map((stage) => {
         const isFilled = stageCounts[stage] > 0;
         const label = t(STAGE_LABELS[stage]);
+        const count = (
+          <Text weight={isFilled ? 'bold' : undefined} color={isFilled ? 'text' : undefined}>
+            {i18n.number(stageCounts[stage])}
+          </Text>
+        );
+        const textProps: TextProps = {
+          variant: isManga ? 'tabLabel' : 'caption',
+          weight: isManga ? 'medium' : undefined,
+          color: isFilled ? 'textSecondary' : 'textTertiary',
+          numberOfLines: 1,
+          adjustsFontSizeToFit: true,
+          maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+        };
         return (
           // The width ignores the count, so that the segments of all rows line up.
           <View
             key={stage}
             className={isManga ? 'gap-1' : 'gap-1.5'}
-            style={{ flex: label.length + COUNT_LENGTH }}
+            style={{ flex: label.length + (isStacked ? 1 : COUNT_LENGTH) }}
           >
             {isManga ? (
               <MangaSegment stage={stage} isFilled={isFilled} />
             ) : (
               <Segment color={isFilled ? STAGE_COLORS[stage] : 'border'} height={4} />
             )}
-            <Text
-              variant={isManga ? 'tabLabel' : 'caption'}
-              weight={isManga ? 'medium' : undefined}
-              color={isFilled ? 'textSecondary' : 'textTertiary'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            >
-              <Text weight={isFilled ? 'bold' : undefined} color={isFilled ? 'text' : undefined}>
-                {i18n.number(stageCounts[stage])}
-              </Text>{' '}
-              {label}
-            </Text>
+            <View>
+              {isStacked && <Text {...textProps}>{count}</Text>}
+              <Text {...textProps}>
+                {!isStacked && <>{count} </>}
+                {label}
+              </Text>
+            </View>
           </View>
         );
       })}
@@ -131,7 +144,7 @@ function StageProgress({ status, className }: { status: VersionStatus; className
         return (
           <View
             key={stage}
-            className={mergeClasses('gap-1', isCurrent ? 'min-w-[24%] max-w-[46%]' : 'flex-1')}
+            className={mergeClasses('min-w-[20%] grow gap-1', isCurrent ? 'max-w-[46%]' : 'shrink')}
           >
             {isManga ? (
               <MangaSegment stage={stage} isFilled={isFilled} isCurrent={isCurrent} />

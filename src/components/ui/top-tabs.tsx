@@ -17,6 +17,9 @@ import { useIsNarrowScreen } from './use-is-narrow-screen';
 
 const SLOT_SLANT = 6;
 
+/** A longer label makes every label of its row smaller. */
+const MAX_LARGE_LABEL_LENGTH = 10;
+
 /** Slants the inner edges of a row of manga tabs, and keeps its two outer edges upright. */
 export function getSlotSlant(index: number, slotCount: number): Slant {
   return { start: index === 0 ? 0 : SLOT_SLANT, end: index === slotCount - 1 ? 0 : SLOT_SLANT };
@@ -53,6 +56,8 @@ export function TopTabs<Key extends string>({ tabs, value, onChange }: TopTabsPr
   const isNarrowScreen = useIsNarrowScreen();
   const [width, setWidth] = useState(0);
   const selectedIndex = tabs.findIndex((tab) => tab.key === value);
+  const hasLongLabel = tabs.some(({ label }) => label.length > MAX_LARGE_LABEL_LENGTH);
+  const standardVariant = hasLongLabel ? 'label' : 'rowTitle';
   return (
     <View
       role="tablist"
@@ -89,7 +94,7 @@ export function TopTabs<Key extends string>({ tabs, value, onChange }: TopTabsPr
               />
             )}
             <Text
-              variant={isManga ? 'section' : 'rowTitle'}
+              variant={isManga ? 'section' : standardVariant}
               color={isManga ? mangaColor : standardColor}
               align="center"
               numberOfLines={1}
