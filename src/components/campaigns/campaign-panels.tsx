@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AssetImage } from '@/components/media/asset-image';
@@ -25,14 +26,20 @@ const COVER_SLANT = 8;
 /** The share of a row's slant that falls within its cover, so both panels continue one line. */
 const COVER_WIDTH_RATIO = 0.28;
 
-function Cover({ campaign }: Pick<CampaignRowProps, 'campaign'>) {
-  if (campaign.coverAssetId) return <AssetImage assetId={campaign.coverAssetId} />;
+/** The figure follows the row's slant, which a recycled row keeps, so it is not drawn again. */
+const FigureCover = memo(function FigureCover({ bottomSlant }: { bottomSlant: number }) {
   return (
     <View className="flex-1 items-center justify-end">
       <Screentone />
-      <Figure memberId={campaign.id} size={84} />
+      <Figure memberId={String(bottomSlant)} size={84} />
     </View>
   );
+});
+
+function Cover({ campaign }: Pick<CampaignRowProps, 'campaign'>) {
+  const { bottom = 0 } = useRowSlant();
+  if (campaign.coverAssetId) return <AssetImage assetId={campaign.coverAssetId} />;
+  return <FigureCover bottomSlant={bottom} />;
 }
 
 /** A campaign in the manga theme: its cover and its facts as two neighboring panels. */

@@ -63,8 +63,22 @@ function CheckSummary({ findings }: { findings: Finding[] }) {
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         className="shrink grow"
       >{t`Pre-publish check`}</Text>
-      {!hasTextFinding && <IconLabel icon="checkmark" color="success" label={t`Text`} />}
-      {!hasMediaFinding && <IconLabel icon="checkmark" color="success" label={t`Media`} />}
+      {!hasTextFinding && (
+        <IconLabel
+          icon="checkmark"
+          color="success"
+          label={t`Text`}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        />
+      )}
+      {!hasMediaFinding && (
+        <IconLabel
+          icon="checkmark"
+          color="success"
+          label={t`Media`}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        />
+      )}
     </View>
   );
 }

@@ -89,10 +89,11 @@ interface IconLabelProps {
   label: string;
   color?: ColorName;
   numberOfLines?: number;
+  maxFontSizeMultiplier?: number;
 }
 
 /** A line of meta text after a small icon, such as a clock and a time. */
-export function IconLabel({ icon, label, color = 'textTertiary', numberOfLines }: IconLabelProps) {
+export function IconLabel({ icon, label, color = 'textTertiary', ...textProps }: IconLabelProps) {
   return (
     <View className="shrink flex-row items-center gap-1">
       <Icon name={icon} size={14} color={color} />
@@ -100,8 +101,8 @@ export function IconLabel({ icon, label, color = 'textTertiary', numberOfLines }
         variant="meta"
         color={color}
         weight={color === 'textTertiary' ? undefined : 'medium'}
-        numberOfLines={numberOfLines}
         className="min-w-0 shrink"
+        {...textProps}
       >
         {label}
       </Text>

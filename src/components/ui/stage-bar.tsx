@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { StatusCounts } from '@yonkoma/domain/campaigns/schemas';
 import type { VersionStatus } from '@yonkoma/domain/versions/schemas';
 import { countByStage, getStage, type Stage, STAGES } from '@yonkoma/domain/versions/stages';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
@@ -21,7 +22,7 @@ import { useIsNarrowScreen } from './use-is-narrow-screen';
 
 const STAGE_TEXTURES: Partial<Record<Stage, Texture>> = { review: 'dense', scheduled: 'hatch' };
 
-function MangaSegment({
+const MangaSegment = memo(function MangaSegment({
   stage,
   isFilled,
   isCurrent,
@@ -42,7 +43,7 @@ function MangaSegment({
       />
     </View>
   );
-}
+});
 
 function Segment({ color, height }: { color: ColorName; height: number }) {
   const { colors } = useTheme();

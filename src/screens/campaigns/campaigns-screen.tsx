@@ -27,6 +27,11 @@ import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import type { TabProps } from '@/navigation/param-lists';
 import { useTheme } from '@/theme/theme';
 
+/** A row is recycled only for one with the same parts, which keeps its height and its manga frames. */
+function getRowType({ coverAssetId, statusCounts }: CampaignSummary, index: number): string {
+  return [index === 0, coverAssetId === null, Boolean(statusCounts.failed)].join();
+}
+
 export function CampaignsScreen({ navigation }: TabProps<'Campaigns'>) {
   const { t } = useLingui();
   const { isManga } = useTheme();
@@ -107,6 +112,7 @@ export function CampaignsScreen({ navigation }: TabProps<'Campaigns'>) {
         key={[search, filter.status, filter.brandId].join()}
         query={query}
         getKey={(campaign) => campaign.id}
+        getItemType={getRowType}
         renderItem={renderCampaign}
         skeleton={<CampaignListPlaceholder />}
         empty={isFiltered ? <NoMatchState onClear={clearFilters} /> : <FirstIdeaState />}
