@@ -1,6 +1,8 @@
+import { readFileSync } from 'node:fs';
+
 import { build } from 'esbuild';
 
-import serverPackage from './package.json' with { type: 'json' };
+const serverPackage = JSON.parse(readFileSync('package.json', 'utf8'));
 
 // The domain workspace is TypeScript source, so it is bundled with the libraries that only it uses.
 const external = Object.keys(serverPackage.dependencies).filter(

@@ -77,8 +77,11 @@ describe('identities', () => {
     await app.navigate('VersionEditor', { versionId: id });
     await screen.findByLabelText('Post text');
 
-    await user.client.accounts.logout({});
+    // Offline, so that no background request meets the 401 and closes the editor before the typing.
+    await app.setConnected(false);
     await fillField('Post text', 'Typed after the session ended');
+    await user.client.accounts.logout({});
+    await app.setConnected(true);
     await screen.findByText('Your session has ended. Sign in again.');
     expect(app.services.state.token).toBeNull();
     await signIn();
