@@ -26,5 +26,3 @@ export async function startTemporaryServer(options: TemporaryServerOptions = {})
     },
   };
 }
-
-export type TemporaryServer = Awaited<ReturnType<typeof startTemporaryServer>>;
