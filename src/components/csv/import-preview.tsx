@@ -6,6 +6,7 @@ import type { ImportReport, RowProblem, RowReport, RowWarning } from '@yonkoma/d
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { usePhoneTime } from '@/components/calendar/use-phone-time';
 import { Banner, Chip, ChipRow, Icon, IconLabel, List, ListItem, Text } from '@/components/ui';
 import { useDateFormat } from '@/i18n/use-date-format';
 import { useNumberFormat } from '@/i18n/use-number-format';
@@ -44,6 +45,7 @@ function PreviewRow({ row }: { row: RowReport }) {
   const { formatDateTime, formatLocalTime } = useDateFormat();
   const { rowNumber, problem, scheduledAt } = row;
   const isImported = row.draftCount > 0;
+  const phoneTime = usePhoneTime(scheduledAt ?? undefined);
   return (
     <ListItem className="flex-row items-start gap-3 py-3">
       {problem ? (
@@ -67,6 +69,7 @@ function PreviewRow({ row }: { row: RowReport }) {
             {row.excerpt}
           </Text>
         )}
+        {phoneTime && <IconLabel icon="phone-portrait-outline" label={phoneTime} />}
         {problem && (
           <Text variant="meta" weight="medium" color="danger">
             {t(PROBLEM_MESSAGES[problem.code](problem.value))}

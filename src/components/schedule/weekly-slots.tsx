@@ -1,9 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Slot } from '@yonkoma/domain/slots/schemas';
 import { getWeekday, type LocalDate } from '@yonkoma/domain/time/local-date';
+import { toInstant, type WallClock } from '@yonkoma/domain/time/time-zone';
 import { View } from 'react-native';
 
-import { Badge, Chip, ListItem, Text } from '@/components/ui';
+import { usePhoneTime } from '@/components/calendar/use-phone-time';
+import { Badge, Chip, IconLabel, ListItem, Text } from '@/components/ui';
+import { useWorkspace } from '@/contexts/workspace';
 import { useDateFormat } from '@/i18n/use-date-format';
 
 interface WeeklySlotsProps {
@@ -12,6 +15,11 @@ interface WeeklySlotsProps {
   isDisabled: boolean;
   /** Absent for a role that may only read. */
   onRemove?: (slot: Slot) => void;
+}
+
+function SlotPhoneTime(wallClock: WallClock) {
+  const phoneTime = usePhoneTime(toInstant(wallClock, useWorkspace().timeZone));
+  return phoneTime ? <IconLabel icon="phone-portrait-outline" label={phoneTime} /> : null;
 }
 
 export function WeeklySlots({ weekDates, slots, isDisabled, onRemove }: WeeklySlotsProps) {
@@ -45,8 +53,13 @@ export function WeeklySlots({ weekDates, slots, isDisabled, onRemove }: WeeklySl
         >
           {day}
         </Text>
-        <View className="flex-1 flex-row flex-wrap gap-x-1.5 gap-y-3">
-          {daySlots.map((slot) => renderSlot(slot, day))}
+        <View className="flex-1 gap-1">
+          <View className="flex-row flex-wrap gap-x-1.5 gap-y-3">
+            {daySlots.map((slot) => renderSlot(slot, day))}
+          </View>
+          {daySlots.map(({ time }) => (
+            <SlotPhoneTime key={time} date={date} time={time} />
+          ))}
         </View>
       </ListItem>
     );

@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
+import { hasErrorCode } from '@yonkoma/domain/common/errors';
 
 import { LinkErrorState, LinkPendingState } from '@/components/accounts/link-states';
 import { useRunOnce } from '@/components/accounts/use-run-once';
 import { InviteOffer } from '@/components/team/invite-offer';
-import { Header, Screen, ScrollArea } from '@/components/ui';
+import { Header, NotFoundState, Screen, ScrollArea } from '@/components/ui';
 import { useSession } from '@/contexts/session';
 import { useAcceptInviteMutation } from '@/hooks/mutation/team';
 import { useInvitePreviewQuery } from '@/hooks/query/accounts';
@@ -22,6 +23,7 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>) {
   useRunOnce(isRecipient, accept);
 
   function renderState() {
+    if (hasErrorCode(error, 'link_invalid')) return <NotFoundState />;
     if (error) return <LinkErrorState error={error} onRetry={refetch} />;
     if (acceptMutation.isError)
       return <LinkErrorState error={acceptMutation.error} onRetry={accept} />;

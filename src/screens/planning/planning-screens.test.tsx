@@ -235,6 +235,31 @@ test('an import asks for the date order, previews each row and creates the draft
   ]);
 });
 
+test("an import's preview shows the phone's time where it differs", async () => {
+  const team = await createTeam();
+  await createConnection(team);
+  await openScreen(team, 'editor', 'CsvImport');
+  await pickFile(team, 'Text,Date\nSpring hours,2027-06-05 09:30');
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Newsletter/ }));
+
+  await pressButton('Preview');
+
+  expect(await screen.findByText('00:30 on your phone')).toBeOnTheScreen();
+});
+
+test("a posting slot shows the phone's time where it differs", async () => {
+  const team = await createTeam();
+  const { id } = await createConnection(team);
+  await team.owner.client.slots.replace({
+    params: { id },
+    body: { slots: [{ weekday: 5, time: '09:30' }] },
+  });
+
+  await openScreen(team, 'viewer', 'PostingSlots', { connectionId: id });
+
+  expect(await screen.findByText('00:30 on your phone')).toBeOnTheScreen();
+});
+
 test('an export opens the share sheet with a CSV file', async () => {
   const team = await createTeam();
   await createScheduledVersion(team);

@@ -105,3 +105,8 @@ test('an invite for another address reopens after switching account', async () =
   await screen.findByRole('button', { name: 'Create account' });
   expect(screen.getByText(`This invite is for ${email}.`)).toBeTruthy();
 });
+
+test('a link to an invite that no longer exists shows Not found', async () => {
+  await openScreen('viewer', 'Invite', { token: 'a'.repeat(43) });
+  expect(await screen.findByText('Not found')).toBeOnTheScreen();
+});
