@@ -3,10 +3,11 @@ import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { extname, join } from 'node:path';
+import { extname, join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 
-const PREVIEW_DIRECTORY = join(__dirname, '../../../dev/preview');
+// Relative to the project's root: `__dirname` is not a path when tsx imports this from an ES module.
+const PREVIEW_DIRECTORY = resolve('dev/preview');
 const OUTPUT_DIRECTORY = join(PREVIEW_DIRECTORY, 'dist');
 
 const CONTENT_TYPES: Record<string, string> = {
