@@ -1,83 +1,38 @@
-import { readFile } from 'node:fs/promises';
+import { addMilliseconds, HOUR_MS } from '@yonkoma/domain/common/instants';
+import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
-import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@yonkoma/domain/common/instants';
-import { createCredentialStore } from '@yonkoma/server/connections/credential-store';
-import { reencryptCredentials } from '@yonkoma/server/connections/tasks';
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
-import { z } from 'zod';
-
-import { LINE_GROUP } from '../../dev/networks/fake-line';
 import { startTemporaryServer } from '../../dev/temporary-server';
-import { createConnection, createScheduledVersion, createTeam } from '../support/fixtures';
-import { postFile } from '../support/media';
 import {
-  connectAccount,
+  createNetworkTeam,
+  publishOnNetwork,
+  scheduleOnAccount,
+  scheduleOnNetwork,
+  VIDEO_PATH,
+} from '../support/network-posts';
+import {
   getJob,
   getVersion,
   MINUTES_UNTIL_DUE,
   MINUTES_UNTIL_LAST_ATTEMPT,
 } from '../support/publishing';
 
-const NETWORKS = ['feed_a', 'feed_b', 'video', 'viber', 'line', 'twitch_chat'];
 const PHOTO_PATH = 'dev/sample-media/latte.jpg';
-const VIDEO_PATH = 'test/data/media/located.mp4';
-const ALT_TEXT = 'A latte with a "heart"\nand ☕';
-const MINUTES_PER_DAY = 24 * 60;
 
 let server;
 let networks;
-let defaultSettings;
 let team;
 
 beforeAll(async () => {
   server = await startTemporaryServer();
   networks = server.networks;
-  defaultSettings = NETWORKS.map((network) => ({ ...networks[network].settings }));
 });
 afterAll(() => server.close());
 beforeEach(async () => {
-  team = await createTeam(server);
-});
-afterEach(async () => {
-  // Its connections' checks and retries would otherwise take the next test's faults.
-  await server.database.deleteFrom('workspaces').where('id', '=', team.workspaceId).execute();
-  NETWORKS.forEach((network, index) => {
-    networks[network].clearFaults();
-    Object.assign(networks[network].settings ?? {}, defaultSettings[index]);
-  });
+  team = await createNetworkTeam(server);
 });
 
-async function uploadAsset(path) {
-  const url = `${server.url}/assets/upload?workspaceId=${team.workspaceId}`;
-  const headers = { authorization: `Bearer ${team.editor.token}` };
-  return (await postFile(url, headers, await readFile(path), { altText: ALT_TEXT })).json();
-}
-
-async function scheduleOn(
-  account,
-  { paths = account.network === 'video' ? [VIDEO_PATH] : [], ...options } = {},
-) {
-  const assets = await Promise.all(paths.map(uploadAsset));
-  return createScheduledVersion(team, {
-    connectionId: account.id,
-    assetIds: assets.map(({ id }) => id),
-    ...options,
-  });
-}
-
-async function schedule(network, options) {
-  const account = await connectAccount(server, team, network);
-  return { account, version: await scheduleOn(account, options) };
-}
-
-async function publish(network, options) {
-  const scheduled = await schedule(network, options);
-  await server.advanceClock(MINUTES_UNTIL_DUE);
-  return scheduled;
-}
-
-const getStatus = async ({ id }) =>
-  (await team.viewer.client.connections.get({ params: { id } })).status;
+const schedule = (network, options) => scheduleOnNetwork(server, team, network, options);
+const publish = (network, options) => publishOnNetwork(server, team, network, options);
 const getTimeIn = (milliseconds) => addMilliseconds(server.clock.now(), milliseconds);
 
 describe('media', () => {
@@ -178,7 +133,9 @@ test.each(['html_reply', 'oversized_reply'])(
 
 test('two Twitch announcements that fall due together each need one attempt', async () => {
   const { account, version } = await schedule('twitch_chat');
-  const secondVersion = await scheduleOn(account, { scheduledAt: version.scheduledAt });
+  const secondVersion = await scheduleOnAccount(server, team, account, {
+    scheduledAt: version.scheduledAt,
+  });
   await server.advanceClock(MINUTES_UNTIL_DUE);
   expect([await getJob(team, version), await getJob(team, secondVersion)]).toMatchObject([
     { state: 'done', attempts: 1 },
@@ -189,7 +146,9 @@ test('two Twitch announcements that fall due together each need one attempt', as
 describe.each(['feed_a', 'feed_b', 'video'])('two identical versions on %s', (network) => {
   async function publishBoth(faults) {
     const { account, version } = await schedule(network);
-    const secondVersion = await scheduleOn(account, { scheduledAt: version.scheduledAt });
+    const secondVersion = await scheduleOnAccount(server, team, account, {
+      scheduledAt: version.scheduledAt,
+    });
     for (const fault of faults) networks[network].injectFault(fault);
     await server.advanceClock(MINUTES_UNTIL_LAST_ATTEMPT);
     const versions = [await getVersion(team, version), await getVersion(team, secondVersion)];
@@ -299,22 +258,6 @@ describe('PeerTube', () => {
   });
 });
 
-test('refreshed tokens are stored although the first write fails', async () => {
-  const account = await connectAccount(server, team, 'video');
-  const transformQuery = vi.fn(({ node }) => node);
-  const database = server.database.withPlugin({
-    transformQuery,
-    transformResult: async ({ result }) => result,
-  });
-  const store = createCredentialStore({ ...server.dependencies, database }, account.id);
-  await store.read(z.unknown());
-  const credentials = await store.refresh(z.unknown(), async () => {
-    transformQuery.mockThrowOnce(new Error('connection was lost'));
-    return { accessToken: 'refreshed' };
-  });
-  expect(credentials).toEqual({ accessToken: 'refreshed' });
-});
-
 describe('Viber', () => {
   test('resumes after the last message sent', async () => {
     const { account } = await schedule('viber', { paths: [PHOTO_PATH] });
@@ -351,161 +294,5 @@ describe('LINE', () => {
       error: 'outcome_unknown',
     });
     expect(account.listPosts()).toHaveLength(1);
-  });
-});
-
-describe('metrics', () => {
-  async function readMetrics(connection, version) {
-    const { externalId } = await server.database
-      .selectFrom('publish_jobs')
-      .select('externalId')
-      .where('versionId', '=', version.id)
-      .executeTakeFirstOrThrow();
-    const { dependencies } = server;
-    const credentials = createCredentialStore(dependencies, connection.id);
-    return dependencies.metricsReaders[connection.network].readMetrics(
-      { externalId, publishedAt: version.scheduledAt },
-      connection,
-      credentials,
-    );
-  }
-
-  test.each([
-    ['feed_a', { reach: null, reactions: 20, clicks: null }],
-    ['feed_b', { reach: null, reactions: 20, clicks: null }],
-    ['video', { reach: 300, reactions: 20, clicks: null }],
-    ['line', { reach: 300, reactions: null, clicks: 1 }],
-  ])('%s reports only the numbers that it has', async (network, expectedMetrics) => {
-    const { account, version } = await publish(network);
-    account.listPosts()[0].metrics = { reach: 300, reactions: 20, clicks: 1 };
-    expect(await readMetrics(account, version)).toEqual(expectedMetrics);
-  });
-
-  test.each(['feed_a', 'feed_b', 'video'])(
-    'are null for a post that was deleted on %s',
-    async (network) => {
-      const { account, version } = await publish(network);
-      networks[network].posts.pop();
-      expect(await readMetrics(account, version)).toBeNull();
-    },
-  );
-
-  test.each([undefined, LINE_GROUP.id])(
-    'are found for a LINE post that a repeat confirmed (groupId: %s)',
-    async (groupId) => {
-      const connection = await createConnection(team, {
-        ...networks.line.createAccount('Shop'),
-        groupId,
-      });
-      const version = await scheduleOn(connection);
-      networks.line.injectFault('drop_after_accept');
-      await server.advanceClock(MINUTES_UNTIL_LAST_ATTEMPT);
-      networks.line.posts.at(-1).metrics.reach = 25;
-      expect(await readMetrics(connection, version)).toMatchObject({ reach: 25 });
-    },
-  );
-});
-
-describe.each(['video', 'twitch_chat'])('token refresh on %s', (network) => {
-  test('two posts that share a single-use refresh token refresh once', async () => {
-    networks[network].settings.accessLifetimeMs = 5 * MINUTE_MS;
-    const { account, version } = await schedule(network);
-    await scheduleOn(account, { scheduledAt: version.scheduledAt });
-    const tokenCount = networks[network].requestCounts.token;
-    networks[network].setDelay(50);
-    await server.advanceClock(MINUTES_UNTIL_DUE);
-    expect(networks[network].requestCounts.token).toBe(tokenCount + 1);
-    expect(account.listPosts()).toHaveLength(2);
-    expect(await getStatus(account)).toBe('active');
-  });
-
-  test('a post two hours after a reconnect uses the new refresh token', async () => {
-    networks[network].settings.accessLifetimeMs = HOUR_MS;
-    const { account } = await schedule(network, { scheduledAt: getTimeIn(2 * HOUR_MS) });
-    networks[network].revokeAccount(account.name);
-    const credentials = networks[network].createAccount(account.name);
-    await team.owner.client.connections.reconnect({
-      params: { id: account.id },
-      body: { credentials },
-    });
-    await server.advanceClock(120);
-    expect(account.listPosts()).toHaveLength(1);
-  });
-
-  test('a 503 from the token endpoint is retried and leaves the connection active', async () => {
-    networks[network].settings.accessLifetimeMs = 5 * MINUTE_MS;
-    const { account } = await schedule(network);
-    networks[network].injectFault('unavailable', 1, 'token');
-    await server.advanceClock(MINUTES_UNTIL_LAST_ATTEMPT);
-    expect(account.listPosts()).toHaveLength(1);
-    expect(await getStatus(account)).toBe('active');
-  });
-});
-
-describe('connection checks', () => {
-  test.each(NETWORKS)(
-    'a dead %s credential expires its connection within a day',
-    async (network) => {
-      const account = await connectAccount(server, team, network);
-      networks[network].revokeAccount(account.name);
-      await server.advanceClock(MINUTES_PER_DAY);
-      expect(await getStatus(account)).toBe('expired');
-    },
-  );
-
-  test('a Twitch token is validated within an hour', async () => {
-    const account = await connectAccount(server, team, 'twitch_chat');
-    networks.twitch_chat.revokeAccount(account.name);
-    await server.advanceClock(60);
-    expect(await getStatus(account)).toBe('expired');
-  });
-
-  test('an outage expires nothing', async () => {
-    const account = await connectAccount(server, team);
-    networks.feed_a.injectFault('unavailable', Infinity, 'read');
-    await server.advanceClock(MINUTES_PER_DAY);
-    expect(await getStatus(account)).toBe('active');
-  });
-
-  test("a server's new character limit is read", async () => {
-    const { id } = await connectAccount(server, team);
-    networks.feed_a.settings.maxCharacters = 1000;
-    await server.advanceClock(MINUTES_PER_DAY);
-    expect(await team.viewer.client.connections.get({ params: { id } })).toMatchObject({
-      charLimit: 1000,
-    });
-  });
-
-  test('an idle PeerTube connection outlives its first refresh token', async () => {
-    const account = await connectAccount(server, team, 'video');
-    await server.advanceClock(20 * MINUTES_PER_DAY);
-    await server.advanceClock(20 * MINUTES_PER_DAY);
-    expect(await getStatus(account)).toBe('active');
-  });
-});
-
-describe('stored credentials', () => {
-  test('a refusal of credentials that were replaced meanwhile expires nothing', async () => {
-    const account = await connectAccount(server, team);
-    const store = createCredentialStore(server.dependencies, account.id);
-    await store.read(z.unknown());
-    await createConnection(team, networks.feed_a.createAccount(account.name));
-    await store.expireConnection();
-    expect(await getStatus(account)).toBe('active');
-  });
-
-  test('move to a new first key, after which the old key is not needed', async () => {
-    const input = networks.feed_a.createAccount('rotated');
-    const { id } = await createConnection(team, input);
-    const { config } = server.dependencies;
-    const newKey = Buffer.alloc(32, 7);
-    const withKeys = (encryptionKeys) => ({
-      ...server.dependencies,
-      config: { ...config, encryptionKeys },
-    });
-    await reencryptCredentials(withKeys([newKey, ...config.encryptionKeys]));
-    expect(await createCredentialStore(withKeys([newKey]), id).read(z.unknown())).toMatchObject({
-      accessToken: input.accessToken,
-    });
   });
 });

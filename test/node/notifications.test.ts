@@ -1,29 +1,16 @@
-import { insertSession } from '@yonkoma/server/accounts/repository';
 import { enforceRetention } from '@yonkoma/server/activity/retention';
-import { createDevicePushSender } from '@yonkoma/server/notifications/create-push-sender';
 import { notifyOfEventTask } from '@yonkoma/server/notifications/notify-of-event';
-import { PublishError } from '@yonkoma/server/publishers/publish-error';
-import {
-  afterAll,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  onTestFinished,
-  test,
-  vi,
-} from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { startTemporaryServer } from '../../dev/temporary-server';
 import { FakePublisher } from '../fakes/fake-publisher';
-import { createClient } from '../support/accounts';
+import { scheduleFailure } from '../support/failing-post';
 import {
   createApprovedVersion,
   createDraftVersion,
   createScheduledVersion,
   createSubmittedVersion,
   createTeam,
-  createUser,
 } from '../support/fixtures';
 import { listMail } from '../support/mail';
 import { getJob, listFailures, MINUTES_UNTIL_DUE, schedulePost } from '../support/publishing';
@@ -62,16 +49,8 @@ async function listRecipients(prefix) {
   };
 }
 
-/** Schedules a post that fails at its first attempt. */
-function scheduleFailure({ code = 'outcome_unknown', networkMessage = null, name } = {}) {
-  const publisher = new FakePublisher();
-  publisher.setToFail(new PublishError(code, 'refused', { networkMessage }));
-  server.dependencies.publishers.feed_a = publisher;
-  return schedulePost(server, team, { name });
-}
-
 async function createFailure(options) {
-  await scheduleFailure(options);
+  await scheduleFailure(server, team, options);
   await server.advanceClock(MINUTES_UNTIL_DUE);
   const [event] = await listFailures(team);
   return event;
@@ -81,7 +60,7 @@ describe('a failure alert', () => {
   const ownerAndAuthor = ['owner', 'editor'];
 
   test('goes once to an owner who is also the author', async () => {
-    await scheduleFailure();
+    await scheduleFailure(server, team);
     await server.database
       .updateTable('versions')
       .set({ authorId: team.owner.id })
@@ -106,7 +85,7 @@ describe('a failure alert', () => {
   ])(
     'outlasts an outage of %s, which does not stop the other channel',
     async (_, name, expected) => {
-      await scheduleFailure();
+      await scheduleFailure(server, team);
       await server.waitUntilIdle();
       server[name].isFailing = true;
       await server.advanceClock(MINUTES_UNTIL_DUE);
@@ -121,7 +100,7 @@ describe('a failure alert', () => {
   );
 
   test('skips an author who was removed', async () => {
-    await scheduleFailure();
+    await scheduleFailure(server, team);
     await team.owner.client.team.removeMember({
       params: { id: team.workspaceId, userId: team.editor.id },
     });
@@ -130,7 +109,7 @@ describe('a failure alert', () => {
   });
 
   test('that waits out an outage skips an author who is removed meanwhile', async () => {
-    await scheduleFailure();
+    await scheduleFailure(server, team);
     await server.waitUntilIdle();
     server.smtpSink.isFailing = true;
     server.pushSender.isFailing = true;
@@ -250,70 +229,5 @@ describe('a manual post', () => {
     await team.editor.client.jobs.complete({ params: { id }, body: {} });
     await server.advanceClock(60);
     expect((await listRecipients('Not posted yet')).push).toEqual([]);
-  });
-});
-
-describe('devices', () => {
-  const registerDevice = (user, token, platform = 'ios') =>
-    user.client.notifications.registerDevice({ body: { platform, token } });
-
-  /** Sends one push and returns the tokens that it went to. */
-  async function sendPush(user, outcome = 'delivered') {
-    const deliver = vi.fn().mockResolvedValue(outcome);
-    const sender = createDevicePushSender(server.dependencies, { ios: { deliver } });
-    await sender.send(user.id, 'Title', 'Body', 'yonkoma://activity/1');
-    return deliver.mock.calls.map(([token]) => token);
-  }
-
-  test('a new token replaces the earlier one of its session', async () => {
-    await registerDevice(team.owner, 'first');
-    await registerDevice(team.owner, 'second');
-    expect(await sendPush(team.owner)).toEqual(['second']);
-  });
-
-  test('a token moves to the user who registers it last', async () => {
-    const nextUser = await createUser(server);
-    await registerDevice(team.owner, 'shared');
-    await registerDevice(nextUser, 'shared');
-    expect(await sendPush(team.owner)).toEqual([]);
-    expect(await sendPush(nextUser)).toEqual(['shared']);
-  });
-
-  test('a retry goes only to the device that missed the push', async () => {
-    const secondToken = await insertSession(server.database, team.owner.id, server.clock.now());
-    await registerDevice(team.owner, 'iphone');
-    await registerDevice({ client: createClient(server, secondToken) }, 'pixel', 'android');
-    const ios = { deliver: vi.fn().mockResolvedValue('delivered') };
-    const android = {
-      deliver: vi.fn().mockResolvedValue('delivered').mockRejectedValueOnce(new Error('outage')),
-    };
-    await scheduleFailure();
-    await server.waitUntilIdle();
-    const sender = createDevicePushSender(server.dependencies, { ios, android });
-    const sendSpy = vi.spyOn(server.pushSender, 'send').mockImplementation(sender.send);
-    onTestFinished(() => sendSpy.mockRestore());
-    await server.advanceClock(MINUTES_UNTIL_DUE + 2);
-    expect(ios.deliver).toHaveBeenCalledTimes(1);
-    expect(android.deliver).toHaveBeenCalledTimes(2);
-  });
-
-  test('a dead token is removed', async () => {
-    await registerDevice(team.owner, 'dead');
-    await sendPush(team.owner, 'dead_token');
-    expect(await sendPush(team.owner)).toEqual([]);
-  });
-
-  test('a device unregisters its token without a session', async () => {
-    await registerDevice(team.owner, 'left-offline');
-    await createClient(server).notifications.unregisterDevice({
-      body: { platform: 'ios', token: 'left-offline' },
-    });
-    expect(await sendPush(team.owner)).toEqual([]);
-  });
-
-  test('signing out unregisters the token', async () => {
-    await registerDevice(team.owner, 'signed-out');
-    await team.owner.client.accounts.logout({});
-    expect(await sendPush(team.owner)).toEqual([]);
   });
 });

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@yonkoma/domain/common/instants';
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { UnreachableError } from '@/lib/api/errors';
 import { createDraftStore } from '@/lib/editor/draft-store';
@@ -8,7 +8,12 @@ import { StorageWriteError } from '@/lib/storage/record-store';
 
 import { startTemporaryServer } from '../../dev/temporary-server';
 import { createDraftVersion, createTeam } from '../support/fixtures';
-import { listServerTexts, startPhone } from '../support/phone';
+import {
+  listCampaignNames,
+  listServerTexts,
+  saveAsOwner,
+  startPhoneWithDraft,
+} from '../support/phone';
 
 let server;
 let team;
@@ -20,74 +25,17 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-async function openDraft(phoneOptions) {
-  phone?.close();
-  phone = await startPhone(server, team.editor, phoneOptions);
-  await phone.client.connections.list({ params: { id: team.workspaceId } });
-  await phone.readVersion(draft.id);
-}
-
 beforeEach(async () => {
   team = await createTeam(server);
   draft = await createDraftVersion(team);
-  await openDraft();
+  phone = await startPhoneWithDraft(server, team, draft);
 });
 afterEach(() => phone.close());
-
-async function listCampaignNames(client = phone.client) {
-  const { items } = await client.campaigns.list({ params: { id: team.workspaceId }, query: {} });
-  return items.map(({ name }) => name);
-}
 
 function createIdea(name) {
   const body = { name, ideaBody: 'Five kilometres.' };
   return phone.client.campaigns.create({ params: { id: team.workspaceId }, body });
 }
-
-function saveAsOwner(text) {
-  const body = { text, baseRevision: draft.revision, updatedAt: server.clock.now() };
-  return team.owner.client.versions.update({ params: { id: draft.id }, body });
-}
-
-describe('the cache', () => {
-  test('opens a list on a cold start with no network', async () => {
-    await listCampaignNames();
-    phone.disconnect();
-    await phone.restart();
-    expect(await listCampaignNames()).toEqual(['Winter Ember launch']);
-    expect(phone.getStatus().isOnline).toBe(false);
-  });
-
-  test('answers the first read after a start while the server has not replied', async () => {
-    await listCampaignNames();
-    phone.proxy.mode = 'hang';
-    await phone.restart();
-    expect(await listCampaignNames()).toEqual(['Winter Ember launch']);
-    expect(phone.getStatus().isOnline).toBe(true);
-  });
-
-  test('reports that the reply it served on a cold start was out of date', async () => {
-    await saveAsOwner('Newer text');
-    await phone.restart();
-    expect((await phone.readVersion(draft.id)).text).toBe(draft.text);
-    await vi.waitFor(() => expect(phone.staleResources).toContain('versions'), 20_000);
-  });
-
-  test('answers a read that times out, and goes offline', async () => {
-    phone.proxy.mode = 'hang';
-    await phone.restart({ timeoutMs: 100 });
-    await phone.readVersion(draft.id);
-    expect(await phone.readVersion(draft.id)).toEqual(draft);
-    expect(phone.getStatus().isOnline).toBe(false);
-  });
-
-  test('forgets a record that the server no longer has', async () => {
-    await team.owner.client.versions.delete({ params: { id: draft.id } });
-    await expect(phone.readVersion(draft.id)).rejects.toMatchObject({ code: 'not_found' });
-    phone.disconnect();
-    await expect(phone.readVersion(draft.id)).rejects.toThrow(UnreachableError);
-  });
-});
 
 describe('the outbox', () => {
   test('sends an idea, its version and an edit in order after a restart', async () => {
@@ -105,11 +53,14 @@ describe('the outbox', () => {
   });
 
   test('shows an unsent idea and version in lists', async () => {
-    await listCampaignNames();
+    await listCampaignNames(team, phone.client);
     phone.disconnect();
     const params = { id: (await createIdea('Night Run')).id };
     await phone.client.versions.create({ params, body: { connectionId: draft.connectionId } });
-    expect(await listCampaignNames()).toEqual(['Night Run', 'Winter Ember launch']);
+    expect(await listCampaignNames(team, phone.client)).toEqual([
+      'Night Run',
+      'Winter Ember launch',
+    ]);
     expect((await phone.client.campaigns.get({ params })).statusCounts).toEqual({ draft: 1 });
     expect((await phone.client.versions.listByCampaign({ params, query: {} })).items).toMatchObject(
       [{ excerpt: 'Five kilometres.', status: 'draft' }],
@@ -156,7 +107,7 @@ describe('the outbox', () => {
     phone.proxy.mode = 'lose_reply';
     await createIdea('Night Run');
     await phone.reconnect();
-    expect(await listCampaignNames(team.owner.client)).toEqual([
+    expect(await listCampaignNames(team, team.owner.client)).toEqual([
       'Night Run',
       'Winter Ember launch',
     ]);
@@ -178,7 +129,7 @@ describe('the outbox', () => {
     Object.assign(phone.proxy, { mode: 'fail', faultyPath: new RegExp(draft.id) });
     await phone.saveText(draft, 'Unsent text');
     await createIdea('Night Run');
-    expect(await listCampaignNames(team.owner.client)).toContain('Night Run');
+    expect(await listCampaignNames(team, team.owner.client)).toContain('Night Run');
     expect(phone.getStatus().entries).toMatchObject([{ rejectionCode: null }]);
   });
 
@@ -205,7 +156,7 @@ describe('a conflict', () => {
     phone.disconnect();
     await phone.saveText(draft, 'Offline text');
     await server.advanceClock(1);
-    await saveAsOwner('Server text');
+    await saveAsOwner(team, draft, 'Server text');
     await phone.reconnect();
     expect(await listServerTexts(team, draft.id)).toEqual(['Server text', 'Offline text']);
     expect(phone.getStatus().conflictedVersion).toMatchObject({ id: draft.id });
@@ -213,7 +164,7 @@ describe('a conflict', () => {
 
   test('applies the newer offline text, and keeps the server copy in the history', async () => {
     phone.disconnect();
-    await saveAsOwner('Server text');
+    await saveAsOwner(team, draft, 'Server text');
     await server.advanceClock(1);
     await phone.saveText(draft, 'Offline text');
     await phone.reconnect();
@@ -224,7 +175,8 @@ describe('a conflict', () => {
   test.each([-DAY_MS, DAY_MS])(
     'does not arise from a clock that is off by %i ms',
     async (clockErrorMs) => {
-      await openDraft({ clockErrorMs });
+      phone.close();
+      phone = await startPhoneWithDraft(server, team, draft, { clockErrorMs });
       phone.disconnect();
       await phone.saveText(draft, 'First');
       await phone.reconnect();
@@ -250,7 +202,7 @@ describe('a refused edit', () => {
     const { entries } = phone.getStatus();
     expect(entries).toMatchObject([{ rejectionCode: 'not_found' }]);
     expect(getChangeText(entries[0])).toBe('Orphaned text');
-    expect(await listCampaignNames(team.owner.client)).toContain('Night Run');
+    expect(await listCampaignNames(team, team.owner.client)).toContain('Night Run');
   });
 
   test('keeps its text when a read has already found the version deleted', async () => {
@@ -307,7 +259,10 @@ describe('device storage', () => {
     phone.services.storage.isFull = false;
     await phone.client.campaigns.create({ params, body: { id, name: 'Second' } });
     await phone.reconnect();
-    expect(await listCampaignNames(team.owner.client)).toEqual(['Second', 'Winter Ember launch']);
+    expect(await listCampaignNames(team, team.owner.client)).toEqual([
+      'Second',
+      'Winter Ember launch',
+    ]);
   });
 
   test('with a corrupt entry reports it, keeps it and sends the rest', async () => {

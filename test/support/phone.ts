@@ -78,3 +78,23 @@ export async function listServerTexts(team, id) {
   const { snapshots } = await versions.getHistory({ params: { id } });
   return [text, ...snapshots.map((snapshot) => snapshot.text)];
 }
+
+/** The editor's phone, which has read what its editor screen needs for `draft`. */
+export async function startPhoneWithDraft(server, team, draft, options) {
+  const phone = await startPhone(server, team.editor, options);
+  await phone.client.connections.list({ params: { id: team.workspaceId } });
+  await phone.readVersion(draft.id);
+  return phone;
+}
+
+/** The names that `client`, a phone's or a member's, lists. */
+export async function listCampaignNames(team, client) {
+  const { items } = await client.campaigns.list({ params: { id: team.workspaceId }, query: {} });
+  return items.map(({ name }) => name);
+}
+
+/** An edit that reaches the server from another device. */
+export function saveAsOwner(team, draft, text) {
+  const body = { text, baseRevision: draft.revision, updatedAt: team.clock.now() };
+  return team.owner.client.versions.update({ params: { id: draft.id }, body });
+}

@@ -43,3 +43,8 @@ export async function listFailures(team) {
   });
   return items;
 }
+
+export async function getConnectionStatus(team, { id }) {
+  const { status } = await team.viewer.client.connections.get({ params: { id } });
+  return status;
+}

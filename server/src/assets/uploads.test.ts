@@ -1,10 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { open } from 'node:fs/promises';
 import { request } from 'node:http';
-import { Readable } from 'node:stream';
 
-import { addMilliseconds, DAY_MS } from '@yonkoma/domain/common/instants';
 import { MEGABYTE } from '@yonkoma/domain/common/limits';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
@@ -14,13 +11,18 @@ import {
   createNoiseImage,
   createRotatedPhoto,
   describePhoto,
-  postFile,
   readMediaFixture,
   uploadPhoto,
   UPRIGHT_PHOTO,
 } from '../../../test/support/media';
-import { announceExpiringUploads, expireAllUploads, EXPIRY_BATCH_SIZE } from './expiry';
-import { removeOrphanedFiles } from './orphans';
+import {
+  downloadAsset,
+  getAuthHeaders,
+  getUploadUrl,
+  listAssets,
+  listStoredKeys,
+  uploadBytes,
+} from '../../../test/support/uploads';
 
 vi.mock('node:fs/promises', { spy: true });
 
@@ -37,60 +39,30 @@ afterEach(() => vi.restoreAllMocks());
 /** The temporary file of an upload has no name, so it exists for as long as it is open. */
 const countOpenFiles = () => open.mock.settledResults.filter(({ value }) => value?.fd >= 0).length;
 
-const getUploadUrl = () => `${server.url}/assets/upload?workspaceId=${team.workspaceId}`;
-const getHeaders = (member = team.editor) => ({ authorization: `Bearer ${member.token}` });
 const readBytes = async (response) => Buffer.from(await response.arrayBuffer());
-
-async function upload(bytes, fields) {
-  const response = await postFile(getUploadUrl(), getHeaders(), bytes, fields);
-  return { status: response.status, ...(await response.json()) };
-}
-
-function download({ id }, variant = 'content', headers = {}) {
-  return fetch(`${server.url}/assets/${id}/${variant}`, {
-    headers: { ...getHeaders(team.viewer), ...headers },
-  });
-}
+const upload = (bytes, fields) => uploadBytes(server, team, bytes, fields);
+const download = (asset, variant, headers) => downloadAsset(server, team, asset, variant, headers);
 
 /** Sends the start of a request that declares `contentLength` bytes, and leaves it open. */
 function startUpload(fileStart, contentLength) {
   const headers = {
-    ...getHeaders(),
+    ...getAuthHeaders(team.editor),
     'content-type': 'multipart/form-data; boundary=b',
     'content-length': contentLength,
   };
-  const upload = request(getUploadUrl(), { method: 'POST', headers }).on('error', () => undefined);
+  const upload = request(getUploadUrl(server, team), { method: 'POST', headers }).on(
+    'error',
+    () => undefined,
+  );
   upload.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n');
   upload.write(Buffer.concat([fileStart, Buffer.alloc(10_000)]));
   return upload;
 }
 
-async function listStoredKeys() {
-  const files = await Readable.from(server.dependencies.mediaStorage.listFiles()).toArray();
-  return files.map(({ key }) => key).filter((key) => key.startsWith(team.workspaceId));
-}
-
-const listAssets = async () =>
-  (await team.viewer.client.assets.list({ params: { id: team.workspaceId }, query: {} })).items;
-
 async function expectNothingLeft() {
   await vi.waitUntil(() => countOpenFiles() === 0, 20_000);
-  expect(await listStoredKeys()).toEqual([]);
-  expect(await listAssets()).toEqual([]);
-}
-
-async function setExpiry({ id }, dayOffset) {
-  const expiresAt = addMilliseconds(server.clock.now(), dayOffset * DAY_MS);
-  await server.database.updateTable('assets').set({ expiresAt }).where('id', '=', id).execute();
-}
-
-function findEvents(type) {
-  return server.database
-    .selectFrom('activity_events')
-    .select('targetId')
-    .where('workspaceId', '=', team.workspaceId)
-    .where('type', '=', type)
-    .execute();
+  expect(await listStoredKeys(server, team)).toEqual([]);
+  expect(await listAssets(team)).toEqual([]);
 }
 
 describe('stored files', () => {
@@ -156,9 +128,9 @@ describe('stored files', () => {
 
   test('a replayed upload leaves one set of files', async () => {
     const { id } = await uploadPhoto(server, team);
-    const keys = await listStoredKeys();
+    const keys = await listStoredKeys(server, team);
     await uploadPhoto(server, team, { id });
-    expect(await listStoredKeys()).toEqual(keys);
+    expect(await listStoredKeys(server, team)).toEqual(keys);
   });
 
   test('deleting an asset removes its files', async () => {
@@ -246,9 +218,9 @@ describe('refusals', () => {
       '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\nabc',
     ],
   ])('a body of %s is a client error', async (_name, contentType, body) => {
-    const response = await fetch(getUploadUrl(), {
+    const response = await fetch(getUploadUrl(server, team), {
       method: 'POST',
-      headers: { ...getHeaders(), 'content-type': contentType },
+      headers: { ...getAuthHeaders(team.editor), 'content-type': contentType },
       body,
     });
     expect([400, 415]).toContain(response.status);
@@ -318,84 +290,4 @@ test('a submit and a deletion at once never leave a submitted version without it
       [[asset.id], 'asset_in_use'],
     ]);
   }
-});
-
-describe('expiry', () => {
-  test('an expired upload is 410 before any job has run', async () => {
-    const asset = await uploadPhoto(server, team);
-    await setExpiry(asset, 0);
-    expect([(await download(asset)).status, (await download(asset, 'thumbnail')).status]).toEqual([
-      410, 410,
-    ]);
-  });
-
-  test('reading the Library removes the files and keeps the asset', async () => {
-    const asset = await uploadPhoto(server, team);
-    await setExpiry(asset, -1);
-    expect(await listAssets()).toMatchObject([{ id: asset.id }]);
-    expect(await listStoredKeys()).toEqual([]);
-  });
-
-  test('the daily job removes expired files and keeps the others', async () => {
-    const kept = await uploadPhoto(server, team);
-    const keptKeys = await listStoredKeys();
-    const expired = await uploadPhoto(server, team);
-    await setExpiry(kept, 2);
-    await setExpiry(expired, 1);
-    await server.advanceClock(25 * 60);
-    expect(await listStoredKeys()).toEqual(keptKeys);
-    expect(await findEvents('asset_expired')).toEqual([{ targetId: expired.id }]);
-  });
-
-  test('the job goes past a batch, and past a file that cannot be removed', async () => {
-    const asset = { ...(await uploadPhoto(server, team)), expiresAt: server.clock.now() };
-    const rows = Array.from({ length: EXPIRY_BATCH_SIZE + 2 }, () => ({
-      ...asset,
-      id: randomUUID(),
-      storageKey: `${team.workspaceId}/${randomUUID()}`,
-    }));
-    await server.database.insertInto('assets').values(rows).execute();
-    vi.spyOn(server.dependencies.mediaStorage, 'deletePrefix').mockImplementation(
-      async (storageKey) => {
-        if (storageKey === rows[0].storageKey) throw new Error('storage failed');
-      },
-    );
-    await expireAllUploads(server.dependencies);
-    expect(await findEvents('asset_expired')).toHaveLength(EXPIRY_BATCH_SIZE + 1);
-  });
-
-  test('an upload in use is announced once, 14 days ahead', async () => {
-    const [used, unused, distant] = [
-      await uploadPhoto(server, team),
-      await uploadPhoto(server, team),
-      await uploadPhoto(server, team),
-    ];
-    await createDraftVersion(team, { assetIds: [used.id, distant.id] });
-    await Promise.all([setExpiry(used, 14), setExpiry(unused, 14), setExpiry(distant, 15)]);
-    await announceExpiringUploads(server.dependencies);
-    await announceExpiringUploads(server.dependencies);
-    expect(await findEvents('asset_expiring')).toEqual([{ targetId: used.id }]);
-  });
-
-  test('an orphaned file is removed after a day, and no other file is', async () => {
-    const { dependencies } = server;
-    await uploadPhoto(server, team);
-    await dependencies.mediaStorage.write(`${team.workspaceId}/notes.txt`, Buffer.from('x'));
-    const keptKeys = await listStoredKeys();
-    await dependencies.mediaStorage.write(
-      `${team.workspaceId}/${randomUUID()}/original`,
-      Buffer.from('x'),
-    );
-    // File times follow the machine's clock, which the server's may be ahead of.
-    const runAfterDays = (dayCount) => {
-      const now = new Date(
-        performance.timeOrigin + performance.now() + dayCount * DAY_MS,
-      ).toISOString();
-      return removeOrphanedFiles({ ...dependencies, clock: { now: () => now } });
-    };
-    await runAfterDays(0.5);
-    expect(await listStoredKeys()).toHaveLength(keptKeys.length + 1);
-    await runAfterDays(1.5);
-    expect(await listStoredKeys()).toEqual(keptKeys);
-  });
 });
