@@ -1,10 +1,13 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+
 import {
   AddressNotAllowedError,
   createOutboundFetch,
   isPublicAddress,
+  WriteRefusedError,
 } from '@yonkoma/server/http/outbound-fetch';
 import { createTransport } from '@yonkoma/server/publishers/transport';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { startLoopbackServer } from '../support/loopback-server';
 
@@ -73,6 +76,19 @@ describe('outbound fetch', () => {
       AddressNotAllowedError,
     );
     expect(target.getConnectionCount()).toBe(0);
+  });
+
+  test('writes nothing when canWrite turns false while the socket connects', async () => {
+    const handleRequest = vi.fn((_request, response) => response.end());
+    const server = await startLoopbackServer(handleRequest);
+    const onConnected = vi.fn();
+    subscribe('undici:client:connected', onConnected);
+    onTestFinished(() => unsubscribe('undici:client:connected', onConnected));
+    const canWrite = () => onConnected.mock.calls.length === 0;
+    await expect(
+      createOutboundFetch([server.host])(server.url, { method: 'POST', body: 'post', canWrite }),
+    ).rejects.toThrow(WriteRefusedError);
+    expect(handleRequest).not.toHaveBeenCalled();
   });
 
   test('refuses a scheme other than HTTP', async () => {

@@ -22,6 +22,7 @@ import {
 const NETWORKS = ['feed_a', 'feed_b', 'video', 'viber', 'line', 'twitch_chat'];
 const UNCHECKABLE_NETWORKS = ['viber', 'twitch_chat'];
 const TEXT = 'Open Friday (10-18), bring <friends> & "family"';
+const WAIT_TIMEOUT_MS = 30 * SECOND_MS;
 
 let server;
 let team;
@@ -62,6 +63,16 @@ async function schedulePost(network, { assetIds, scheduledAt = getDueTime() } = 
   return { account, version: await versions.schedule({ params, body: { scheduledAt } }) };
 }
 
+/** Leaves the job as a silent worker does, and lets another worker recover it. */
+async function takeOverJob(version) {
+  await server.database
+    .updateTable('publish_jobs')
+    .set({ workerId: randomUUID(), claimId: randomUUID() })
+    .where('versionId', '=', version.id)
+    .execute();
+  await new JobRunner(server.dependencies, randomUUID()).recoverJobs();
+}
+
 describe('under seeded faults', () => {
   const CERTAIN_FAULTS = ['rate_limit', 'unavailable', 'kill_after_claim'];
   const UNCERTAIN_FAULTS = [
@@ -83,14 +94,8 @@ describe('under seeded faults', () => {
     }),
   ];
 
-  /** Leaves the job as a killed worker does, lets another worker recover it, and ends the attempt. */
   async function killWorker(version) {
-    await server.database
-      .updateTable('publish_jobs')
-      .set({ workerId: randomUUID(), claimId: randomUUID() })
-      .where('versionId', '=', version.id)
-      .execute();
-    await new JobRunner(server.dependencies, randomUUID()).recoverJobs();
+    await takeOverJob(version);
     throw new Error('worker was killed');
   }
 
@@ -110,8 +115,9 @@ describe('under seeded faults', () => {
         const result = await publish(version, connection, {
           ...attempt,
           async beginSend(checkpointIfSent) {
-            await attempt.beginSend(checkpointIfSent);
+            const permit = await attempt.beginSend(checkpointIfSent);
             if (fault === 'kill_before_request') await killWorker(version);
+            return permit;
           },
         });
         if (fault === 'kill_after_reply') await killWorker(version);
@@ -156,6 +162,49 @@ describe('under seeded faults', () => {
       }
     },
   );
+});
+
+describe('a worker that freezes after recording a send', () => {
+  /** Resolves, once the send is recorded, to the function that resumes the attempt. */
+  async function freezeNextSend(version) {
+    const publisher = server.dependencies.publishers.feed_b;
+    const publish = publisher.publish.bind(publisher);
+    let resumeAttempt;
+    vi.spyOn(publisher, 'publish').mockImplementationOnce((version, connection, attempt) =>
+      publish(version, connection, {
+        ...attempt,
+        beginSend: vi.fn(attempt.beginSend).mockImplementationOnce(async () => {
+          const permit = await attempt.beginSend();
+          await new Promise((resolve) => (resumeAttempt = resolve));
+          return permit;
+        }),
+      }),
+    );
+    server.clock.setTime(version.scheduledAt);
+    return vi.waitUntil(() => resumeAttempt, WAIT_TIMEOUT_MS);
+  }
+
+  const skipOneMinute = () => server.clock.setTime(addMilliseconds(server.clock.now(), MINUTE_MS));
+
+  test('sends nothing once another worker has published the post', async () => {
+    const { account, version } = await schedulePost('feed_b');
+    const resumeAttempt = await freezeNextSend(version);
+    await takeOverJob(version);
+    skipOneMinute();
+    await vi.waitUntil(() => account.listPosts().length > 0, WAIT_TIMEOUT_MS);
+    resumeAttempt();
+    await server.waitUntilIdle();
+    expect(account.listPosts()).toHaveLength(1);
+  });
+
+  test('publishes in the same attempt if it still has the claim', async () => {
+    const { version } = await schedulePost('feed_b');
+    const resumeAttempt = await freezeNextSend(version);
+    skipOneMinute();
+    resumeAttempt();
+    await server.waitUntilIdle();
+    expect(await getJob(team, version)).toMatchObject({ state: 'done', attempts: 1 });
+  });
 });
 
 describe('an unknown outcome on Viber', () => {
@@ -212,13 +261,10 @@ test('a video that needs 40 s of processing on one of two networks is posted onc
   const { requestCounts } = server.networks.feed_a;
   const earlierReadCount = requestCounts.read;
   server.clock.setTime(scheduledAt);
-  await vi.waitFor(
-    () => {
-      expect(fastPost.account.listPosts()).toHaveLength(1);
-      expect(requestCounts.read).toBeGreaterThan(earlierReadCount);
-    },
-    { timeout: 30_000 },
-  );
+  await vi.waitFor(() => {
+    expect(fastPost.account.listPosts()).toHaveLength(1);
+    expect(requestCounts.read).toBeGreaterThan(earlierReadCount);
+  }, WAIT_TIMEOUT_MS);
   expect(slowPost.account.listPosts()).toEqual([]);
   server.clock.setTime(addMilliseconds(server.clock.now(), 40 * SECOND_MS));
   await server.waitUntilIdle();

@@ -1,4 +1,4 @@
-import { addMilliseconds, type Instant, SECOND_MS } from '../common/instants';
+import type { Instant } from '../common/instants';
 import type { Connection } from '../connections/schemas';
 import {
   createStatusError,
@@ -8,9 +8,7 @@ import {
 } from '../versions/transition';
 import { getRetryTime, MAX_RETRY_COUNT } from './retry-schedule';
 import type { FailedAttempt, JobState, PublishJob } from './schemas';
-
-/** How long a request that a dead worker sent is given to arrive before it is looked up. */
-const IN_FLIGHT_GRACE_MS = 30 * SECOND_MS;
+import { getSendWindowEnd } from './send-window';
 
 const MAX_LOGGED_ATTEMPT_COUNT = 20;
 
@@ -155,7 +153,7 @@ export function interruptAttempt(
   now: Instant,
 ): Transition {
   const job = requireJobIn(RUNNING_STATES, 'interruptAttempt', state);
-  const retryTime = lastSendAt === null ? now : addMilliseconds(lastSendAt, IN_FLIGHT_GRACE_MS);
+  const retryTime = lastSendAt === null ? now : getSendWindowEnd(lastSendAt);
   return endAttempt(
     { ...state, job },
     { at: now, code: 'interrupted', networkMessage: null },

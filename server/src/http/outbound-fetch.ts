@@ -2,15 +2,28 @@ import { lookup } from 'node:dns';
 import { isIP, type LookupFunction } from 'node:net';
 
 import ipaddr from 'ipaddr.js';
-import { Agent, buildConnector } from 'undici';
+import { Agent, buildConnector, type Dispatcher } from 'undici';
 
-export type OutboundFetch = (url: string | URL, init?: RequestInit) => Promise<Response>;
+export interface OutboundRequestInit extends RequestInit {
+  /** Asked after DNS, connect and TLS, just before the first byte of the request is written. */
+  canWrite?: () => boolean;
+}
+
+export type OutboundFetch = (url: string | URL, init?: OutboundRequestInit) => Promise<Response>;
 
 /** The URL, or a redirect from it, is not HTTPS to a public address. */
 export class AddressNotAllowedError extends Error {
   constructor(host: string) {
     super(`outbound requests must use HTTPS to a public address (host=${host})`);
     this.name = 'AddressNotAllowedError';
+  }
+}
+
+/** `canWrite` returned false, so no byte of the request was written. */
+export class WriteRefusedError extends Error {
+  constructor(origin: string) {
+    super(`canWrite refused the request (origin=${origin})`);
+    this.name = 'WriteRefusedError';
   }
 }
 
@@ -55,22 +68,40 @@ function createGuardedConnector(allowedHosts: string[]): buildConnector.connecto
   };
 }
 
+/** undici calls `onRequestStart` on a connected socket, and writes nothing if it throws. */
+function createWriteGuard(canWrite: () => boolean): Dispatcher.DispatcherComposeInterceptor {
+  return (dispatch) => (options, handler) =>
+    dispatch(options, {
+      onRequestStart(controller, context) {
+        if (!canWrite()) throw new WriteRefusedError(String(options.origin));
+        handler.onRequestStart?.(controller, context);
+      },
+      onResponseStart: handler.onResponseStart?.bind(handler),
+      onResponseData: handler.onResponseData?.bind(handler),
+      onResponseEnd: handler.onResponseEnd?.bind(handler),
+      onResponseError: handler.onResponseError?.bind(handler),
+    });
+}
+
 /**
  * A `fetch` for addresses that users give. Each connection, a redirect's included, must be HTTPS to
  * a public address or go to one of `allowedHosts` (`host:port`); otherwise the call rejects with
  * `AddressNotAllowedError`. The caller sets the timeout and limits how much of the reply it reads.
  */
 export function createOutboundFetch(allowedHosts: string[]): OutboundFetch {
-  const dispatcher = new Agent({ connect: createGuardedConnector(allowedHosts) });
-  return async (url, init) => {
+  const agent = new Agent({ connect: createGuardedConnector(allowedHosts) });
+  return async (url, { canWrite, ...init } = {}) => {
     const { protocol, host } = new URL(url);
     if (protocol !== 'https:' && protocol !== 'http:') throw new AddressNotAllowedError(host);
+    const dispatcher = canWrite ? agent.compose(createWriteGuard(canWrite)) : agent;
     try {
       // Node's typings describe the dispatcher of the undici version that Node bundles.
       return await fetch(url, { ...init, dispatcher } as unknown as RequestInit);
     } catch (error) {
-      const isRefused = error instanceof Error && error.cause instanceof AddressNotAllowedError;
-      throw isRefused ? error.cause : error;
+      const cause = error instanceof Error ? error.cause : undefined;
+      const isRefused =
+        cause instanceof AddressNotAllowedError || cause instanceof WriteRefusedError;
+      throw isRefused ? cause : error;
     }
   };
 }

@@ -1,19 +1,17 @@
-import { type Instant, SECOND_MS } from '@yonkoma/domain/common/instants';
+import type { Instant } from '@yonkoma/domain/common/instants';
 import { setLiveness } from '@yonkoma/domain/jobs/attempts';
 import type { PublishJob } from '@yonkoma/domain/jobs/schemas';
 import type { Updateable } from 'kysely';
 
 import { pickColumns, prepareQuery } from '../database/prepared';
 import type { Dependencies } from '../dependencies';
-import type { Attempt, Checkpoint } from '../publishers/publisher';
+import type { Attempt, Checkpoint, SendPermit } from '../publishers/publisher';
 import { type Claim, type ClaimKey, updateClaimedJob } from './claims';
 import { IS_NOT_PAUSED } from './repository';
+import { createSendPermit } from './send-permit';
 import type { JobTables } from './tables';
 
 const PROGRESS_WRITE_INTERVAL_MS = 500;
-
-/** A send follows its record within this time, well inside the grace that recovery allows it. */
-const MAX_SEND_RECORD_AGE_MS = 10 * SECOND_MS;
 
 /** Runs a database operation in the workspace's share of the connection pool. */
 export type LimitDatabaseUse = <Result>(operation: () => Promise<Result>) => Promise<Result>;
@@ -73,9 +71,9 @@ export function createAttemptRecorder(
     await limitDatabaseUse(() => updateClaimedJob(database, claim).set(changes).execute());
   }
 
-  /** Resolves to null when the process stalled for so long that the claim must be checked again. */
-  async function recordSend(checkpointIfSent: Checkpoint | null): Promise<Instant | null> {
-    const startTime = performance.now();
+  async function recordSend(checkpointIfSent: Checkpoint | null): Promise<SendPermit> {
+    // Created first, so that it never outlasts the send window that recovery counts from `sendAt`.
+    const permit = createSendPermit(clock);
     const sendAt = clock.now();
     const rows = await storeSend(database, {
       ...setLiveness(job, { unsettledSince: job.unsettledSince ?? sendAt }),
@@ -85,7 +83,8 @@ export function createAttemptRecorder(
       hasUnsentParts: checkpointIfSent !== null,
     });
     if (rows.length === 0) throw new SendRefusedError(job.id);
-    return performance.now() - startTime < MAX_SEND_RECORD_AGE_MS ? sendAt : null;
+    pendingSendAt = sendAt;
+    return permit;
   }
 
   function cancelProgressWrite(): void {
@@ -104,13 +103,11 @@ export function createAttemptRecorder(
     callbacks: {
       saveCheckpoint: (checkpoint) => writeJob({ checkpoint }),
 
-      async beginSend(checkpointIfSent) {
+      beginSend(checkpointIfSent) {
         // The record of the send stores the progress too.
         cancelProgressWrite();
         pendingSendAt = null;
-        while (pendingSendAt === null) {
-          pendingSendAt = await limitDatabaseUse(() => recordSend(checkpointIfSent ?? null));
-        }
+        return limitDatabaseUse(() => recordSend(checkpointIfSent ?? null));
       },
 
       async recordAbsent() {

@@ -6,8 +6,10 @@ import {
   systemClock,
 } from '@yonkoma/domain/common/instants';
 import type { FailureCode } from '@yonkoma/domain/connections/failure-codes';
+import { SEND_TIMEOUT_MS } from '@yonkoma/domain/jobs/send-window';
 import type { z } from 'zod';
 
+import { WriteRefusedError } from '../http/outbound-fetch';
 import { hasReplyStatus, PublishError } from './publish-error';
 import type { Attempt } from './publisher';
 import { cleanRemoteText } from './reply-schemas';
@@ -44,7 +46,6 @@ export type NetworkApi = <Body>(
   schema: z.ZodType<Body>,
 ) => Promise<Reply<Body>>;
 
-const SEND_TIMEOUT_MS = 30 * SECOND_MS;
 const MAX_MESSAGE_LENGTH = 300;
 const MAX_RETRY_DELAY_MS = DAY_MS;
 
@@ -104,11 +105,22 @@ function createReplyError(
 
 /** Calls one network, and turns every failure into a `PublishError`. */
 export function createNetworkApi(transport: Transport, readFailure: FailureReader): NetworkApi {
-  async function sendRequest(request: NetworkRequest): Promise<Reply> {
-    if (request.sendFor) {
-      await request.sendFor.beginSend();
-      return transport({ timeoutMs: SEND_TIMEOUT_MS, ...request });
+  async function sendWithPermit(
+    request: NetworkRequest,
+    attempt: Pick<Attempt, 'beginSend'>,
+  ): Promise<Reply> {
+    const permit = await attempt.beginSend();
+    try {
+      return await transport({ timeoutMs: SEND_TIMEOUT_MS, ...request, canWrite: permit.isValid });
+    } catch (error) {
+      if (!(error instanceof WriteRefusedError)) throw error;
+      // Nothing was written. `beginSend` throws if another worker has taken over meanwhile.
+      return sendWithPermit(request, attempt);
     }
+  }
+
+  async function sendRequest(request: NetworkRequest): Promise<Reply> {
+    if (request.sendFor) return sendWithPermit(request, request.sendFor);
     try {
       return await transport(request);
     } catch (error) {

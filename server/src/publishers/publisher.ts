@@ -26,6 +26,11 @@ export interface PublishResult {
  */
 export type Checkpoint = Record<string, string | number>;
 
+/** The right to write one request. It expires before another worker may look the post up. */
+export interface SendPermit {
+  isValid: () => boolean;
+}
+
 export interface Attempt {
   /** A UUID that is the same for every attempt at one revision of one version. */
   idempotencyKey: string;
@@ -42,11 +47,11 @@ export interface Attempt {
   saveCheckpoint(checkpoint: Checkpoint): Promise<void>;
   /**
    * Awaited immediately before each request that can make something live. It stores that a send
-   * began, and throws when nothing may be sent. It is called again if a refused request is repeated.
-   * `checkpointIfSent` is given when more parts follow, so that they are still sent if the user
-   * confirms that this one was posted.
+   * began, and throws when nothing may be sent. It is called again if a refused request is repeated
+   * or the permit expires unused. `checkpointIfSent` is given when more parts follow, so that they
+   * are still sent if the user confirms that this one was posted.
    */
-  beginSend(checkpointIfSent?: Checkpoint): Promise<void>;
+  beginSend(checkpointIfSent?: Checkpoint): Promise<SendPermit>;
   /** Takes a post that a look-up matched. Resolves to false when it is another version's. */
   claimPost: (postId: string) => Promise<boolean>;
   /** A look-up showed that no earlier send made a post, which clears `unsettledSince`. */

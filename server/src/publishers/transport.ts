@@ -1,10 +1,15 @@
 import { SECOND_MS } from '@yonkoma/domain/common/instants';
 import { MEGABYTE } from '@yonkoma/domain/common/limits';
 
-import { AddressNotAllowedError, type OutboundFetch } from '../http/outbound-fetch';
+import {
+  AddressNotAllowedError,
+  type OutboundFetch,
+  type OutboundRequestInit,
+  WriteRefusedError,
+} from '../http/outbound-fetch';
 import { PublishError } from './publish-error';
 
-export interface TransportRequest {
+export interface TransportRequest extends Pick<OutboundRequestInit, 'canWrite'> {
   url: string;
   /** GET, or POST when there is a body. */
   method?: 'POST' | 'PUT' | 'DELETE';
@@ -40,7 +45,7 @@ const CONNECT_ERROR_CODES = new Set([
   'UND_ERR_CONNECT_TIMEOUT',
 ]);
 
-function createRequestInit(request: TransportRequest): RequestInit & { duplex: 'half' } {
+function createRequestInit(request: TransportRequest): OutboundRequestInit & { duplex: 'half' } {
   const { json, form, accessToken } = request;
   const body = json ? JSON.stringify(json) : form ? new URLSearchParams(form) : request.body;
   const headers = new Headers({
@@ -55,6 +60,7 @@ function createRequestInit(request: TransportRequest): RequestInit & { duplex: '
     headers,
     body,
     duplex: 'half',
+    canWrite: request.canWrite,
     // A redirect is never followed, since it would carry a credential in the body to another host.
     // Unless `redirect` is `error` and `window` is null, fetch keeps a streamed body in memory.
     redirect: body instanceof ReadableStream ? 'error' : 'manual',
@@ -107,7 +113,7 @@ export function createTransport(outboundFetch: OutboundFetch): Transport {
       return { status: response.status, headers: response.headers, body: await readJson(response) };
     } catch (error) {
       request.signal?.throwIfAborted();
-      if (error instanceof PublishError) throw error;
+      if (error instanceof PublishError || error instanceof WriteRefusedError) throw error;
       if (!timeoutSignal.aborted) throw toConnectionError(error, url.host);
       const message = `request timed out (host=${url.host}, timeoutMs=${timeoutMs})`;
       throw new PublishError('network_timeout', message, { isOutcomeUnknown: true });

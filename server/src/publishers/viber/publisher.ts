@@ -2,7 +2,7 @@ import type { Connection } from '@yonkoma/domain/connections/schemas';
 
 import type { PublishMedia } from '../../assets/publish-media';
 import { hasNetworkCode } from '../publish-error';
-import type { Publisher } from '../publisher';
+import type { Publisher, SendPermit } from '../publisher';
 import { sendWithoutLookUp } from '../unverifiable-send';
 import { getImageLimits, POSTING_PERCENT, reportUploadProgress } from '../uploads';
 import {
@@ -31,7 +31,7 @@ export function createViberPublisher(client: ViberClient): Publisher {
   async function postMessage(
     message: object,
     { accessToken, senderId, webhookUrl }: ViberCredentials,
-    beginSend: () => Promise<void>,
+    beginSend: () => Promise<SendPermit>,
   ): Promise<void> {
     const post = () =>
       client(
