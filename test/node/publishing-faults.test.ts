@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@yonkoma/domain/common/instants';
+import { MAX_RETRY_COUNT } from '@yonkoma/domain/jobs/retry-schedule';
 import { JobRunner } from '@yonkoma/server/jobs/job-runner';
 import fc from 'fast-check';
 import pLimit from 'p-limit';
@@ -73,6 +74,11 @@ async function takeOverJob(version) {
   await new JobRunner(server.dependencies, randomUUID()).recoverJobs();
 }
 
+async function killWorker(version) {
+  await takeOverJob(version);
+  throw new Error('worker was killed');
+}
+
 describe('under seeded faults', () => {
   const CERTAIN_FAULTS = ['rate_limit', 'unavailable', 'kill_after_claim'];
   const UNCERTAIN_FAULTS = [
@@ -93,11 +99,6 @@ describe('under seeded faults', () => {
       numRuns: 4,
     }),
   ];
-
-  async function killWorker(version) {
-    await takeOverJob(version);
-    throw new Error('worker was killed');
-  }
 
   /** Gives each attempt on `network` the next fault that is planned for its version. */
   function applyFaults(network, faultsByVersion) {
@@ -207,6 +208,44 @@ describe('a worker that freezes after recording a send', () => {
   });
 });
 
+describe('a last attempt that ends unsettled', () => {
+  const skipToLastAttempt = (version) =>
+    server.database
+      .updateTable('publish_jobs')
+      .set({ attempts: MAX_RETRY_COUNT })
+      .where('versionId', '=', version.id)
+      .execute();
+
+  test('on Misskey is alerted as possibly posted', async () => {
+    const { version } = await schedulePost('feed_b');
+    await skipToLastAttempt(version);
+    server.networks.feed_b.injectFault('drop_after_accept');
+    await server.advanceClock(MINUTES_UNTIL_DUE);
+    expect(server.pushSender.pushes).toContainEqual(
+      expect.objectContaining({
+        userId: team.owner.id,
+        body: expect.stringContaining('It may have been posted'),
+      }),
+    );
+  });
+
+  test('on Viber asks the user although its worker was killed', async () => {
+    const { version } = await schedulePost('viber');
+    await skipToLastAttempt(version);
+    vi.spyOn(server.dependencies.publishers.viber, 'publish').mockImplementationOnce(
+      async (_version, _connection, attempt) => {
+        await attempt.beginSend();
+        await killWorker(version);
+      },
+    );
+    await server.advanceClock(MINUTES_UNTIL_DUE);
+    expect(await getJob(team, version)).toMatchObject({
+      state: 'failed',
+      error: 'outcome_unknown',
+    });
+  });
+});
+
 describe('an unknown outcome on Viber', () => {
   async function createUnknownOutcome(fault, options) {
     const { account, version } = await schedulePost('viber', options);
@@ -250,6 +289,24 @@ test('a video whose reply never arrives is looked up and not uploaded again', as
   expect(await getJob(team, version)).toMatchObject({ state: 'done', attempts: 2 });
   expect(account.listPosts()).toHaveLength(1);
   expect(requestCounts).toMatchObject({ upload, post });
+});
+
+test('a video is not uploaded again when a delayed request completes its resumed upload', async () => {
+  const { account } = await schedulePost('video');
+  const sendRequest = globalThis.fetch;
+  const sendChunk = vi
+    .fn(sendRequest)
+    .mockRejectedValueOnce(new TypeError('fetch failed'))
+    .mockImplementationOnce(async (url, init) => {
+      // The first attempt's request arrives just before the second attempt's.
+      await sendRequest(url, init);
+      return sendRequest(url, init);
+    });
+  vi.spyOn(globalThis, 'fetch').mockImplementation((url, init) =>
+    init?.method === 'PUT' && init.body.length > 0 ? sendChunk(url, init) : sendRequest(url, init),
+  );
+  await server.advanceClock(MINUTES_UNTIL_LAST_ATTEMPT);
+  expect(account.listPosts()).toHaveLength(1);
 });
 
 test('a video that needs 40 s of processing on one of two networks is posted once on each', async () => {

@@ -14,6 +14,9 @@ const MAX_LOGGED_ATTEMPT_COUNT = 20;
 
 const RUNNING_STATES: JobState[] = ['uploading', 'posting'];
 
+/** These have no idempotency key and cannot list their posts. */
+export const UNCHECKABLE_NETWORKS: Connection['network'][] = ['viber', 'twitch_chat'];
+
 export type Failure = Omit<FailedAttempt, 'at'> & {
   /** The time before which the network asked not to be called again. */
   retryAt: Instant | null;
@@ -128,6 +131,21 @@ export function failAttempt(state: VersionState, failure: Failure, now: Instant)
   const needsUser = code === 'reconnect_required' || code === 'outcome_unknown';
   const retryTime = needsUser ? null : getRetryTime(job.attempts, now, retryAt);
   return endAttempt({ ...state, job }, { at: now, code, networkMessage }, retryTime);
+}
+
+/**
+ * Fails a last attempt with `outcome_unknown` if it left a send that cannot be checked, whatever
+ * ended it. Returns null otherwise: before the last attempt, the next one reports the outcome.
+ */
+export function failIfUncheckable(
+  state: VersionState & { job: PublishJob },
+  network: Connection['network'],
+  now: Instant,
+): Transition | null {
+  const { unsettledSince, attempts } = state.job;
+  const isUncheckable = unsettledSince !== null && UNCHECKABLE_NETWORKS.includes(network);
+  if (!isUncheckable || attempts <= MAX_RETRY_COUNT) return null;
+  return failAttempt(state, { code: 'outcome_unknown', networkMessage: null, retryAt: null }, now);
 }
 
 /** Takes up a due job. Only when the returned job is running does a publisher have work to do. */

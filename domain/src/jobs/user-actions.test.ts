@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { actors, createState, NOW, validationContext } from '../../../test/support/domain-records';
+import { getSendWindowEnd } from './send-window';
 import { completeJob, getJobActions, repostJob, retryJob } from './user-actions';
 
 const failedJob = { state: 'failed', attempts: 4, error: 'network_error', mayBeLive: false };
@@ -22,6 +23,10 @@ describe('retryJob', () => {
 
   test('keeps an unsettled outcome for the worker to look up', () => {
     expect(retry(createFailedState(unsettledJob)).job.unsettledSince).toBe(NOW);
+  });
+
+  test('delays the look-up while the unsettled request may be in flight', () => {
+    expect(retry(createFailedState(unsettledJob)).job.runAt).toBe(getSendWindowEnd(NOW));
   });
 
   test('refuses an unknown outcome', () => {
@@ -52,6 +57,15 @@ describe('completeJob', () => {
   test('queues the rest of a post whose confirmed message is not its last', () => {
     const { job } = complete({ ...unknownJob, hasUnsentParts: true });
     expect(job).toMatchObject({ state: 'queued', unsettledSince: null, mayBeLive: true });
+  });
+
+  test('queues the rest whatever error ended the unsettled job', () => {
+    const { job } = complete({
+      ...unsettledJob,
+      error: 'reconnect_required',
+      hasUnsentParts: true,
+    });
+    expect(job.state).toBe('queued');
   });
 
   test('refuses a job that certainly posted nothing', () => {

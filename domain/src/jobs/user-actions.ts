@@ -12,6 +12,7 @@ import {
 } from '../versions/transition';
 import { markPublished, requireJobIn, setLiveness } from './attempts';
 import type { PublishJob } from './schemas';
+import { getSendWindowEnd } from './send-window';
 
 export type JobAction = 'mark_done' | 'retry' | 'reconnect' | 'confirm_posted' | 'post_again';
 
@@ -27,6 +28,11 @@ function isOutcomeUnknown({ state, error }: JobStatus): boolean {
 
 function mayHaveBeenPosted({ state, mayBeLive }: JobStatus): boolean {
   return state === 'failed' && mayBeLive;
+}
+
+/** True when the job's error alone would let a user believe that nothing was posted. */
+export function mayBeLiveDespiteError(job: JobStatus): boolean {
+  return mayHaveBeenPosted(job) && !isOutcomeUnknown(job);
 }
 
 /** What `role` can do with the job, the main action first. */
@@ -51,14 +57,19 @@ function requeueJob(
   actor: Actor,
   now: Instant,
 ): Transition {
+  const lookUpAt = job.unsettledSince === null ? now : getSendWindowEnd(job.unsettledSince);
+  const runAt = lookUpAt > now ? lookUpAt : now;
   return {
     version: { ...version, status: 'scheduled', scheduledAt: now },
-    job: { ...job, state: 'queued', progress: 0, attempts: 0, runAt: now, error: null },
+    job: { ...job, state: 'queued', progress: 0, attempts: 0, runAt, error: null },
     event: createVersionEvent('publish_retried', version, actor.userId, now),
   };
 }
 
-/** Runs a failed job again at once. An unsettled outcome stays, so the worker looks it up first. */
+/**
+ * Runs a failed job again at once. An unsettled outcome stays, so the worker looks it up first, as
+ * soon as its request can no longer be in flight.
+ */
 export function retryJob(
   state: VersionState,
   context: ValidationContext,
@@ -110,7 +121,7 @@ export function completeJob(
   const isCompletable =
     job && (job.state === 'awaiting_manual' || isOutcomeUnknown(job) || mayHaveBeenPosted(job));
   if (!isCompletable) throw createStatusError('completeJob', version);
-  if (isOutcomeUnknown(job) && job.hasUnsentParts) {
+  if (job.unsettledSince !== null && job.hasUnsentParts) {
     const resumedJob = setLiveness(job, { unsettledSince: null, isPartLive: true });
     return requeueJob({ version, job: resumedJob }, actor, now);
   }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setMaxListeners } from 'node:events';
 
 import { SECOND_MS } from '@yonkoma/domain/common/instants';
-import { interruptAttempt, succeedAttempt } from '@yonkoma/domain/jobs/attempts';
+import { failIfUncheckable, interruptAttempt, succeedAttempt } from '@yonkoma/domain/jobs/attempts';
 import type { PublishJob } from '@yonkoma/domain/jobs/schemas';
 import { sql } from 'kysely';
 import pLimit, { type LimitFunction } from 'p-limit';
@@ -70,16 +70,18 @@ export class JobRunner {
     const { database, clock, logger } = this.dependencies;
     const claims = await database
       .selectFrom('publish_jobs')
-      .select(['versionId', 'claimId'])
+      .innerJoin('connections', 'connections.id', 'publish_jobs.connectionId')
+      .select(['versionId', 'claimId', 'network'])
       .where('workerId', 'is not', null)
       .where(sql<boolean>`"workerId" not in (select id from workers where id <> ${this.workerId})`)
       .execute();
-    for (const { versionId, claimId } of claims) {
+    for (const { versionId, claimId, network } of claims) {
       if (claimId === null || this.activeClaimIds.has(claimId)) continue;
       await endClaim(database, { versionId, claimId }, (state) =>
         state.job.receipt
           ? succeedAttempt(state, state.job.receipt, clock.now())
-          : interruptAttempt(state, state.job.lastSendAt, clock.now()),
+          : (failIfUncheckable(state, network, clock.now()) ??
+            interruptAttempt(state, state.job.lastSendAt, clock.now())),
       ).catch((error: unknown) => logger.error({ err: error, versionId }, 'job was not recovered'));
     }
   }

@@ -5,6 +5,7 @@ import { SECOND_MS } from '@yonkoma/domain/common/instants';
 import type { AutomaticNetwork } from '@yonkoma/domain/connections/schemas';
 import {
   failAttempt,
+  failIfUncheckable,
   type Failure,
   interruptAttempt,
   type Receipt,
@@ -103,6 +104,12 @@ async function recordFailure(
   await limitDatabaseUse(() =>
     endClaim(database, claim, ({ version, job }) => {
       const state = { version, job: setLiveness(job, { unsettledSince }) };
+      // A `PublishError` already says whether the outcome is unknown, with the network's message.
+      const unknownOutcome =
+        error instanceof PublishError
+          ? null
+          : failIfUncheckable(state, claim.connection.network, clock.now());
+      if (unknownOutcome) return unknownOutcome;
       if (failure) return failAttempt(state, failure, clock.now());
       if (isRefused) return releaseAttempt(state);
       return interruptAttempt(state, job.lastSendAt, clock.now());

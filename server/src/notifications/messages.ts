@@ -2,6 +2,7 @@ import type { I18n } from '@lingui/core';
 import { getConnectionLabel } from '@yonkoma/domain/activity/connection-label';
 import type { ActivityItem } from '@yonkoma/domain/activity/schemas';
 import type { Instant } from '@yonkoma/domain/common/instants';
+import { mayBeLiveDespiteError } from '@yonkoma/domain/jobs/user-actions';
 
 import { createAppLink } from '../links/app-links';
 import type { Notification } from './deliver';
@@ -80,9 +81,13 @@ export function createEventMessage(
   switch (type) {
     case 'publish_failed': {
       const { code = 'internal_error', networkMessage } = event.failedAttempts.at(-1) ?? {};
+      const facts = [connection, getFailureReason(i18n, code)];
+      if (event.job && mayBeLiveDespiteError(event.job)) {
+        facts.push(getFailureReason(i18n, 'outcome_unknown'));
+      }
       return {
         title: i18n._('Post failed: {name}', { name }),
-        body: `${connection} · ${getFailureReason(i18n, code)}`,
+        body: facts.join(' · '),
         quote: networkMessage ?? undefined,
         link: eventLink,
       };

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { getMillisecondsBetween, type Instant, SECOND_MS } from '@yonkoma/domain/common/instants';
 import { MAX_RETRY_COUNT } from '@yonkoma/domain/jobs/retry-schedule';
 import type { PublishJob } from '@yonkoma/domain/jobs/schemas';
+import { mayBeLiveDespiteError } from '@yonkoma/domain/jobs/user-actions';
 
 import type { IconName } from '@/components/ui';
 import type { DateFormat } from '@/i18n/date-format';
@@ -94,6 +95,13 @@ export function getJobStatus(job: PublishJob, context: JobStatusContext): JobSta
       return { icon: 'hand-left-outline', label: t`Post by hand, due ${time}`, color: 'warning' };
     }
     case 'failed':
-      return { icon: 'alert-circle-outline', label: getReason(job) ?? t`Failed`, color: 'danger' };
+      return {
+        icon: 'alert-circle-outline',
+        label: getReason(job) ?? t`Failed`,
+        color: 'danger',
+        detail: mayBeLiveDespiteError(job)
+          ? i18n._(getFailureReason('outcome_unknown'))
+          : undefined,
+      };
   }
 }

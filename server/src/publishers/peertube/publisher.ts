@@ -79,10 +79,11 @@ async function findOrUploadVideo(session: Session): Promise<string> {
     // An incomplete upload proves that there is no video, whatever others have the same title.
     const state = await readUploadState(upload);
     if (state?.videoId) return state.videoId;
-    const videoId = !state && unsettledSince && (await findVideoByTitle(session, unsettledSince));
+    // The outcome stays unsettled, because a delayed request can still complete the upload.
+    if (state) return finishUpload(upload, state);
+    const videoId = unsettledSince && (await findVideoByTitle(session, unsettledSince));
     if (videoId) return videoId;
     await attempt.recordAbsent();
-    if (state) return finishUpload(upload, state);
   }
 
   const uploadId = await createUpload(client, file, {
