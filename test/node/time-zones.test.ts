@@ -60,10 +60,10 @@ describeInTimeZones('workspace time', () => {
     },
   );
 
-  test("an imported cell with quotes and a comma is one text, at the workspace's time", () => {
+  test("an imported cell with quotes and a comma is one text, at the workspace's time", async () => {
     const csv = 'Text,Posting Time\n"Try ""Nova"", today",2027-03-15 09:30';
 
-    expect(readPosts(csv, { timeZone: 'Asia/Tokyo' }).posts).toMatchObject([
+    expect((await readPosts(csv, { timeZone: 'Asia/Tokyo' })).posts).toMatchObject([
       { text: 'Try "Nova", today', scheduledAt: '2027-03-15T00:30:00.000Z' },
     ]);
   });

@@ -30,7 +30,6 @@ export function createLinkAsset(input: NewAsset & { sourceUrl: string }, now: In
   const { sourceUrl } = input;
   const path = getLinkPath(sourceUrl).replace(/\/$/, '');
   return {
-    ...getCommonFields(input, `${getLinkHost(sourceUrl)}${path}`, now),
     kind: 'link',
     sourceUrl,
     mimeType: findMimeType(path),
@@ -40,6 +39,7 @@ export function createLinkAsset(input: NewAsset & { sourceUrl: string }, now: In
     durationSeconds: null,
     uploadedAt: null,
     expiresAt: null,
+    ...getCommonFields(input, `${getLinkHost(sourceUrl)}${path}`, now),
   };
 }
 

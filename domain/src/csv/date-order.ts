@@ -1,4 +1,5 @@
 import { DomainError } from '../common/errors';
+import { mapInSlices } from '../common/time-slices';
 import { parseDateTime } from './parse-date';
 import type { DateOrder } from './schemas';
 
@@ -6,8 +7,10 @@ import type { DateOrder } from './schemas';
  * A date such as 15/03/2027 settles the order for the whole file. When none does, or two disagree,
  * the user has to say.
  */
-export function inferDateOrder(cells: { rowNumber: number; value: string }[]): DateOrder {
-  const readings = cells.map((cell) => ({
+export async function inferDateOrder(
+  cells: { rowNumber: number; value: string }[],
+): Promise<DateOrder> {
+  const readings = await mapInSlices(cells, (cell) => ({
     ...cell,
     dayFirst: parseDateTime(cell.value, 'day_first')?.date,
     monthFirst: parseDateTime(cell.value, 'month_first')?.date,

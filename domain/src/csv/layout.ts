@@ -1,3 +1,4 @@
+import { mapInSlices } from '../common/time-slices';
 import { isDateTime } from './parse-date';
 
 /** Header names, in lower case and without spaces or punctuation. */
@@ -85,11 +86,13 @@ function findHeaderlessLayout(records: CsvRecord[]): Layout | undefined {
 }
 
 /** Finds the header among a file's first records: the one that names the most fields, text among them. */
-export function findLayout(records: CsvRecord[]): Layout | undefined {
-  const headerLayouts = records
-    .filter(({ cells }) => !cells.some(isDateTime))
-    .map(readHeader)
-    .sort((a, b) => countFields(b) - countFields(a));
+export async function findLayout(records: CsvRecord[]): Promise<Layout | undefined> {
+  const headerLayouts: Layout[] = [];
+  for (const record of records) {
+    const hasDate = (await mapInSlices(record.cells, isDateTime)).includes(true);
+    if (!hasDate) headerLayouts.push(readHeader(record));
+  }
+  headerLayouts.sort((a, b) => countFields(b) - countFields(a));
   const textLayout = headerLayouts.find((layout) => layout.columnByField.text !== undefined);
   const hasHeader =
     textLayout !== undefined || headerLayouts.some((layout) => countFields(layout) > 1);

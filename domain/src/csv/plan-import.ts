@@ -1,4 +1,4 @@
-import { v5 as deriveUuid } from 'uuid';
+import { parse as parseUuid, v5 as deriveUuid } from 'uuid';
 
 import type { NewActivityEvent } from '../activity/schemas';
 import { createLinkAsset } from '../assets/create';
@@ -7,9 +7,10 @@ import { createCampaignEvent, createCampaignRecord } from '../campaigns/create';
 import type { CampaignRecord } from '../campaigns/schemas';
 import { addMilliseconds, type Instant } from '../common/instants';
 import type { Actor } from '../common/permissions';
+import { forEachInSlices, mapInSlices } from '../common/time-slices';
 import type { Connection } from '../connections/schemas';
 import { countText } from '../text/count-text';
-import { getDestinationRules } from '../validation/destination-rules';
+import { type DestinationRules, getDestinationRules } from '../validation/destination-rules';
 import { getExcerpt, resolveAltTexts } from '../versions/content';
 import { createDraft } from '../versions/create';
 import type { Version } from '../versions/schemas';
@@ -17,12 +18,16 @@ import type { CsvPost } from './read-posts';
 import type { RowReport, RowWarning } from './schemas';
 import { getNetworkLabel } from './write-csv';
 
+interface Target {
+  connection: Connection;
+  rules: DestinationRules;
+}
+
 /** One row for one connection. */
-export interface Candidate {
+export interface Candidate extends Target {
   /** Derived from the row's content, so that a row is recognized after its draft has been edited. */
   id: string;
   post: CsvPost;
-  connection: Connection;
 }
 
 export type ExistingVersion = Pick<Version, 'id' | 'connectionId' | 'text' | 'scheduledAt'>;
@@ -36,88 +41,104 @@ export interface ImportRecords {
 }
 
 /** A row that names chosen connections goes to those alone, and any other row to all of them. */
-function getTargets(post: CsvPost, connections: Connection[]): Connection[] {
-  const sameNetwork = connections.filter(
-    (connection) => getNetworkLabel(connection) === post.network.toLowerCase(),
+function selectTargets(post: CsvPost, targets: Target[]): Target[] {
+  const sameNetwork = targets.filter(
+    ({ connection }) => getNetworkLabel(connection) === post.network.toLowerCase(),
   );
-  const sameName = sameNetwork.filter(({ displayName }) => displayName === post.connectionName);
-  return [sameName, sameNetwork].find((targets) => targets.length > 0) ?? connections;
+  const sameName = sameNetwork.filter(
+    ({ connection }) => connection.displayName === post.connectionName,
+  );
+  return [sameName, sameNetwork].find((matches) => matches.length > 0) ?? targets;
 }
 
-export function listCandidates(
+export async function listCandidates(
   posts: CsvPost[],
   connections: Connection[],
   workspaceId: string,
-): Candidate[] {
-  return posts
-    .filter((post) => !post.problem)
-    .flatMap((post) => {
-      const rowId = deriveUuid(
-        JSON.stringify([post.text, post.title, post.mediaUrls, post.scheduledAt]),
-        workspaceId,
-      );
-      return getTargets(post, connections).map((connection) => ({
-        id: deriveUuid(connection.id, rowId),
-        post,
-        connection,
-      }));
-    });
+): Promise<Candidate[]> {
+  const targets = connections.map((connection) => ({
+    connection,
+    rules: getDestinationRules(connection),
+  }));
+  const candidates: Candidate[] = [];
+  await forEachInSlices(posts, (post) => {
+    if (post.problem) return;
+    const content = JSON.stringify([post.text, post.title, post.mediaUrls, post.scheduledAt]);
+    // Given strings, uuid converts them to the same bytes, but more slowly and on every call.
+    const rowId = parseUuid(deriveUuid(new TextEncoder().encode(content), workspaceId));
+    for (const { connection, rules } of selectTargets(post, targets)) {
+      candidates.push({ id: deriveUuid(connection.id, rowId), post, connection, rules });
+    }
+  });
+  return candidates;
 }
 
 /** Compares times to the minute, which is all that a file holds. */
-function getContentKey(
-  connectionId: string,
-  { text, scheduledAt }: Pick<Version, 'text' | 'scheduledAt'>,
-): string {
-  return `${connectionId} ${scheduledAt?.slice(0, 16)} ${text}`;
+function getScheduleKey(connectionId: string, scheduledAt: Instant | null): string {
+  return `${connectionId} ${scheduledAt?.slice(0, 16)}`;
 }
 
 /**
  * Leaves out a candidate that was imported before, that repeats an earlier row, or whose connection
  * has a version with the same text and time.
  */
-export function selectNewCandidates(
+export async function selectNewCandidates(
   candidates: Candidate[],
   existingVersions: ExistingVersion[],
-): Candidate[] {
-  const knownIds = new Set(existingVersions.map(({ id }) => id));
-  const knownContent = new Set(
-    existingVersions
-      .filter(({ text }) => text !== '')
-      .map((version) => getContentKey(version.connectionId, version)),
-  );
-  return candidates.filter(({ id, post, connection }) => {
-    const isKnown = knownIds.has(id) || knownContent.has(getContentKey(connection.id, post));
+): Promise<Candidate[]> {
+  const knownIds = new Set<string>();
+  const scheduleKeysByText = new Map<string, Set<string>>();
+  await forEachInSlices(existingVersions, ({ id, connectionId, text, scheduledAt }) => {
     knownIds.add(id);
-    return !isKnown;
+    if (text === '') return;
+    const scheduleKeys = scheduleKeysByText.get(text) ?? new Set();
+    scheduleKeysByText.set(text, scheduleKeys.add(getScheduleKey(connectionId, scheduledAt)));
   });
+
+  const newCandidates: Candidate[] = [];
+  await forEachInSlices(candidates, (candidate) => {
+    const { id, post, connection } = candidate;
+    const isKnown =
+      knownIds.has(id) ||
+      scheduleKeysByText.get(post.text)?.has(getScheduleKey(connection.id, post.scheduledAt));
+    knownIds.add(id);
+    if (!isKnown) newCandidates.push(candidate);
+  });
+  return newCandidates;
 }
 
-function listWarnings(post: CsvPost, connections: Connection[], now: Instant): RowWarning[] {
-  const isOverLimit = (connection: Connection) =>
-    countText(post.text, getDestinationRules(connection).counting) > connection.charLimit;
+function exceedsCharLimit({ post, rules }: Candidate): boolean {
+  return countText(post.text, rules.counting) > rules.charLimit;
+}
+
+function listWarnings(post: CsvPost, isOverLimit: boolean, now: Instant): RowWarning[] {
   const warnings: RowWarning[] = [];
   if (post.scheduledAt && post.scheduledAt < now) warnings.push('past_time');
   if (post.isTimeAssumed) warnings.push('no_time_of_day');
-  if (connections.some(isOverLimit)) warnings.push('over_char_limit');
+  if (isOverLimit) warnings.push('over_char_limit');
   return warnings;
 }
 
-export function createRowReports(
+export async function createRowReports(
   posts: CsvPost[],
   newCandidates: Candidate[],
   now: Instant,
-): RowReport[] {
-  const targetsByPost = new Map(posts.map((post) => [post, [] as Connection[]]));
-  for (const { post, connection } of newCandidates) targetsByPost.get(post)?.push(connection);
-  return [...targetsByPost].map(([post, targets]) => ({
+): Promise<RowReport[]> {
+  const draftCountByPost = new Map<CsvPost, number>();
+  const overLimitPosts = new Set<CsvPost>();
+  await forEachInSlices(newCandidates, (candidate) => {
+    const { post } = candidate;
+    draftCountByPost.set(post, (draftCountByPost.get(post) ?? 0) + 1);
+    if (!overLimitPosts.has(post) && exceedsCharLimit(candidate)) overLimitPosts.add(post);
+  });
+  return mapInSlices(posts, (post) => ({
     rowNumber: post.rowNumber,
     excerpt: getExcerpt(post.text),
     scheduledAt: post.scheduledAt,
     hasMedia: post.mediaUrls.length > 0,
-    draftCount: targets.length,
+    draftCount: draftCountByPost.get(post) ?? 0,
     problem: post.problem && { ...post.problem, value: getExcerpt(post.problem.value) },
-    warnings: targets.length > 0 ? listWarnings(post, targets, now) : [],
+    warnings: draftCountByPost.has(post) ? listWarnings(post, overLimitPosts.has(post), now) : [],
   }));
 }
 
@@ -127,11 +148,11 @@ interface RecordContext {
   createId: () => string;
 }
 
-export function createImportRecords(
+export async function createImportRecords(
   candidates: Candidate[],
   defaultCampaignName: string,
   { actor, now, createId }: RecordContext,
-): ImportRecords {
+): Promise<ImportRecords> {
   const { workspaceId } = actor;
   const campaignByName = new Map<string, CampaignRecord>();
   const assetByUrl = new Map<string, Asset>();
@@ -151,9 +172,9 @@ export function createImportRecords(
     return asset.id;
   }
 
-  const versions = candidates.map(({ id, post, connection }, index) => {
+  const versions = await mapInSlices(candidates, ({ id, post, connection, rules }, index) => {
     const assetIds = post.mediaUrls.map(getAssetId);
-    const title = getDestinationRules(connection).title ? post.title : '';
+    const title = rules.title ? post.title : '';
     const draft = {
       id,
       campaignId: getCampaignId(post.campaignName || defaultCampaignName),

@@ -7,6 +7,7 @@ import {
   MAX_TITLE_LENGTH,
 } from '../common/limits';
 import { webUrlInputSchema } from '../common/schemas';
+import { mapInSlices } from '../common/time-slices';
 import { isTimeZone, toInstant } from '../time/time-zone';
 import { inferDateOrder } from './date-order';
 import { type CsvRecord, type Field, hasExtraCells, isFilled, type Layout } from './layout';
@@ -120,9 +121,12 @@ function readPost(record: CsvRecord, layout: Layout, options: Required<ReadOptio
 
 function listIgnoredColumns({ layout, records }: Table): string[] {
   const usedColumns = Object.values(layout.columnByField);
-  const filledColumns = new Set(
-    records.flatMap(({ cells }) => cells.flatMap((cell, index) => (isFilled(cell) ? index : []))),
-  );
+  const filledColumns = new Set<number>();
+  for (const { cells } of records) {
+    cells.forEach((cell, index) => {
+      if (isFilled(cell)) filledColumns.add(index);
+    });
+  }
   return layout.headers.flatMap((header, index) =>
     filledColumns.has(index) && !usedColumns.includes(index)
       ? header.trim() || `#${index + 1}`
@@ -131,22 +135,22 @@ function listIgnoredColumns({ layout, records }: Table): string[] {
 }
 
 /** Returns a post for every row that holds anything; one that cannot be imported has a `problem`. */
-export function readPosts(
+export async function readPosts(
   csv: string,
   options: ReadOptions,
-): { posts: CsvPost[]; ignoredColumns: string[] } {
-  const table = readTable(csv);
+): Promise<{ posts: CsvPost[]; ignoredColumns: string[] }> {
+  const table = await readTable(csv);
   const { layout, records } = table;
   const dateOrder =
     options.dateOrder ??
-    inferDateOrder(
+    (await inferDateOrder(
       records.map((record) => ({
         rowNumber: record.rowNumber,
         value: getDateCell(record, layout),
       })),
-    );
+    ));
   return {
-    posts: records.map((record) =>
+    posts: await mapInSlices(records, (record) =>
       readPost(record, layout, { timeZone: options.timeZone, dateOrder }),
     ),
     ignoredColumns: listIgnoredColumns(table),

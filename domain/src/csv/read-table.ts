@@ -1,6 +1,3 @@
-// The browser build brings its own Buffer, which Hermes lacks.
-import { CsvError, type Options, parse } from 'csv-parse/browser/esm/sync';
-
 import { DomainError } from '../common/errors';
 import { requireCsvText } from './encoding';
 import {
@@ -11,6 +8,7 @@ import {
   isFilled,
   type Layout,
 } from './layout';
+import { parseRows } from './parse-rows';
 import { MAX_CSV_CELLS, MAX_CSV_ROWS } from './schemas';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -26,16 +24,6 @@ export interface Table {
   records: CsvRecord[];
 }
 
-function parseRows(csv: string, options: Options): string[][] {
-  return parse(csv, {
-    bom: true,
-    trim: true,
-    relax_column_count: true,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    ...options,
-  });
-}
-
 function toRecords(rows: string[][]): CsvRecord[] {
   return rows
     .map((cells, index) => ({ rowNumber: index + 1, cells }))
@@ -43,25 +31,20 @@ function toRecords(rows: string[][]): CsvRecord[] {
 }
 
 /** Chooses the delimiter under which the most fields are named and the fewest rows overflow. */
-function detectFormat(csv: string): { delimiter: string; layout: Layout } | undefined {
+async function detectFormat(
+  csv: string,
+): Promise<{ delimiter: string; layout: Layout } | undefined> {
   const sample = csv.slice(0, SAMPLE_LENGTH);
-  const candidates = DELIMITERS.flatMap((delimiter) => {
-    const records = toRecords(
-      parseRows(sample, {
-        delimiter,
-        to: SAMPLE_ROW_COUNT,
-        relax_quotes: true,
-        skip_records_with_error: true,
-      }),
-    );
-    const layout = findLayout(records);
-    if (!layout) return [];
-    return {
-      delimiter,
-      layout,
-      overflowCount: records.filter((record) => hasExtraCells(record, layout)).length,
-    };
-  });
+  const candidates = [];
+  for (const delimiter of DELIMITERS) {
+    // The sample can end inside a quoted cell, so an error here says nothing about the file.
+    const { rows } = await parseRows(sample, SAMPLE_ROW_COUNT, { delimiter, relax_quotes: true });
+    const records = toRecords(rows);
+    const layout = await findLayout(records);
+    if (!layout) continue;
+    const overflowCount = records.filter((record) => hasExtraCells(record, layout)).length;
+    candidates.push({ delimiter, layout, overflowCount });
+  }
   return candidates.sort(
     (a, b) => countFields(b.layout) - countFields(a.layout) || a.overflowCount - b.overflowCount,
   )[0];
@@ -71,18 +54,20 @@ function detectFormat(csv: string): { delimiter: string; layout: Layout } | unde
  * Relaxed quoting lets an unclosed quote merge rows, so it is used only for a file that needs it:
  * one with a quote inside an unquoted cell.
  */
-function parseFile(csv: string, delimiter: string, isQuotingRelaxed = false): string[][] {
-  try {
-    return parseRows(csv, { delimiter, to: MAX_RECORD_COUNT + 1, relax_quotes: isQuotingRelaxed });
-  } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    if (error.code === 'INVALID_OPENING_QUOTE' && !isQuotingRelaxed)
-      return parseFile(csv, delimiter, true);
-    const rowNumber = Number(error.records) + 1;
-    throw new DomainError('csv_malformed', `csv has an unbalanced quote (rowNumber=${rowNumber})`, {
-      rowNumber,
-    });
-  }
+async function parseFile(
+  csv: string,
+  delimiter: string,
+  isQuotingRelaxed = false,
+): Promise<string[][]> {
+  const options = { delimiter, relax_quotes: isQuotingRelaxed };
+  const { rows, error } = await parseRows(csv, MAX_RECORD_COUNT + 1, options);
+  if (!error) return rows;
+  if (error.code === 'INVALID_OPENING_QUOTE' && !isQuotingRelaxed)
+    return parseFile(csv, delimiter, true);
+  const rowNumber = rows.length + 1;
+  throw new DomainError('csv_malformed', `csv has an unbalanced quote (rowNumber=${rowNumber})`, {
+    rowNumber,
+  });
 }
 
 /** Parsing time grows with the cell count, so it is bounded first, by counting every delimiter. */
@@ -98,13 +83,13 @@ function createNoPostsError(): DomainError {
   return new DomainError('csv_no_posts', 'csv must have a text column and at least one row');
 }
 
-export function readTable(csv: string): Table {
+export async function readTable(csv: string): Promise<Table> {
   requireCsvText(csv);
-  const format = detectFormat(csv);
+  const format = await detectFormat(csv);
   if (!format) throw createNoPostsError();
   const { delimiter, layout } = format;
   requireCellCount(csv, delimiter);
-  const rows = parseFile(csv, delimiter);
+  const rows = await parseFile(csv, delimiter);
   const records = toRecords(rows).filter(({ rowNumber }) => rowNumber >= layout.firstRowNumber);
   if (rows.length > MAX_RECORD_COUNT || records.length > MAX_CSV_ROWS) {
     throw new DomainError('csv_too_many_rows', `csv must have at most ${MAX_CSV_ROWS} rows`, {

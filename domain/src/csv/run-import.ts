@@ -21,12 +21,12 @@ export interface PreparedImport {
 }
 
 /** Reads the file. The caller then loads the versions that share an id or a text with a candidate. */
-export function prepareImport(
+export async function prepareImport(
   input: ImportInput,
   connections: Connection[],
   workspace: { id: string; timeZone: string },
-): PreparedImport {
-  const { posts, ignoredColumns } = readPosts(input.csv, {
+): Promise<PreparedImport> {
+  const { posts, ignoredColumns } = await readPosts(input.csv, {
     timeZone: workspace.timeZone,
     dateOrder: input.dateOrder,
   });
@@ -34,24 +34,24 @@ export function prepareImport(
     input,
     posts,
     ignoredColumns,
-    candidates: listCandidates(posts, connections, workspace.id),
+    candidates: await listCandidates(posts, connections, workspace.id),
   };
 }
 
 /** Returns the reply and the records to store, which are none for a preview. */
-export function completeImport(
+export async function completeImport(
   { input, posts, ignoredColumns, candidates }: PreparedImport,
   existingVersions: ExistingVersion[],
   context: { actor: Actor; now: Instant; createId: () => string },
-): { report: ImportReport; records: ImportRecords } {
-  const newCandidates = selectNewCandidates(candidates, existingVersions);
-  const records = createImportRecords(
+): Promise<{ report: ImportReport; records: ImportRecords }> {
+  const newCandidates = await selectNewCandidates(candidates, existingVersions);
+  const records = await createImportRecords(
     input.isPreview ? [] : newCandidates,
     input.campaignName,
     context,
   );
   const report = {
-    rows: createRowReports(posts, newCandidates, context.now),
+    rows: await createRowReports(posts, newCandidates, context.now),
     draftCount: newCandidates.length,
     ignoredColumns,
     campaignIds: records.campaigns.map(({ id }) => id),

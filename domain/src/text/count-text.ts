@@ -7,7 +7,7 @@ export type CountingRule =
   | { unit: 'mastodon'; urlLength: number };
 
 const X_URL_LENGTH = 23;
-const X_SINGLE_WEIGHT_CHARACTERS = /[\0-\u10FF\u2000-\u200D\u2010-\u201F\u2032-\u2037]/g;
+const X_SINGLE_WEIGHT_CHARACTERS = /[\0-\u10FF\u2000-\u200D\u2010-\u201F\u2032-\u2037]+/g;
 
 const PICTOGRAPH = String.raw`\p{Extended_Pictographic}[\p{Emoji_Modifier}\uFE0F]?`;
 /** A flag, a keycap, or up to four joined pictographs with the tags of a subdivision flag. */
@@ -19,11 +19,23 @@ const REMOTE_MENTION = /(^|[^=/\w])(@\w(?:[\w.-]*\w)?)@\w(?:[\w.-]*\w)?/g;
 const ASCII_WHITESPACE = ' \t\n\v\f\r';
 
 function countCodePoints(text: string): number {
-  return Array.from(text).length;
+  let count = 0;
+  for (let index = 0; index < text.length; count += 1) {
+    index += text.codePointAt(index)! > 0xffff ? 2 : 1;
+  }
+  return count;
 }
 
+/** Threads calls this for each emoji, where the allocation of `TextEncoder` would dominate. */
 function countUtf8Bytes(text: string): number {
-  return new TextEncoder().encode(text).length;
+  let count = 0;
+  for (const character of text) {
+    const codePoint = character.codePointAt(0)!;
+    if (codePoint < 0x80) count += 1;
+    else if (codePoint < 0x800) count += 2;
+    else count += codePoint < 0x10000 ? 3 : 4;
+  }
+  return count;
 }
 
 function replaceRanges(text: string, ranges: TextRange[], replacement: string): string {

@@ -81,7 +81,7 @@ export function findUrls(
   const candidates = new RegExp(HOST_CANDIDATE);
   for (let match = candidates.exec(text); match; match = candidates.exec(text)) {
     const [candidate, scheme = '', host = candidate] = match;
-    if (!scheme && !includeBareDomains) continue;
+    if ((!scheme && !includeBareDomains) || !host.includes('.')) continue;
 
     const start = match.index;
     const invalidBefore = scheme ? INVALID_BEFORE_SCHEME : INVALID_BEFORE_BARE_DOMAIN;

@@ -14,6 +14,7 @@ export function getTitledText({ title, text }: Pick<Content, 'title' | 'text'>):
 }
 
 export function getExcerpt(text: string): string {
+  if (text.length <= EXCERPT_LENGTH) return text;
   // A code point takes at most two UTF-16 units.
   return [...text.slice(0, 2 * EXCERPT_LENGTH)].slice(0, EXCERPT_LENGTH).join('');
 }

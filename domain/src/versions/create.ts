@@ -21,7 +21,6 @@ export function createDraft(
   now: Instant,
 ): Version {
   return {
-    ...getContent(content),
     id,
     workspaceId: actor.workspaceId,
     campaignId,
@@ -39,6 +38,8 @@ export function createDraft(
     metricsReadAt: null,
     createdAt: now,
     updatedAt: now,
+    // Last, because V8 is many times slower to add properties to an object that starts as a spread.
+    ...getContent(content),
   };
 }
 

@@ -1,3 +1,6 @@
+import { createHash } from 'node:crypto';
+
+import { forEachInSlices, mapInSlices } from '@yonkoma/domain/common/time-slices';
 import type { Candidate, ExistingVersion } from '@yonkoma/domain/csv/plan-import';
 import { EXPORT_PAGE_SIZE, type ExportQuery } from '@yonkoma/domain/csv/schemas';
 import type { ExportRow } from '@yonkoma/domain/csv/write-csv';
@@ -6,25 +9,35 @@ import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import { paginate } from '../database/paginate';
 
-/** The versions that have a candidate's id, or its text on one of the candidates' connections. */
+const textHash = sql<string>`encode(sha256(convert_to(text, 'UTF8')), 'hex')`;
+
+/**
+ * The versions that have a candidate's id, or its text on one of the candidates' connections.
+ * Texts travel as hashes, so a text that no candidate has is returned empty.
+ */
 export async function findMatchingVersions(
   database: Database,
   candidates: Candidate[],
 ): Promise<ExistingVersion[]> {
-  const ids = candidates.map(({ id }) => id);
   const connectionIds = [...new Set(candidates.map(({ connection }) => connection.id))];
-  const texts = [...new Set(candidates.map(({ post }) => post.text))];
+  const textByHash = new Map<string, string>();
+  await forEachInSlices(new Set(candidates.map(({ post }) => post)), ({ text }) =>
+    textByHash.set(createHash('sha256').update(text).digest('hex'), text),
+  );
   const selection = database
     .selectFrom('versions')
-    .select(['id', 'connectionId', 'text', 'scheduledAt']);
-  return selection
-    .where(sql<boolean>`id = any(${ids})`)
-    .unionAll(
+    .select(['id', 'connectionId', 'scheduledAt', textHash.as('textHash')]);
+  // One string, because pg takes ten times as long to serialize an array of 50,000 ids.
+  const ids = candidates.map(({ id }) => id).join();
+  const rows = await selection
+    .where(sql<boolean>`id = any(string_to_array(${ids}, ',')::uuid[])`)
+    .union(
       selection
         .where(sql<boolean>`"connectionId" = any(${connectionIds})`)
-        .where(sql<boolean>`md5(text) in (select md5(unnest(${texts}::text[])))`),
+        .where(sql<boolean>`${textHash} in (select unnest(${[...textByHash.keys()]}::text[]))`),
     )
     .execute();
+  return mapInSlices(rows, (row) => ({ text: textByHash.get(row.textHash) ?? '', ...row }));
 }
 
 export function listExportRows(

@@ -49,12 +49,12 @@ export async function importPosts(
   const { workspaceId } = actor;
   const connections = await getConnections(database, workspaceId, input.connectionIds);
   const timeZone = await getTimeZone(database, workspaceId);
-  const preparedImport = prepareImport(input, connections, { id: workspaceId, timeZone });
+  const preparedImport = await prepareImport(input, connections, { id: workspaceId, timeZone });
 
   return database.transaction().execute(async (transaction) => {
     await lockPlanning(transaction, workspaceId);
     const existingVersions = await findMatchingVersions(transaction, preparedImport.candidates);
-    const { report, records } = completeImport(preparedImport, existingVersions, {
+    const { report, records } = await completeImport(preparedImport, existingVersions, {
       actor,
       now,
       createId: randomUUID,

@@ -1,8 +1,22 @@
-/** Keeps one insert under PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 1_000;
+/** Kysely compiles this many rows in milliseconds, and PostgreSQL takes 65,535 parameters. */
+const MAX_BATCH_ROW_COUNT = 250;
+const MAX_BATCH_TEXT_LENGTH = 500_000;
 
-export function* splitIntoBatches<Row>(rows: Row[]): Generator<Row[]> {
-  for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
-    yield rows.slice(start, start + INSERT_BATCH_SIZE);
+/** `getTextLength` is for rows that can hold long texts, which make a batch end earlier. */
+export function* splitIntoBatches<Row>(
+  rows: Row[],
+  getTextLength: (row: Row) => number = () => 0,
+): Generator<Row[]> {
+  let batch: Row[] = [];
+  let textLength = 0;
+  for (const row of rows) {
+    batch.push(row);
+    textLength += getTextLength(row);
+    if (batch.length >= MAX_BATCH_ROW_COUNT || textLength >= MAX_BATCH_TEXT_LENGTH) {
+      yield batch;
+      batch = [];
+      textLength = 0;
+    }
   }
+  if (batch.length > 0) yield batch;
 }

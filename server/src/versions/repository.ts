@@ -31,7 +31,7 @@ export async function findVersion(database: Database, id: string): Promise<Versi
 }
 
 export async function insertVersions(transaction: Transaction, versions: Version[]): Promise<void> {
-  for (const batch of splitIntoBatches(versions)) {
+  for (const batch of splitIntoBatches(versions, ({ text }) => text.length)) {
     await transaction.insertInto('versions').values(batch).execute();
   }
 }
