@@ -32,6 +32,8 @@ export interface DevServerOptions {
   publicHost?: string;
   /** Further `host:port` pairs that outbound requests may reach. */
   allowedHosts?: string[];
+  /** `api` starts no worker. */
+  role?: 'api' | 'both';
   logLevel?: string;
   config?: Partial<Config>;
   /** Replaces dependencies, such as one publisher with a `FakePublisher`. */
@@ -95,7 +97,7 @@ export async function startDevServer(options: DevServerOptions) {
   await app.listen({ host, port });
   const url = `http://${publicHost}:${(app.server.address() as AddressInfo).port}`;
   dependencies.config.publicUrl = url;
-  const worker = await startWorker(dependencies);
+  const worker = options.role === 'api' ? null : await startWorker(dependencies);
 
   return {
     url,
@@ -112,7 +114,7 @@ export async function startDevServer(options: DevServerOptions) {
       app.server.closeAllConnections();
       await app.close();
       await networks.close();
-      await worker.stop();
+      await worker?.stop();
       await smtpSink.close();
       await database.destroy();
     },

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { startTemporaryServer } from '../../../dev/temporary-server';
@@ -9,26 +8,13 @@ import {
   createTeam,
 } from '../../../test/support/fixtures';
 import { listMail, readMailedToken } from '../../../test/support/mail';
+import { findTablesContaining } from '../../../test/support/stored-rows';
 
 let server;
 beforeAll(async () => {
   server = await startTemporaryServer();
 });
 afterAll(() => server.close());
-
-/** The tables in which any column of any row holds `text`. */
-async function findTablesContaining(text) {
-  const tables = await server.database.introspection.getTables();
-  const tableNames = [];
-  for (const { name } of tables.filter(({ schema }) => schema === 'public')) {
-    const { rows } = await sql`
-      select 1 from ${sql.table(name)} as record where strpos(record::text, ${text}) > 0`.execute(
-      server.database,
-    );
-    if (rows.length > 0) tableNames.push(name);
-  }
-  return tableNames;
-}
 
 function submitForm(url, fields = {}) {
   return fetch(url, { method: 'POST', body: new URLSearchParams(fields) });
@@ -45,7 +31,7 @@ describe('deleting a workspace', () => {
     await createScheduledVersion(team);
     await team.owner.client.workspaces.delete({ params: { id: team.workspaceId } });
     await server.advanceClock(15);
-    expect(await findTablesContaining(team.workspaceId)).toEqual([]);
+    expect(await findTablesContaining(server, team.workspaceId)).toEqual([]);
   });
 
   test("removes its files and no other workspace's", async () => {
@@ -54,6 +40,7 @@ describe('deleting a workspace', () => {
     const keys = teams.map(({ workspaceId }) => `${workspaceId}/asset/original`);
     for (const key of keys) await mediaStorage.write(key, Buffer.from('photo'));
     await teams[0].owner.client.workspaces.delete({ params: { id: teams[0].workspaceId } });
+    await server.waitUntilIdle();
     expect(await Promise.all(keys.map((key) => mediaStorage.getSize(key)))).toEqual([null, 5]);
   });
 });
@@ -71,14 +58,15 @@ describe('deleting an account in the app', () => {
     });
     await createDraftVersion({ ...team, editor: user });
     await user.client.accounts.delete({ body: { currentPassword: PASSWORD } });
-    expect(await findTablesContaining(user.email)).toEqual([]);
-    expect(await findTablesContaining('Perpetua')).toEqual([]);
+    expect(await findTablesContaining(server, user.email)).toEqual([]);
+    expect(await findTablesContaining(server, 'Perpetua')).toEqual([]);
   });
 
   test('keeps its work, with no author', async () => {
     const team = await createTeam(server);
     const { id, text } = await createDraftVersion(team);
     await team.editor.client.accounts.delete({ body: {} });
+    await server.waitUntilIdle();
     expect(await team.owner.client.versions.get({ params: { id } })).toMatchObject({
       text,
       authorId: null,
@@ -146,7 +134,7 @@ describe('the deletion page', () => {
     });
     await server.waitUntilIdle();
     await submitForm(await requestDeletionUrl(email));
-    expect(await findTablesContaining(email)).toEqual([]);
+    expect(await findTablesContaining(server, email)).toEqual([]);
   });
 
   test("keeps another workspace's events whose target has the id of a deleted invite", async () => {

@@ -2,6 +2,7 @@ import { addMilliseconds, DAY_MS, HOUR_MS } from '@yonkoma/domain/common/instant
 
 import type { PeriodicTask, TaskGroup } from '../worker/tasks';
 import { ISSUE_ACCOUNT_LINK_TASK, issueAccountLink } from './account-links';
+import { purgeAuthorshipTask } from './deletion';
 
 /** A link's row outlives it, so that opening an old e-mail says "expired" and not "invalid". */
 const EXPIRED_LINK_RETENTION_MS = 90 * DAY_MS;
@@ -19,6 +20,6 @@ const deleteExpiredTokensTask: PeriodicTask = {
 };
 
 export const accountTasks: TaskGroup = {
-  queuedTasks: [{ name: ISSUE_ACCOUNT_LINK_TASK, run: issueAccountLink }],
+  queuedTasks: [{ name: ISSUE_ACCOUNT_LINK_TASK, run: issueAccountLink }, purgeAuthorshipTask],
   periodicTasks: [deleteExpiredTokensTask],
 };

@@ -68,8 +68,10 @@ export async function findAssetByPublicToken(
 ): Promise<AssetRow | undefined> {
   return database
     .selectFrom('assets')
-    .selectAll()
+    .innerJoin('workspaces', 'workspaces.id', 'assets.workspaceId')
+    .selectAll('assets')
     .where('publicToken', '=', publicToken)
+    .where('workspaces.deletedAt', 'is', null)
     .executeTakeFirst();
 }
 

@@ -67,7 +67,11 @@ export function updateAsset(
   actor: Actor,
 ): Promise<Asset> {
   return database.transaction().execute(async (transaction) => {
-    if (changes.brandId) await requireBrand(transaction, actor.workspaceId, changes.brandId);
+    const { brandId } = changes;
+    // The stored brand is not checked again, since it may be deleted and not yet unlinked.
+    if (brandId && brandId !== (await getAsset(transaction, actor.workspaceId, id)).brandId) {
+      await requireBrand(transaction, actor.workspaceId, brandId);
+    }
     return updateAssetRow(transaction, id, changes);
   });
 }

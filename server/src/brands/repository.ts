@@ -67,6 +67,7 @@ export async function lockBrand(transaction: Transaction, id: string): Promise<B
     .selectFrom('brands')
     .selectAll()
     .where('id', '=', id)
+    .where('workspaceId', 'is not', null)
     .forNoKeyUpdate()
     .executeTakeFirst();
   return requireFound(brand, 'brand');

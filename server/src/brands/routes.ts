@@ -3,15 +3,9 @@ import type { FastifyInstance } from 'fastify';
 
 import type { Dependencies } from '../dependencies';
 import { addRoute } from '../http/add-route';
+import { deleteBrand } from './deletion';
 import { findBrands, getBrandDetail } from './repository';
-import {
-  createBrand,
-  createProduct,
-  deleteBrand,
-  deleteProduct,
-  updateBrand,
-  updateProduct,
-} from './service';
+import { createBrand, createProduct, deleteProduct, updateBrand, updateProduct } from './service';
 
 export function registerBrandRoutes(app: FastifyInstance, { database, clock }: Dependencies): void {
   addRoute(app, brandEndpoints.list, async ({ params }) => ({

@@ -80,18 +80,6 @@ export async function updateBrand(
   return brand;
 }
 
-/** The foreign keys delete the brand's products and unlink its campaigns and assets. */
-export async function deleteBrand(
-  transaction: Transaction,
-  id: string,
-  actor: Actor,
-  now: Instant,
-): Promise<void> {
-  const brand = await lockBrand(transaction, id);
-  await transaction.deleteFrom('brands').where('id', '=', id).execute();
-  await recordEvent(transaction, createBrandEvent('brand_deleted', brand, actor, now));
-}
-
 export async function createProduct(
   transaction: Transaction,
   brandId: string,

@@ -1,7 +1,11 @@
 import type { Brand, HashtagGroup, Product } from '@yonkoma/domain/brands/schemas';
-import type { JSONColumnType } from 'kysely';
+import type { ColumnType, JSONColumnType } from 'kysely';
 
 export interface BrandTables {
-  brands: Omit<Brand, 'hashtagGroups'> & { hashtagGroups: JSONColumnType<HashtagGroup[]> };
+  brands: Omit<Brand, 'workspaceId' | 'hashtagGroups'> & {
+    /** Null in a deleted brand, which no query returns. */
+    workspaceId: ColumnType<string, string, string | null>;
+    hashtagGroups: JSONColumnType<HashtagGroup[]>;
+  };
   products: Product;
 }

@@ -26,13 +26,17 @@ import { requireReplay } from '../database/replay';
 import { insertVersions } from '../versions/repository';
 import { getCampaign, insertCampaigns, lockCampaign } from './repository';
 
-/** Checks that the brand and assets are the workspace's, and leaves out assets that it deleted. */
+/**
+ * Checks that the brand and assets are the workspace's, and leaves out assets that it deleted.
+ * `storedBrandId` is not checked again, since that brand may be deleted and not yet unlinked.
+ */
 async function resolveReferences(
   transaction: Transaction,
   campaign: CampaignRecord,
+  storedBrandId: string | null = null,
 ): Promise<CampaignRecord> {
   const { workspaceId, brandId, ideaAssetIds } = campaign;
-  if (brandId) await requireBrand(transaction, workspaceId, brandId);
+  if (brandId && brandId !== storedBrandId) await requireBrand(transaction, workspaceId, brandId);
   const assets = await findAttachableAssets(transaction, workspaceId, ideaAssetIds);
   return { ...campaign, ideaAssetIds: assets.map(({ id }) => id) };
 }
@@ -82,6 +86,7 @@ export async function updateCampaign(
   const campaign = await resolveReferences(
     transaction,
     applyCampaignChanges(previousCampaign, changes),
+    previousCampaign.brandId,
   );
   await transaction.updateTable('campaigns').set(campaign).where('id', '=', id).execute();
   await recordEvent(transaction, createCampaignEvent('campaign_updated', campaign, actor, now));

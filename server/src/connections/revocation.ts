@@ -36,17 +36,23 @@ export const revokeCredentialsTask: Task<Revocation> = {
   run: revokeCredentials,
 };
 
-/** Call it in the transaction that deletes the workspace, before the delete. */
-export async function enqueueRevocations(
+/** Disconnects each connection of a workspace, and leaves the calls to its network to the worker. */
+export async function disconnectWorkspace(
   transaction: Transaction,
   workspaceId: string,
   now: Instant,
 ): Promise<void> {
-  const revocations = await transaction
-    .selectFrom('connections')
-    .innerJoin('connection_credentials', 'connectionId', 'connections.id')
-    .select(['id', 'network', 'serverUrl', 'accountKey', 'encryptedCredentials'])
+  await transaction
+    .updateTable('connections')
+    .set({ status: 'revoked' })
     .where('workspaceId', '=', workspaceId)
+    .execute();
+  const revocations = await transaction
+    .deleteFrom('connection_credentials')
+    .using('connections')
+    .whereRef('connectionId', '=', 'connections.id')
+    .where('workspaceId', '=', workspaceId)
+    .returning(['id', 'network', 'serverUrl', 'accountKey', 'encryptedCredentials'])
     .execute();
   for (const revocation of revocations) {
     await enqueueTask(transaction, revokeCredentialsTask.name, revocation, { runAt: now });

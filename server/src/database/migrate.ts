@@ -11,6 +11,7 @@ import { activityMigration } from './migrations/006-activity';
 import { planningMigration } from './migrations/007-planning';
 import { guestReviewsMigration } from './migrations/008-guest-reviews';
 import { filterIndexesMigration } from './migrations/009-filter-indexes';
+import { backgroundDeletionMigration } from './migrations/011-background-deletion';
 
 function createMigration(statements: string): Migration {
   return {
@@ -31,12 +32,17 @@ const migrations = {
   '007-planning': createMigration(planningMigration),
   '008-guest-reviews': createMigration(guestReviewsMigration),
   '009-filter-indexes': createMigration(filterIndexesMigration),
+  '011-background-deletion': createMigration(backgroundDeletionMigration),
 };
+
+export function createMigrator(database: Database): Migrator {
+  const provider = { getMigrations: () => Promise.resolve(migrations) };
+  return new Migrator({ db: database, provider });
+}
 
 /** Brings the schema and the task queue up to date. Several processes may call it at once. */
 export async function migrateDatabase(database: Database, databaseUrl: string): Promise<void> {
-  const provider = { getMigrations: () => Promise.resolve(migrations) };
-  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
+  const { error } = await createMigrator(database).migrateToLatest();
   if (error) throw new Error('database migration failed', { cause: error });
   await runMigrations({ connectionString: databaseUrl });
 }

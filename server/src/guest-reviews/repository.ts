@@ -45,7 +45,7 @@ export function revokeLinks(database: Database, now: Instant) {
 }
 
 /**
- * Revokes the links that a member sent, and any sent to their address, so that neither
+ * Revokes the unexpired links that a member sent, and any sent to their address, so that neither
  * kind works again after a later change of membership.
  */
 export async function revokeMemberGuestLinks(
@@ -57,6 +57,7 @@ export async function revokeMemberGuestLinks(
   const memberEmail = database.selectFrom('users').select('email').where('id', '=', userId);
   await revokeLinks(database, now)
     .where('workspaceId', '=', workspaceId)
+    .where('expiresAt', '>', now)
     .where((builder) => builder('inviterId', '=', userId).or('email', '=', memberEmail))
     .execute();
 }

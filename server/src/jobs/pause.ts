@@ -19,6 +19,7 @@ async function setPauseTime(
     .updateTable('workspaces')
     .set({ pausedAt })
     .where('id', '=', workspaceId)
+    .where('deletedAt', 'is', null)
     .where('pausedAt', pausedAt === null ? 'is not' : 'is', null)
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;

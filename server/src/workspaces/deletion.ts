@@ -1,44 +1,46 @@
 import type { Instant } from '@yonkoma/domain/common/instants';
-import type { Actor } from '@yonkoma/domain/common/permissions';
 
-import { enqueueRevocations } from '../connections/revocation';
+import { removeFiles } from '../assets/service';
+import { disconnectWorkspace } from '../connections/revocation';
 import type { Transaction } from '../database/database';
-import type { Dependencies } from '../dependencies';
-import { lockOwnedWorkspace } from './repository';
+import { createPurgeTask } from '../worker/purge-task';
+import { lockOwnedWorkspace, type MembershipKey } from './repository';
 
-type DeletionDependencies = Pick<Dependencies, 'database' | 'clock' | 'mediaStorage' | 'logger'>;
+/** The tables that are not listed cascade from a listed one or from the workspace's row. */
+export const purgeWorkspaceTask = createPurgeTask(
+  'purge_workspace',
+  [
+    { table: 'publish_jobs', column: 'workspaceId', action: 'delete' },
+    { table: 'versions', column: 'workspaceId', action: 'delete' },
+    { table: 'campaigns', column: 'workspaceId', action: 'delete' },
+    { table: 'assets', column: 'workspaceId', action: 'delete' },
+    { table: 'deleted_assets', column: 'workspaceId', action: 'delete' },
+    { table: 'activity_events', column: 'workspaceId', action: 'delete' },
+  ],
+  async (dependencies, id) => {
+    // Each of the workspace's storage keys starts with its id.
+    await removeFiles(dependencies, id);
+    await dependencies.database.deleteFrom('workspaces').where('id', '=', id).execute();
+  },
+);
 
-/** Every table of a workspace cascades from its row. A queued task that finds no row does nothing. */
-export async function deleteWorkspaceRows(
+/**
+ * Ends all use of the workspace, and leaves its content and files to `purgeWorkspaceTask`. Access,
+ * alerts, calendar feeds and guest links end with the memberships, and publishing with the pause.
+ */
+export async function deleteWorkspace(
   transaction: Transaction,
-  workspaceId: string,
-  userId: string,
+  owner: MembershipKey,
   now: Instant,
 ): Promise<void> {
-  await lockOwnedWorkspace(transaction, { workspaceId, userId });
-  await enqueueRevocations(transaction, workspaceId, now);
-  await transaction.deleteFrom('workspaces').where('id', '=', workspaceId).execute();
-}
-
-/** Runs after the commit. If storage fails, the daily scan for orphaned files removes the rest. */
-export async function deleteWorkspaceMedia(
-  { mediaStorage, logger }: DeletionDependencies,
-  workspaceId: string,
-): Promise<void> {
-  try {
-    await mediaStorage.deletePrefix(workspaceId);
-  } catch (error) {
-    logger.error({ err: error, workspaceId }, 'media of a deleted workspace was not removed');
-  }
-}
-
-export async function deleteWorkspace(
-  dependencies: DeletionDependencies,
-  { workspaceId, userId }: Actor,
-): Promise<void> {
-  const { database, clock } = dependencies;
-  await database
-    .transaction()
-    .execute((transaction) => deleteWorkspaceRows(transaction, workspaceId, userId, clock.now()));
-  await deleteWorkspaceMedia(dependencies, workspaceId);
+  const { id } = await lockOwnedWorkspace(transaction, owner);
+  await transaction
+    .updateTable('workspaces')
+    .set({ deletedAt: now, pausedAt: now, ownerId: null })
+    .where('id', '=', id)
+    .execute();
+  await transaction.deleteFrom('memberships').where('workspaceId', '=', id).execute();
+  await transaction.deleteFrom('invites').where('workspaceId', '=', id).execute();
+  await disconnectWorkspace(transaction, id, now);
+  await purgeWorkspaceTask.enqueue(transaction, id, now);
 }

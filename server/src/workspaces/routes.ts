@@ -29,5 +29,9 @@ export function registerWorkspaceRoutes(app: FastifyInstance, dependencies: Depe
       .transaction()
       .execute((transaction) => transferWorkspace(transaction, body.userId, actor, clock.now())),
   );
-  addRoute(app, workspaceEndpoints.delete, ({ actor }) => deleteWorkspace(dependencies, actor));
+  addRoute(app, workspaceEndpoints.delete, ({ actor }) =>
+    database
+      .transaction()
+      .execute((transaction) => deleteWorkspace(transaction, actor, clock.now())),
+  );
 }

@@ -1,0 +1,4 @@
+import type { TaskGroup } from '../worker/tasks';
+import { purgeBrandTask } from './deletion';
+
+export const brandTasks: TaskGroup = { queuedTasks: [purgeBrandTask] };
