@@ -81,6 +81,17 @@ describeContract('CSV', (backend) => {
     });
   });
 
+  test('a text that exists at another time or on another connection is imported', async () => {
+    const team = await createTeam();
+    const connections = [await createConnection(team), await createConnection(team)];
+    const csv = 'Text,Date\nCafé ☕,2040-03-15 09:30';
+    await importCsv(team, connections.slice(0, 1), csv);
+
+    const report = await importCsv(team, connections, `${csv}\nCafé ☕,2040-03-16 09:30`);
+
+    expect(report.rows).toMatchObject([{ draftCount: 1 }, { draftCount: 2 }]);
+  });
+
   test('two simultaneous imports of a file add its rows once', async () => {
     const team = await createTeam();
     const connections = [await createConnection(team)];
@@ -139,6 +150,17 @@ describeContract('CSV', (backend) => {
 
     expect(lastPage.nextCursor).toBeNull();
     expect((firstPage.csv + lastPage.csv).match(/"Text"|Post \d+/g)).toEqual(['"Text"', ...texts]);
+  });
+
+  test.skipIf(backend.isDemo)('an export page ends at 1 MB of text', async () => {
+    const team = await createTeam();
+    const connections = await Promise.all([1, 2, 3, 4, 5].map(() => createConnection(team)));
+    await importCsv(team, connections, `Text\n${'新'.repeat(100_000)}`);
+
+    const firstPage = await exportCsv(team);
+    const lastPage = await exportCsv(team, { cursor: firstPage.nextCursor });
+
+    expect([firstPage.rowCount, lastPage.rowCount, lastPage.nextCursor]).toEqual([4, 1, null]);
   });
 
   test('a file of 5 MB is accepted, and one byte more is refused with the limit', async () => {

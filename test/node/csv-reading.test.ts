@@ -186,11 +186,13 @@ describe('a file is refused', () => {
 });
 
 describe('an export', () => {
-  const exportText = (text) =>
-    createExportPage(
-      [{ text, title: '', campaignName: 'Spring', network: 'line', mediaUrls: [] }],
-      {},
-      'UTC',
+  const exportText = async (text) =>
+    (
+      await createExportPage(
+        [{ text, title: '', campaignName: 'Spring', network: 'line', mediaUrls: [] }],
+        {},
+        'UTC',
+      )
     ).csv;
   const texts = fc
     .array(
@@ -199,10 +201,10 @@ describe('an export', () => {
     )
     .map((characters) => `${characters.join('')}SUM(A1)`);
 
-  test('has no cell that a spreadsheet would run as a formula', () => {
-    fc.assert(
-      fc.property(texts, (text) => {
-        expect(parse(exportText(text), { bom: true, columns: true })[0].Text).not.toMatch(
+  test('has no cell that a spreadsheet would run as a formula', async () => {
+    await fc.assert(
+      fc.asyncProperty(texts, async (text) => {
+        expect(parse(await exportText(text), { bom: true, columns: true })[0].Text).not.toMatch(
           /^[=+\-@\t＝]/,
         );
       }),
@@ -213,7 +215,7 @@ describe('an export', () => {
   test('imports to the same text', async () => {
     await fc.assert(
       fc.asyncProperty(texts, async (text) => {
-        expect((await read(exportText(text)))[0].text).toBe(text);
+        expect((await read(await exportText(text)))[0].text).toBe(text);
       }),
       { seed: 1, numRuns: 300 },
     );

@@ -21,7 +21,7 @@ export const csvEndpoints = {
   exportPosts: {
     method: 'GET',
     path: '/workspaces/:id/export',
-    summary: 'Read versions and their metrics as CSV, 1,000 rows a page, oldest first',
+    summary: 'Read versions and their metrics as CSV, up to 1,000 rows a page, oldest first',
     access: 'read',
     query: exportQuerySchema,
     response: exportPageSchema,

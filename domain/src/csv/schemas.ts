@@ -9,6 +9,8 @@ export const MAX_CSV_ROWS = 5_000;
 export const MAX_CSV_CELLS = 100 * MAX_CSV_ROWS;
 export const MAX_IMPORT_CONNECTIONS = 10;
 export const EXPORT_PAGE_SIZE = 1_000;
+/** The server ends a page early, at the row with which its texts and links reach this size. */
+export const EXPORT_PAGE_BYTES = MEGABYTE;
 
 export const dateOrderSchema = z.enum(['day_first', 'month_first']);
 export type DateOrder = z.infer<typeof dateOrderSchema>;

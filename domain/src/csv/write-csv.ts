@@ -3,6 +3,7 @@ import { stringify } from 'csv-stringify/browser/esm/sync';
 
 import { createPage } from '../common/cursor';
 import type { Instant } from '../common/instants';
+import { mapInSlices } from '../common/time-slices';
 import { type Connection, getDestination } from '../connections/schemas';
 import { toWallClock } from '../time/time-zone';
 import type { Version } from '../versions/schemas';
@@ -86,25 +87,29 @@ function toCells(row: ExportRow, timeZone: string): unknown[] {
   ];
 }
 
-/** `rows` are up to `EXPORT_PAGE_SIZE + 1` rows after the query's cursor, oldest first. */
-export function createExportPage(
-  rows: ExportRow[],
-  { cursor }: ExportQuery,
-  timeZone: string,
-): ExportPage {
-  const { items, nextCursor } = createPage(rows, EXPORT_PAGE_SIZE, ({ createdAt, id }) => ({
-    instant: createdAt,
-    id,
-  }));
-  const isFirstPage = cursor === undefined;
-  const records = items.map((row) => toCells(row, timeZone));
-  const csv = stringify(isFirstPage ? [EXPORT_HEADERS, ...records] : records, {
+function formatRecord(cells: unknown[]): string {
+  return stringify([cells], {
     escape_formulas: true,
     // Quoting every text keeps it one cell where a spreadsheet splits at semicolons or tabs.
     quoted_string: true,
     record_delimiter: 'windows',
     cast: { string: protectApostrophe },
   });
+}
+
+/** `rows` are up to `pageSize + 1` rows after the query's cursor, oldest first. */
+export async function createExportPage(
+  rows: ExportRow[],
+  { cursor }: ExportQuery,
+  timeZone: string,
+  pageSize = EXPORT_PAGE_SIZE,
+): Promise<ExportPage> {
+  const { items, nextCursor } = createPage(rows, pageSize, ({ createdAt, id }) => ({
+    instant: createdAt,
+    id,
+  }));
   // Excel reads a file as UTF-8 only when it has the mark.
-  return { csv: isFirstPage ? BYTE_ORDER_MARK + csv : csv, rowCount: items.length, nextCursor };
+  const header = cursor === undefined ? BYTE_ORDER_MARK + formatRecord(EXPORT_HEADERS) : '';
+  const records = await mapInSlices(items, (row) => formatRecord(toCells(row, timeZone)));
+  return { csv: header + records.join(''), rowCount: items.length, nextCursor };
 }

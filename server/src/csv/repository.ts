@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { forEachInSlices, mapInSlices } from '@yonkoma/domain/common/time-slices';
 import type { Candidate, ExistingVersion } from '@yonkoma/domain/csv/plan-import';
-import { EXPORT_PAGE_SIZE, type ExportQuery } from '@yonkoma/domain/csv/schemas';
+import { EXPORT_PAGE_BYTES, EXPORT_PAGE_SIZE, type ExportQuery } from '@yonkoma/domain/csv/schemas';
 import type { ExportRow } from '@yonkoma/domain/csv/write-csv';
 import { sql } from 'kysely';
 
@@ -40,25 +40,19 @@ export async function findMatchingVersions(
   return mapInSlices(rows, (row) => ({ text: textByHash.get(row.textHash) ?? '', ...row }));
 }
 
-export function listExportRows(
+const mediaUrls = sql<string[]>`array(
+  select "sourceUrl" from assets where id = any(versions."assetIds") and kind = 'link'
+  order by array_position(versions."assetIds", id))`;
+
+function selectExportVersions(
   database: Database,
   workspaceId: string,
   { cursor, status, brandId }: ExportQuery,
-): Promise<ExportRow[]> {
+  pageSize: number,
+) {
   let selection = database
     .selectFrom('versions')
     .innerJoin('campaigns', 'campaigns.id', 'versions.campaignId')
-    .innerJoin('connections', 'connections.id', 'versions.connectionId')
-    .selectAll('versions')
-    .select([
-      'campaigns.name as campaignName',
-      'connections.network',
-      'connections.preset',
-      'connections.displayName',
-      sql<string[]>`array(
-        select "sourceUrl" from assets where id = any(versions."assetIds") and kind = 'link'
-        order by array_position(versions."assetIds", id))`.as('mediaUrls'),
-    ])
     .where('versions.workspaceId', '=', workspaceId);
   if (status) selection = selection.where('versions.status', '=', status);
   if (brandId) selection = selection.where('campaigns.brandId', '=', brandId);
@@ -67,5 +61,54 @@ export function listExportRows(
     idColumn: 'versions.id',
     direction: 'asc',
   } as const;
-  return paginate(selection, order, { cursor, limit: EXPORT_PAGE_SIZE }).execute();
+  return paginate(selection, order, { cursor, limit: pageSize });
+}
+
+/** Reads only the sizes of the next rows, because 1,000 of them can hold 300 MB of text. */
+export async function getExportPageSize(
+  database: Database,
+  workspaceId: string,
+  query: ExportQuery,
+): Promise<number> {
+  const rows = await selectExportVersions(database, workspaceId, query, EXPORT_PAGE_SIZE)
+    .select(
+      sql<number>`octet_length(versions.text) + octet_length(array_to_string(${mediaUrls}, ' '))`.as(
+        'byteCount',
+      ),
+    )
+    .execute();
+  let pageBytes = 0;
+  for (const [index, { byteCount }] of rows.slice(0, EXPORT_PAGE_SIZE).entries()) {
+    pageBytes += byteCount;
+    if (pageBytes >= EXPORT_PAGE_BYTES) return index + 1;
+  }
+  return EXPORT_PAGE_SIZE;
+}
+
+export function listExportRows(
+  database: Database,
+  workspaceId: string,
+  query: ExportQuery,
+  pageSize: number,
+): Promise<ExportRow[]> {
+  return selectExportVersions(database, workspaceId, query, pageSize)
+    .innerJoin('connections', 'connections.id', 'versions.connectionId')
+    .select([
+      'versions.id',
+      'versions.status',
+      'versions.title',
+      'versions.text',
+      'versions.scheduledAt',
+      'versions.publishedAt',
+      'versions.publishedUrl',
+      'versions.metrics',
+      'versions.metricsReadAt',
+      'versions.createdAt',
+      'campaigns.name as campaignName',
+      'connections.network',
+      'connections.preset',
+      'connections.displayName',
+      mediaUrls.as('mediaUrls'),
+    ])
+    .execute();
 }

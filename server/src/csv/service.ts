@@ -19,7 +19,7 @@ import { getTimeZone, lockPlanning } from '../calendar/workspace';
 import { insertCampaigns } from '../campaigns/repository';
 import type { Database } from '../database/database';
 import { insertVersions } from '../versions/repository';
-import { findMatchingVersions, listExportRows } from './repository';
+import { findMatchingVersions, getExportPageSize, listExportRows } from './repository';
 
 async function getConnections(
   database: Database,
@@ -72,6 +72,7 @@ export async function exportPosts(
   workspaceId: string,
   query: ExportQuery,
 ): Promise<ExportPage> {
-  const rows = await listExportRows(database, workspaceId, query);
-  return createExportPage(rows, query, await getTimeZone(database, workspaceId));
+  const pageSize = await getExportPageSize(database, workspaceId, query);
+  const rows = await listExportRows(database, workspaceId, query, pageSize);
+  return createExportPage(rows, query, await getTimeZone(database, workspaceId), pageSize);
 }
