@@ -1,5 +1,6 @@
 import type { Asset } from '../assets/schemas';
 import type { Instant } from '../common/instants';
+import { mapInSlices } from '../common/time-slices';
 import type { Connection } from '../connections/schemas';
 import { validateVersion } from '../validation/validate-version';
 import { getExcerpt } from '../versions/content';
@@ -18,11 +19,12 @@ interface AssignmentContext {
  * Gives each approved version its planned time or, if that is absent or past, its connection's
  * next free slot. A version that would not pass validation at that time gets none.
  */
-export function assignTimes(
+export async function assignTimes(
   versions: Version[],
   { schedules, assets, timeZone, now }: AssignmentContext,
-): Assignment[] {
-  return schedules.flatMap(({ connection, slots, occupiedInstants }) => {
+): Promise<Assignment[]> {
+  const assignments: Assignment[] = [];
+  for (const { connection, slots, occupiedInstants } of schedules) {
     const ownVersions = versions.filter((version) => version.connectionId === connection.id);
     const plannedTimes = ownVersions.flatMap(
       (version) => getUsableTime(version.scheduledAt, now) ?? [],
@@ -30,7 +32,7 @@ export function assignTimes(
     const schedule = { slots, occupiedInstants: [...occupiedInstants, ...plannedTimes] };
     const freeSlots = findFreeSlots(schedule, ownVersions.length, timeZone, now);
 
-    return ownVersions.map((version): Assignment => {
+    const ownAssignments = await mapInSlices(ownVersions, (version): Assignment => {
       const row = {
         id: version.id,
         connectionId: connection.id,
@@ -54,5 +56,7 @@ export function assignTimes(
       if (!plannedTime) freeSlots.shift();
       return { ...row, outcome: plannedTime ? 'planned_time' : 'slot', scheduledAt: publishAt };
     });
-  });
+    assignments.push(...ownAssignments);
+  }
+  return assignments;
 }

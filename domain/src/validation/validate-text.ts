@@ -29,6 +29,10 @@ function validateTitle(title: string, rules: DestinationRules): Finding[] {
 }
 
 function validateEntities(text: string, rules: DestinationRules): Finding[] {
+  const { maxMentionCount = Infinity, maxLinkCount = Infinity, maxHashtagCount = Infinity } = rules;
+  const hasLimit = [maxMentionCount, maxLinkCount, maxHashtagCount].some(Number.isFinite);
+  if (!hasLimit && !rules.hasInertLinks) return [];
+
   const entities = findEntities(text);
   const countDistinct = (type: TextEntity['type']) =>
     new Set(
@@ -37,7 +41,6 @@ function validateEntities(text: string, rules: DestinationRules): Finding[] {
         .map(({ start, end }) => text.slice(start, end)),
     ).size;
 
-  const { maxMentionCount = Infinity, maxLinkCount = Infinity, maxHashtagCount = Infinity } = rules;
   const findings: Finding[] = [];
   if (countDistinct('mention') > maxMentionCount) {
     findings.push(createFinding('too_many_mentions', { limit: maxMentionCount }));

@@ -5,6 +5,7 @@ import { isAssetExpired } from '@yonkoma/domain/assets/expiry';
 import type { Asset } from '@yonkoma/domain/assets/schemas';
 import type { Instant } from '@yonkoma/domain/common/instants';
 import { MAX_COMMENT_LENGTH } from '@yonkoma/domain/common/limits';
+import { mapInSlices } from '@yonkoma/domain/common/time-slices';
 import { DESTINATION_NAMES } from '@yonkoma/domain/connections/destination-names';
 import { getDestination } from '@yonkoma/domain/connections/schemas';
 
@@ -130,16 +131,16 @@ function renderNotice({ versions }: PageContext, { tone, message, refusedForm }:
     ${unsentText && html`<div class="notice comment">${renderUserText(unsentText)}</div>`}`;
 }
 
-export function renderGuestPage(context: PageContext): Html {
+export async function renderGuestPage(context: PageContext): Promise<Html> {
   const { i18n, link, versions, hasMoreVersions, notice } = context;
   const introduction = i18n._('You are reviewing as {guestName} for {workspaceName}.', {
     guestName: link.guestName,
     workspaceName: link.workspaceName,
   });
   const emptyText = i18n._('Nothing is waiting for your review. Open this link again later.');
+  const articles = await mapInSlices(versions, (version) => renderVersion(context, version));
   return html`<p class="muted">${introduction}</p>
     ${notice && renderNotice(context, notice)}
-    ${versions.length === 0 && html`<p class="notice">${emptyText}</p>`}
-    ${versions.map((version) => renderVersion(context, version))}
+    ${versions.length === 0 && html`<p class="notice">${emptyText}</p>`} ${articles}
     ${hasMoreVersions && html`<h2>${i18n._('More posts appear as you decide on these.')}</h2>`}`;
 }

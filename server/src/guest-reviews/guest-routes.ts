@@ -61,7 +61,7 @@ export async function registerGuestPages(
     { notice, status }: { notice?: Notice; status?: number },
   ) {
     const locale = getRequestLocale(request);
-    const body = renderGuestPage({
+    const body = await renderGuestPage({
       ...(await loadGuestView(dependencies, link)),
       i18n: getTranslator(locale),
       link,
