@@ -124,6 +124,20 @@ test('a campaign cannot be deleted while one of its posts is being sent', async 
   await clockAdvance;
 });
 
+test.each(['/account', '/delete-account'])(
+  '%s requires HTTPS and forbids sniffing',
+  async (path) => {
+    const { headers } = await fetch(server.url + path);
+    expect(headers.get('strict-transport-security')).toContain('max-age=');
+    expect(headers.get('x-content-type-options')).toBe('nosniff');
+  },
+);
+
+test('a page does not pass its address on as a referrer', async () => {
+  const { status, headers } = await fetch(`${server.url}/delete-account`);
+  expect([status, headers.get('referrer-policy')]).toEqual([200, 'no-referrer']);
+});
+
 test('health reports the database', async () => {
   expect(await sendRequest('GET', '/health')).toEqual({
     status: 200,

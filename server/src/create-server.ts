@@ -1,7 +1,6 @@
 import { DomainError } from '@yonkoma/domain/common/errors';
 import { MAX_JSON_BODY_BYTES } from '@yonkoma/domain/common/limits';
 import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
-import helmet from 'helmet';
 
 import type { Dependencies } from './dependencies';
 import { enforceAccess } from './http/access';
@@ -10,6 +9,7 @@ import { registerHealthRoute } from './http/health';
 import { acceptEmptyJsonBody } from './http/json-body';
 import { registerOpenApi } from './http/openapi';
 import { registerRateLimit } from './http/rate-limit';
+import { addSecurityHeaders } from './http/security-headers';
 import { registerRoutes } from './routes';
 
 const MAX_PATH_PARAMETER_LENGTH = 500;
@@ -40,11 +40,7 @@ export function createServer(dependencies: Dependencies): FastifyInstance {
     throw new DomainError('not_found', `no route matches the request (method=${request.method})`);
   });
   acceptEmptyJsonBody(app);
-  // @fastify/helmet would build this middleware again for each request.
-  const setSecurityHeaders = helmet();
-  app.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
+  addSecurityHeaders(app);
   app.register(async (api) => {
     enforceAccess(api, dependencies);
     await registerOpenApi(api);

@@ -50,7 +50,7 @@ export function listCampaignDates(
 }
 
 function sumMetric(groups: ResultGroup[], name: MetricName): number | null {
-  const values = groups.flatMap((group) => group[name] ?? []);
+  const values = groups.map((group) => group[name]).filter((value) => value !== null);
   return values.length === 0 ? null : values.reduce((sum, value) => sum + value);
 }
 

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../database/database';
 import { paginate } from '../database/paginate';
+import { compileQuery, prepareLookup } from '../database/prepared';
 import { countUpToLimit } from './count-up-to-limit';
 
 /** Written as the partial indexes have it, so that the planner uses them. */
@@ -43,18 +44,25 @@ export async function listActivity(
   return createPage(rows, query.limit, ({ createdAt, id }) => ({ instant: createdAt, id }));
 }
 
+const queryActivityItem = prepareLookup((database, id) =>
+  selectActivityItems(database).where('id', '=', id),
+);
+
 export async function getActivityItem(database: Database, id: string): Promise<ActivityItem> {
-  const item = await selectActivityItems(database).where('id', '=', id).executeTakeFirst();
+  const [item] = await queryActivityItem(database, id);
   return requireFound(item, 'event');
 }
 
-export function countUnhandledFailures(database: Database, workspaceId: string) {
+const queryFailureCount = compileQuery((database, { workspaceId }: { workspaceId: string }) => {
   const failures = database
     .selectFrom('activity_events')
     .select('id')
     .where('workspaceId', '=', workspaceId)
     .where(IS_UNHANDLED_FAILURE);
-  return database
-    .selectNoFrom(countUpToLimit(failures).as('unhandledCount'))
-    .executeTakeFirstOrThrow();
+  return database.selectNoFrom(countUpToLimit(failures).as('unhandledCount'));
+});
+
+export async function countUnhandledFailures(database: Database, workspaceId: string) {
+  const [count] = await queryFailureCount(database, { workspaceId });
+  return requireFound(count, 'workspace');
 }

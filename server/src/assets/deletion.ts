@@ -9,7 +9,7 @@ import type { Transaction } from '../database/database';
 import type { Dependencies } from '../dependencies';
 import { removeFiles } from './service';
 import type { AssetRow } from './tables';
-import { containsAssetId, findUsingVersions } from './usage';
+import { containsAssetId, selectUsingVersions } from './usage';
 
 function lockUsingVersions(transaction: Transaction, assetId: string) {
   return transaction
@@ -53,7 +53,7 @@ async function deleteAssetRow(transaction: Transaction, id: string): Promise<Ass
   // The deletion waited for transactions that were attaching the asset, so read its users again.
   await detachFromIdeasAndProducts(transaction, id);
   const versions = await lockUsingVersions(transaction, id);
-  requireDeletable(id, await findUsingVersions(transaction, id));
+  requireDeletable(id, await selectUsingVersions(transaction, id).execute());
   for (const version of versions) {
     await transaction
       .updateTable('versions')

@@ -1,8 +1,11 @@
 import { createAssetEvent } from '@yonkoma/domain/assets/create';
 import { getExpiryWarningCutoff } from '@yonkoma/domain/assets/expiry';
+import type { Instant } from '@yonkoma/domain/common/instants';
 import { sql } from 'kysely';
 
 import { recordEvent } from '../activity/record-event';
+import type { Database } from '../database/database';
+import { compileQuery } from '../database/prepared';
 import type { Dependencies } from '../dependencies';
 import { removeFiles } from './service';
 import type { AssetRow } from './tables';
@@ -11,12 +14,12 @@ type ExpiryDependencies = Pick<Dependencies, 'database' | 'mediaStorage' | 'cloc
 
 export const EXPIRY_BATCH_SIZE = 100;
 
-function selectExpiredUploads({ database, clock }: ExpiryDependencies) {
+function selectExpiredUploads(database: Database, now: Instant) {
   return database
     .selectFrom('assets')
     .selectAll()
     .where('storageKey', 'is not', null)
-    .where('expiresAt', '<=', clock.now())
+    .where('expiresAt', '<=', now)
     .orderBy('expiresAt')
     .orderBy('id')
     .limit(EXPIRY_BATCH_SIZE);
@@ -40,25 +43,30 @@ async function expireUpload(dependencies: ExpiryDependencies, asset: AssetRow): 
   });
 }
 
+const queryExpiredUploads = compileQuery(
+  (database, { workspaceId, now }: { workspaceId: string; now: Instant }) =>
+    selectExpiredUploads(database, now).where('workspaceId', '=', workspaceId),
+);
+
 /** Runs when the Library is read. It takes one batch, so that the reply is not held up. */
 export async function expireWorkspaceUploads(
   dependencies: ExpiryDependencies,
   workspaceId: string,
 ): Promise<void> {
-  const assets = await selectExpiredUploads(dependencies)
-    .where('workspaceId', '=', workspaceId)
-    .execute();
+  const { database, clock } = dependencies;
+  const assets = await queryExpiredUploads(database, { workspaceId, now: clock.now() });
   for (const asset of assets) await expireUpload(dependencies, asset);
 }
 
 export async function expireAllUploads(dependencies: ExpiryDependencies): Promise<void> {
-  let query = selectExpiredUploads(dependencies);
+  const firstQuery = selectExpiredUploads(dependencies.database, dependencies.clock.now());
+  let query = firstQuery;
   for (;;) {
     const assets = await query.execute();
     const lastAsset = assets.at(-1);
     if (!lastAsset) return;
     for (const asset of assets) await expireUpload(dependencies, asset);
-    query = selectExpiredUploads(dependencies).where(
+    query = firstQuery.where(
       sql<boolean>`("expiresAt", id) > (${lastAsset.expiresAt}, ${lastAsset.id})`,
     );
   }

@@ -2,12 +2,32 @@ import type { Asset, AssetListQuery } from '@yonkoma/domain/assets/schemas';
 import { createPage } from '@yonkoma/domain/common/cursor';
 import { DomainError, requireFound } from '@yonkoma/domain/common/errors';
 import type { Page } from '@yonkoma/domain/common/schemas';
+import { sql } from 'kysely';
 
 import { splitIntoBatches } from '../database/batches';
 import type { Database, Transaction } from '../database/database';
 import { createContainsPattern } from '../database/like-pattern';
 import { paginate } from '../database/paginate';
+import { compileQuery, prepareQuery } from '../database/prepared';
 import type { AssetRow } from './tables';
+
+interface AssetKeys {
+  workspaceId: string;
+  ids: string[];
+}
+
+function selectAssets(database: Database, { workspaceId, ids }: AssetKeys) {
+  return database
+    .selectFrom('assets')
+    .selectAll()
+    .where('workspaceId', '=', workspaceId)
+    .where(sql<boolean>`id = any(${ids})`);
+}
+
+const queryAssets = compileQuery(selectAssets);
+const queryLockedAssets = compileQuery((database, keys: AssetKeys) =>
+  selectAssets(database, keys).forKeyShare(),
+);
 
 /**
  * Returns those of `ids` that exist in the workspace, in the order of `ids`. In a transaction, the
@@ -19,23 +39,27 @@ export async function findAssets(
   ids: string[],
 ): Promise<AssetRow[]> {
   if (ids.length === 0) return [];
-  const rows = await database
-    .selectFrom('assets')
-    .selectAll()
-    .where('workspaceId', '=', workspaceId)
-    .where('id', 'in', ids)
-    .$if(database.isTransaction, (query) => query.forKeyShare())
-    .execute();
+  const queryRows = database.isTransaction ? queryLockedAssets : queryAssets;
+  const rows = await queryRows(database, { workspaceId, ids });
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   return ids.flatMap((id) => rowsById.get(id) ?? []);
 }
+
+const queryAsset = prepareQuery(
+  (database, { workspaceId, id }: Pick<Asset, 'workspaceId' | 'id'>) =>
+    database
+      .selectFrom('assets')
+      .selectAll()
+      .where('workspaceId', '=', workspaceId)
+      .where('id', '=', id),
+);
 
 export async function getAsset(
   database: Database,
   workspaceId: string,
   id: string,
 ): Promise<AssetRow> {
-  const [asset] = await findAssets(database, workspaceId, [id]);
+  const [asset] = await queryAsset(database, { workspaceId, id });
   return requireFound(asset, 'asset');
 }
 

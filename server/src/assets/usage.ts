@@ -1,8 +1,11 @@
 import { DELETION_BLOCKING_STATUSES } from '@yonkoma/domain/assets/deletion';
 import { type AssetUsage, MAX_USAGE_ROW_COUNT } from '@yonkoma/domain/assets/schemas';
+import { requireFound } from '@yonkoma/domain/common/errors';
 import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Database } from '../database/database';
+import { compileQuery } from '../database/prepared';
 
 /** The form of the condition that the GIN indexes on the id arrays serve. */
 export function containsAssetId(column: string, assetId: string) {
@@ -10,7 +13,7 @@ export function containsAssetId(column: string, assetId: string) {
 }
 
 /** The versions that use an asset, with those that prevent its deletion first. */
-export function findUsingVersions(database: Database, assetId: string) {
+export function selectUsingVersions(database: Database, assetId: string) {
   return database
     .selectFrom('versions')
     .innerJoin('campaigns', 'campaigns.id', 'versions.campaignId')
@@ -25,34 +28,37 @@ export function findUsingVersions(database: Database, assetId: string) {
     .where(containsAssetId('versions.assetIds', assetId))
     .orderBy((builder) => builder('versions.status', 'in', DELETION_BLOCKING_STATUSES), 'desc')
     .orderBy('versions.createdAt', 'desc')
-    .limit(MAX_USAGE_ROW_COUNT)
-    .execute();
+    .limit(MAX_USAGE_ROW_COUNT);
 }
 
-export async function findAssetUsage(database: Database, assetId: string): Promise<AssetUsage> {
-  const [versions, campaigns, logoBrands, products] = await Promise.all([
-    findUsingVersions(database, assetId),
-    database
-      .selectFrom('campaigns')
-      .select(['id', 'name'])
-      .where(containsAssetId('ideaAssetIds', assetId))
-      .orderBy('createdAt', 'desc')
-      .limit(MAX_USAGE_ROW_COUNT)
-      .execute(),
-    database
-      .selectFrom('brands')
-      .select(['id', 'name'])
-      .where('logoAssetId', '=', assetId)
-      .orderBy('createdAt', 'desc')
-      .limit(MAX_USAGE_ROW_COUNT)
-      .execute(),
-    database
-      .selectFrom('products')
-      .select(['id', 'name', 'brandId'])
-      .where(containsAssetId('assetIds', assetId))
-      .orderBy('createdAt', 'desc')
-      .limit(MAX_USAGE_ROW_COUNT)
-      .execute(),
+const queryAssetUsage = compileQuery((database, { assetId }: { assetId: string }) => {
+  const campaigns = database
+    .selectFrom('campaigns')
+    .select(['id', 'name'])
+    .where(containsAssetId('ideaAssetIds', assetId))
+    .orderBy('createdAt', 'desc')
+    .limit(MAX_USAGE_ROW_COUNT);
+  const logoBrands = database
+    .selectFrom('brands')
+    .select(['id', 'name'])
+    .where('logoAssetId', '=', assetId)
+    .orderBy('createdAt', 'desc')
+    .limit(MAX_USAGE_ROW_COUNT);
+  const products = database
+    .selectFrom('products')
+    .select(['id', 'name', 'brandId'])
+    .where(containsAssetId('assetIds', assetId))
+    .orderBy('createdAt', 'desc')
+    .limit(MAX_USAGE_ROW_COUNT);
+  return database.selectNoFrom([
+    jsonArrayFrom(selectUsingVersions(database, assetId)).as('versions'),
+    jsonArrayFrom(campaigns).as('campaigns'),
+    jsonArrayFrom(logoBrands).as('logoBrands'),
+    jsonArrayFrom(products).as('products'),
   ]);
-  return { versions, campaigns, logoBrands, products };
+});
+
+export async function findAssetUsage(database: Database, assetId: string): Promise<AssetUsage> {
+  const [usage] = await queryAssetUsage(database, { assetId });
+  return requireFound(usage, 'asset');
 }

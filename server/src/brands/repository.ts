@@ -8,6 +8,7 @@ import { requireFound } from '@yonkoma/domain/common/errors';
 import { sql } from 'kysely';
 
 import type { Database, Transaction } from '../database/database';
+import { compileQuery, prepareLookup } from '../database/prepared';
 
 /** Throws `not_found` unless the brand is the workspace's, and keeps it from being deleted. */
 export async function requireBrand(
@@ -25,38 +26,39 @@ export async function requireBrand(
   requireFound(brand, 'brand');
 }
 
-export function findBrands(database: Database, workspaceId: string): Promise<Brand[]> {
-  return database
+export const findBrands = prepareLookup<Brand>((database, workspaceId) =>
+  database
     .selectFrom('brands')
     .selectAll()
     .where('workspaceId', '=', workspaceId)
     .orderBy('createdAt')
-    .orderBy('id')
-    .execute();
-}
+    .orderBy('id'),
+);
 
-export function findProducts(database: Database, brandId: string): Promise<Product[]> {
-  return database
+export const findProducts = prepareLookup<Product>((database, brandId) =>
+  database
     .selectFrom('products')
     .selectAll()
     .where('brandId', '=', brandId)
     .orderBy('createdAt')
-    .orderBy('id')
-    .execute();
-}
+    .orderBy('id'),
+);
 
-export async function getBrandDetail(database: Database, id: string): Promise<BrandDetail> {
+const queryCountedBrand = compileQuery((database, { id }: { id: string }) => {
   const campaignCount = sql<number>`(
     select count(*)
     from (select from campaigns where "brandId" = ${id} limit ${MAX_COUNTED_CAMPAIGNS}) as counted
   )`;
-  const [brand, products] = await Promise.all([
-    database
-      .selectFrom('brands')
-      .selectAll()
-      .select(campaignCount.as('campaignCount'))
-      .where('id', '=', id)
-      .executeTakeFirst(),
+  return database
+    .selectFrom('brands')
+    .selectAll()
+    .select(campaignCount.as('campaignCount'))
+    .where('id', '=', id);
+});
+
+export async function getBrandDetail(database: Database, id: string): Promise<BrandDetail> {
+  const [[brand], products] = await Promise.all([
+    queryCountedBrand(database, { id }),
     findProducts(database, id),
   ]);
   return { ...requireFound(brand, 'brand'), products };

@@ -2,18 +2,19 @@ import type { Instant } from '@yonkoma/domain/common/instants';
 import type { Actor } from '@yonkoma/domain/common/permissions';
 
 import type { Database } from '../database/database';
+import { prepareQuery } from '../database/prepared';
 import { generateToken, hashToken } from '../security/tokens';
 
-export async function findFeedCreatedAt(
-  database: Database,
-  { workspaceId, userId }: Actor,
-): Promise<Instant | null> {
-  const feed = await database
+const queryFeed = prepareQuery((database, { workspaceId, userId }: Actor) =>
+  database
     .selectFrom('calendar_feeds')
     .select('createdAt')
     .where('workspaceId', '=', workspaceId)
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+    .where('userId', '=', userId),
+);
+
+export async function findFeedCreatedAt(database: Database, actor: Actor): Promise<Instant | null> {
+  const [feed] = await queryFeed(database, actor);
   return feed?.createdAt ?? null;
 }
 

@@ -8,7 +8,7 @@ import { createAppLink, toWebUrl } from '../links/app-links';
 import { excerpt } from '../versions/summaries';
 import { findFeedWorkspace } from './feeds';
 import { foldLines } from './fold-lines';
-import { selectCalendarVersions, startsAt } from './repository';
+import { campaignName, selectCalendarVersions, startsAt } from './repository';
 
 const PAST_RANGE_MS = 30 * DAY_MS;
 const MAX_EVENT_COUNT = 2_000;
@@ -22,13 +22,14 @@ async function listFeedRows(
   workspaceId: string,
 ) {
   const now = clock.now();
-  const selection = selectCalendarVersions(database, workspaceId, {
+  const selection = selectCalendarVersions(database, {
+    workspaceId,
     from: addMilliseconds(now, -PAST_RANGE_MS),
   })
     .innerJoin('connections', 'connections.id', 'versions.connectionId')
     .select([
       'versions.id',
-      'campaigns.name as campaignName',
+      campaignName,
       'connections.displayName',
       startsAt.as('startsAt'),
       excerpt,

@@ -4,55 +4,58 @@ import {
   type CalendarQuery,
 } from '@yonkoma/domain/calendar/schemas';
 import type { Instant } from '@yonkoma/domain/common/instants';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../database/database';
+import { compileQuery } from '../database/prepared';
 import { coverAssetId, excerpt } from '../versions/summaries';
 
 /** The expression of the calendar's index on `versions`. */
 export const startsAt = sql<Instant>`coalesce(versions."publishedAt", versions."scheduledAt")`;
 
-/** A subquery, so that the planner starts from the date range and not from a brand's campaigns. */
-const campaignBrandId = sql<
-  string | null
->`(select "brandId" from campaigns where id = versions."campaignId")`;
+/** A subquery and no join, so that the planner starts from the date range and not from the campaigns. */
+function selectCampaignColumn(column: 'name' | 'brandId') {
+  return sql<string>`(select ${sql.ref(column)} from campaigns where id = versions."campaignId")`;
+}
 
-/** Selects a workspace's calendar versions from `from` on, joined to `campaigns`. */
+export const campaignName = selectCampaignColumn('name').as('campaignName');
+
+export type CalendarScope = Omit<CalendarQuery, 'to'> & { workspaceId: string };
+
+/** True without an `id`. PostgreSQL drops the unused half when it plans for the given values. */
+function matchesFilter(column: RawBuilder<unknown>, id: string | undefined) {
+  return sql<boolean>`(${id}::uuid is null or ${column} = ${id})`;
+}
+
+/** Selects a workspace's calendar versions from `from` on. */
 export function selectCalendarVersions(
   database: Database,
-  workspaceId: string,
-  { from, brandId, connectionId }: Omit<CalendarQuery, 'to'>,
+  { workspaceId, from, brandId, connectionId }: CalendarScope,
 ) {
-  let selection = database
+  return database
     .selectFrom('versions')
-    .innerJoin('campaigns', 'campaigns.id', 'versions.campaignId')
     .where('versions.workspaceId', '=', workspaceId)
     .where('versions.status', 'in', CALENDAR_STATUSES)
-    .where(startsAt, '>=', from);
-  if (brandId) selection = selection.where(campaignBrandId, '=', brandId);
-  if (connectionId) selection = selection.where('versions.connectionId', '=', connectionId);
-  return selection;
+    .where(startsAt, '>=', from)
+    .where(matchesFilter(selectCampaignColumn('brandId'), brandId))
+    .where(matchesFilter(sql.ref('versions.connectionId'), connectionId));
 }
 
-export function listCalendarEntries(
-  database: Database,
-  workspaceId: string,
-  query: CalendarQuery,
-): Promise<CalendarEntry[]> {
-  return selectCalendarVersions(database, workspaceId, query)
-    .select([
-      'versions.id',
-      'versions.campaignId',
-      'campaigns.name as campaignName',
-      'versions.connectionId',
-      'versions.status',
-      'versions.scheduledAt',
-      startsAt.as('startsAt'),
-      excerpt,
-      coverAssetId,
-    ])
-    .where(startsAt, '<', query.to)
-    .orderBy(startsAt)
-    .orderBy('versions.id')
-    .execute();
-}
+export const listCalendarEntries = compileQuery<CalendarScope & CalendarQuery, CalendarEntry>(
+  (database, query) =>
+    selectCalendarVersions(database, query)
+      .select([
+        'versions.id',
+        'versions.campaignId',
+        campaignName,
+        'versions.connectionId',
+        'versions.status',
+        'versions.scheduledAt',
+        startsAt.as('startsAt'),
+        excerpt,
+        coverAssetId,
+      ])
+      .where(startsAt, '<', query.to)
+      .orderBy(startsAt)
+      .orderBy('versions.id'),
+);

@@ -14,7 +14,7 @@ export function registerCalendarRoutes(app: FastifyInstance, dependencies: Depen
   addRoute(app, calendarEndpoints.list, async ({ query, actor }) => {
     requireCalendarRange(query);
     return {
-      items: await listCalendarEntries(database, actor.workspaceId, query),
+      items: await listCalendarEntries(database, { ...query, workspaceId: actor.workspaceId }),
       nextCursor: null,
     };
   });

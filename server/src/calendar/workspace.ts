@@ -2,13 +2,14 @@ import { requireFound } from '@yonkoma/domain/common/errors';
 import { sql } from 'kysely';
 
 import type { Database, Transaction } from '../database/database';
+import { prepareLookup } from '../database/prepared';
+
+const queryTimeZone = prepareLookup((database, workspaceId) =>
+  database.selectFrom('workspaces').select('timeZone').where('id', '=', workspaceId),
+);
 
 export async function getTimeZone(database: Database, workspaceId: string): Promise<string> {
-  const workspace = await database
-    .selectFrom('workspaces')
-    .select('timeZone')
-    .where('id', '=', workspaceId)
-    .executeTakeFirst();
+  const [workspace] = await queryTimeZone(database, workspaceId);
   return requireFound(workspace, 'workspace').timeZone;
 }
 

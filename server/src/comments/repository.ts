@@ -5,7 +5,7 @@ import type { Page, PageQuery } from '@yonkoma/domain/common/schemas';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/database';
-import { paginate } from '../database/paginate';
+import { preparePageQuery } from '../database/paginate';
 
 function selectComments(database: Database) {
   return database
@@ -25,17 +25,17 @@ export async function getComment(database: Database, id: string): Promise<Commen
   );
 }
 
+const queryCommentPage = preparePageQuery(
+  (database, versionId) => selectComments(database).where('versionId', '=', versionId),
+  { instantColumn: 'comments.createdAt', idColumn: 'comments.id', direction: 'asc' },
+);
+
 export async function listComments(
   database: Database,
   versionId: string,
   query: PageQuery,
 ): Promise<Page<Comment>> {
-  const selection = selectComments(database).where('versionId', '=', versionId);
-  const rows = await paginate(
-    selection,
-    { instantColumn: 'comments.createdAt', idColumn: 'comments.id', direction: 'asc' },
-    query,
-  ).execute();
+  const rows = await queryCommentPage(database, versionId, query);
   return createPage(rows, query.limit, ({ createdAt, id }) => ({ instant: createdAt, id }));
 }
 

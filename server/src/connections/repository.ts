@@ -6,22 +6,30 @@ import { LISTED_VERSION_COUNT } from '@yonkoma/domain/connections/rules';
 import type { Connection } from '@yonkoma/domain/connections/schemas';
 
 import type { Database, Transaction } from '../database/database';
+import { compileQuery, prepareLookup } from '../database/prepared';
 import type { VerifiedAccount } from '../publishers/connector';
 import { encryptCredentials } from '../security/credentials';
 import { selectVersionSummaries } from '../versions/summaries';
 
-export function listConnections(database: Database, workspaceId: string): Promise<Connection[]> {
-  return database
+export const listConnections = prepareLookup<Connection>((database, workspaceId) =>
+  database
     .selectFrom('connections')
     .selectAll()
     .where('workspaceId', '=', workspaceId)
     .orderBy('createdAt')
-    .orderBy('id')
-    .execute();
-}
+    .orderBy('id'),
+);
 
-export function findConnection(database: Database, id: string): Promise<Connection | undefined> {
-  return database.selectFrom('connections').selectAll().where('id', '=', id).executeTakeFirst();
+const queryConnection = prepareLookup((database, id) =>
+  database.selectFrom('connections').selectAll().where('id', '=', id),
+);
+
+export async function findConnection(
+  database: Database,
+  id: string,
+): Promise<Connection | undefined> {
+  const [connection] = await queryConnection(database, id);
+  return connection;
 }
 
 export async function getConnection(database: Database, id: string): Promise<Connection> {
@@ -117,20 +125,27 @@ export async function isAccountConnected(database: Database, accountKey: string)
   return row !== undefined;
 }
 
-export async function listScheduledVersions(database: Database, connectionId: string) {
-  const [items, { totalCount }] = await Promise.all([
+const queryScheduledVersions = compileQuery(
+  (database, { connectionId }: { connectionId: string }) =>
     selectVersionSummaries(database)
       .where('versions.connectionId', '=', connectionId)
       .where('versions.status', '=', 'scheduled')
       .orderBy('versions.scheduledAt')
-      .limit(LISTED_VERSION_COUNT)
-      .execute(),
-    database
-      .selectFrom('versions')
-      .select(({ fn }) => fn.countAll<number>().as('totalCount'))
-      .where('connectionId', '=', connectionId)
-      .where('status', '=', 'scheduled')
-      .executeTakeFirstOrThrow(),
+      .limit(LISTED_VERSION_COUNT),
+);
+
+const queryScheduledCount = compileQuery((database, { connectionId }: { connectionId: string }) =>
+  database
+    .selectFrom('versions')
+    .select(({ fn }) => fn.countAll<number>().as('totalCount'))
+    .where('connectionId', '=', connectionId)
+    .where('status', '=', 'scheduled'),
+);
+
+export async function listScheduledVersions(database: Database, connectionId: string) {
+  const [items, [count]] = await Promise.all([
+    queryScheduledVersions(database, { connectionId }),
+    queryScheduledCount(database, { connectionId }),
   ]);
-  return { items, totalCount };
+  return { items, totalCount: requireFound(count, 'connection').totalCount };
 }

@@ -9,6 +9,7 @@ import type { Logger } from 'pino';
 
 import { getStatementName } from './prepared';
 import type { Tables } from './tables';
+import { createTypeParsers, setInstantFormat } from './type-parsers';
 
 /** The pool, or a transaction on it. */
 export type Database = Kysely<Tables>;
@@ -18,14 +19,6 @@ const POOL_SIZE = 16;
 
 /** PostgreSQL's answer to a named `select *` once a migration has changed the table's columns. */
 const STALE_STATEMENT_CODE = '0A000';
-
-/** Rows carry instants as ISO 8601 strings and counts as numbers, as the domain does. */
-function createTypeParsers(): pg.CustomTypesConfig {
-  const parsers = new pg.TypeOverrides();
-  parsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (value) => new Date(value).toISOString());
-  parsers.setTypeParser(pg.types.builtins.INT8, Number);
-  return parsers;
-}
 
 /** Kysely passes no statement names to pg, so this adds them. */
 function addStatementNames(client: pg.PoolClient): PostgresPoolClient {
@@ -46,19 +39,27 @@ function addStatementNames(client: pg.PoolClient): PostgresPoolClient {
 }
 
 export function createDialect(databaseUrl: string, logger: Logger): PostgresDialect {
+  // Without this listener on the pool and its clients, a connection that PostgreSQL closes ends the process.
+  const logConnectionError = (error: Error) =>
+    logger.error({ err: error }, 'database connection failed');
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
     types: createTypeParsers(),
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits this hook, though its type returns void.
+    onConnect: (client) => setInstantFormat(client.on('error', logConnectionError)),
   });
-  // Without these listeners, a connection that PostgreSQL closes ends the process.
-  const logConnectionError = (error: Error) =>
-    logger.error({ err: error }, 'database connection failed');
   pool.on('error', logConnectionError);
-  pool.on('connect', (client) => client.on('error', logConnectionError));
-  return new PostgresDialect({
-    pool: { connect: async () => addStatementNames(await pool.connect()), end: () => pool.end() },
-  });
+
+  // Kysely keeps one connection object for each client object that it is given.
+  const wrapperByClient = new WeakMap<pg.PoolClient, PostgresPoolClient>();
+  async function connect(): Promise<PostgresPoolClient> {
+    const client = await pool.connect();
+    const wrapper = wrapperByClient.get(client) ?? addStatementNames(client);
+    wrapperByClient.set(client, wrapper);
+    return wrapper;
+  }
+  return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
 }
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {

@@ -29,12 +29,9 @@ class Placeholder {
 }
 
 type BuildQuery<Values, Row> = (database: Database, values: Values) => Compilable<Row>;
+type RunQuery<Values, Row> = (database: Database, values: Values) => Promise<Row[]>;
 
-/**
- * Builds a query's SQL once. `buildQuery` receives a placeholder for each value, so it can pass
- * values to the builder but cannot inspect, spread or branch on them.
- */
-export function compileOnce<Values extends object, Row>(
+function createQueryTemplate<Values extends object, Row>(
   buildQuery: BuildQuery<Values, Row>,
 ): (database: Database, values: Values) => CompiledQuery<Row> {
   const placeholders = new Proxy({}, { get: (_target, key) => new Placeholder(key) }) as Values;
@@ -44,17 +41,36 @@ export function compileOnce<Values extends object, Row>(
     const parameters = template.parameters.map((parameter) =>
       parameter instanceof Placeholder ? values[parameter.key as keyof Values] : parameter,
     );
-    return { ...template, parameters };
+    return { sql: template.sql, query: template.query, queryId: template.queryId, parameters };
   };
 }
 
-/** Combines `compileOnce` and `executePrepared`, and has the conditions of both. */
+/**
+ * Builds a query's SQL once; PostgreSQL still plans each execution for its values. `buildQuery`
+ * receives a placeholder for each value, so it can pass values to the builder but cannot inspect,
+ * spread or branch on them.
+ */
+export function compileQuery<Values extends object, Row>(
+  buildQuery: BuildQuery<Values, Row>,
+): RunQuery<Values, Row> {
+  const getQuery = createQueryTemplate(buildQuery);
+  return async (database, values) =>
+    (await database.executeQuery<Row>(getQuery(database, values))).rows;
+}
+
+/** Combines `compileQuery` and `executePrepared`, and has the conditions of both. */
 export function prepareQuery<Values extends object, Row>(
   buildQuery: BuildQuery<Values, Row>,
-): (database: Database, values: Values) => Promise<Row[]> {
-  const getQuery = compileOnce(buildQuery);
+): RunQuery<Values, Row> {
+  const getQuery = createQueryTemplate(buildQuery);
   return async (database, values) =>
     (await executePrepared<Row>(database, getQuery(database, values))).rows;
+}
+
+/** `prepareQuery` for a query whose only value is an id. */
+export function prepareLookup<Row>(buildQuery: BuildQuery<string, Row>): RunQuery<string, Row> {
+  const queryRows = prepareQuery((database, { id }: { id: string }) => buildQuery(database, id));
+  return (database, id) => queryRows(database, { id });
 }
 
 /** Selects properties by name, which also works on the placeholders of `prepareQuery`. */

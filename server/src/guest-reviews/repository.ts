@@ -2,6 +2,7 @@ import type { Instant } from '@yonkoma/domain/common/instants';
 import type { InferResult } from 'kysely';
 
 import type { Database } from '../database/database';
+import { preparePageQuery } from '../database/paginate';
 
 /** Selects links with the facts that `getGuestLinkStatus` needs and the names that a guest sees. */
 export function selectGuestLinks(database: Database) {
@@ -36,6 +37,12 @@ export function selectGuestLinks(database: Database) {
 }
 
 export type GuestLink = InferResult<ReturnType<typeof selectGuestLinks>>[number];
+
+export const queryUnrevokedLinkPage = preparePageQuery(
+  (database, campaignId) =>
+    selectGuestLinks(database).where('campaignId', '=', campaignId).where('revokedAt', 'is', null),
+  { instantColumn: 'guest_reviews.createdAt', idColumn: 'guest_reviews.id', direction: 'desc' },
+);
 
 export function revokeLinks(database: Database, now: Instant) {
   return database

@@ -11,7 +11,6 @@ import { getGuestLinkStatus, GUEST_LINK_LIFETIME_DAYS } from '@yonkoma/domain/gu
 import { recordEvent } from '../activity/record-event';
 import { lockCampaign } from '../campaigns/repository';
 import type { Database, Transaction } from '../database/database';
-import { paginate } from '../database/paginate';
 import { requireReplay } from '../database/replay';
 import type { Dependencies } from '../dependencies';
 import { getTranslator } from '../i18n/translator';
@@ -19,7 +18,12 @@ import { enqueueMail } from '../mail/enqueue-mail';
 import type { Mail } from '../mail/render-mail';
 import { generateToken, hashToken } from '../security/tokens';
 import { getGuestPagePath } from './paths';
-import { type GuestLink, revokeLinks, selectGuestLinks } from './repository';
+import {
+  type GuestLink,
+  queryUnrevokedLinkPage,
+  revokeLinks,
+  selectGuestLinks,
+} from './repository';
 
 type ServiceDependencies = Pick<Dependencies, 'config' | 'database' | 'clock'>;
 
@@ -75,11 +79,7 @@ export async function listGuestReviews(
   campaignId: string,
   query: PageQuery,
 ): Promise<Page<GuestReview>> {
-  const links = await paginate(
-    selectGuestLinks(database).where('campaignId', '=', campaignId).where('revokedAt', 'is', null),
-    { instantColumn: 'guest_reviews.createdAt', idColumn: 'guest_reviews.id', direction: 'desc' },
-    query,
-  ).execute();
+  const links = await queryUnrevokedLinkPage(database, campaignId, query);
   const reviews = links.map((link) => toGuestReview(link, clock.now()));
   return createPage(reviews, query.limit, ({ createdAt, id }) => ({ instant: createdAt, id }));
 }

@@ -29,8 +29,11 @@ export function addRoute<E extends Endpoint>(
     schema: endpoint.response && { response: { 200: toJsonSchema(endpoint.response, 'output') } },
     async handler(request, reply: FastifyReply) {
       const caller = { actor: request.actor, userId: request.session?.userId } as Caller<E>;
-      const response = await handler({ ...parseRequest(endpoint, request), ...caller }, request);
-      return endpoint.response ? reply.send(response) : reply.code(204).send();
+      const response = await handler(
+        Object.assign(parseRequest(endpoint, request), caller),
+        request,
+      );
+      return endpoint.response ? response : reply.code(204).send();
     },
   });
 }

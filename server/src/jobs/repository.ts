@@ -14,7 +14,7 @@ import { sql } from 'kysely';
 import { countUpToLimit } from '../activity/count-up-to-limit';
 import type { Database } from '../database/database';
 import { paginate } from '../database/paginate';
-import { compileOnce, prepareQuery } from '../database/prepared';
+import { compileQuery, prepareQuery } from '../database/prepared';
 import { coverAssetId } from '../versions/summaries';
 import { JOB_COLUMNS } from './save-job';
 
@@ -75,7 +75,7 @@ export function selectRunnableJobs(database: Database, now: Instant) {
   return selectDueJobs(database, now).where(IS_NOT_PAUSED);
 }
 
-const getJobCountsQuery = compileOnce(
+const queryJobCounts = compileQuery(
   (database, { workspaceId, now }: { workspaceId: string; now: Instant }) => {
     const jobsNeedingUser = database
       .selectFrom('publish_jobs')
@@ -101,8 +101,8 @@ export async function countJobs(
   workspaceId: string,
   now: Instant,
 ): Promise<JobCounts> {
-  const { rows } = await database.executeQuery(getJobCountsQuery(database, { workspaceId, now }));
-  return requireFound(rows[0], 'workspace');
+  const [counts] = await queryJobCounts(database, { workspaceId, now });
+  return requireFound(counts, 'workspace');
 }
 
 export async function findOldestOverdueTime(

@@ -8,6 +8,7 @@ import {
 import { sql } from 'kysely';
 
 import type { Database } from '../database/database';
+import { prepareLookup } from '../database/prepared';
 
 /** A token moves to the session that registered it last, so a shared phone gets one user's pushes. */
 export async function saveDevice(
@@ -50,12 +51,12 @@ export async function deleteDevice(database: Database, token: string): Promise<v
   await database.deleteFrom('devices').where('token', '=', token).execute();
 }
 
+const queryPreferenceChanges = prepareLookup((database, userId) =>
+  database.selectFrom('notification_preferences').select('changes').where('userId', '=', userId),
+);
+
 export async function getPreferences(database: Database, userId: string): Promise<Preferences> {
-  const row = await database
-    .selectFrom('notification_preferences')
-    .select('changes')
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+  const [row] = await queryPreferenceChanges(database, userId);
   return { ...DEFAULT_PREFERENCES, ...row?.changes };
 }
 

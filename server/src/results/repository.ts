@@ -1,65 +1,47 @@
-import type { CalendarQuery } from '@yonkoma/domain/calendar/schemas';
 import type { Instant } from '@yonkoma/domain/common/instants';
 import type { MetricName, Ranking, TopPost } from '@yonkoma/domain/results/schemas';
 import type { ResultGroup } from '@yonkoma/domain/results/summarize';
-import type { LocalDate } from '@yonkoma/domain/time/local-date';
-import { getStartOfDay } from '@yonkoma/domain/time/time-zone';
-import { sql } from 'kysely';
+import { type Compilable, sql } from 'kysely';
 
-import { selectCalendarVersions } from '../calendar/repository';
+import { type CalendarScope, campaignName, selectCalendarVersions } from '../calendar/repository';
 import type { Database } from '../database/database';
+import { compileQuery, prepareLookup, prepareQuery } from '../database/prepared';
 import { coverAssetId, excerpt } from '../versions/summaries';
 
+interface CampaignScope {
+  campaignId: string;
+}
+
+interface DayBoundaries {
+  /** These come from the domain, whose time zone data can differ from PostgreSQL's. */
+  dayStarts: Instant[];
+}
+
 function selectMetric(name: MetricName) {
-  return sql<number | null>`(versions.metrics->>${sql.lit(name)})::float8`;
+  return sql<number | null>`(versions.metrics->>${name}::text)::float8`;
 }
 
 function sumMetric<Name extends MetricName>(name: Name) {
   return sql<number | null>`sum(${selectMetric(name)})`.as(name);
 }
 
-export function selectPublishedSince(
-  database: Database,
-  workspaceId: string,
-  filter: Omit<CalendarQuery, 'to'>,
-) {
-  return selectCalendarVersions(database, workspaceId, filter).where(
-    'versions.status',
-    '=',
-    'published',
-  );
+function selectPublishedSince(database: Database, scope: CalendarScope) {
+  return selectCalendarVersions(database, scope).where('versions.status', '=', 'published');
 }
 
 type PublishedVersions = ReturnType<typeof selectPublishedSince>;
 
-export function selectPublishedInCampaign(
-  database: Database,
-  campaignId: string,
-): PublishedVersions {
+function selectPublishedInCampaign(database: Database, campaignId: string): PublishedVersions {
   return database
     .selectFrom('versions')
-    .innerJoin('campaigns', 'campaigns.id', 'versions.campaignId')
     .where('versions.campaignId', '=', campaignId)
     .where('versions.status', '=', 'published');
 }
 
-/** Both are null when `versions` is empty. */
-export function getPublicationRange(versions: PublishedVersions) {
-  return versions
-    .select([
-      sql<Instant | null>`min(versions."publishedAt")`.as('firstPublishedAt'),
-      sql<Instant | null>`max(versions."publishedAt")`.as('lastPublishedAt'),
-    ])
-    .executeTakeFirstOrThrow();
-}
-
-/** Day boundaries come from the domain, whose time zone data can differ from PostgreSQL's. */
-export function sumByConnectionAndDay(
+function selectDailySums(
   versions: PublishedVersions,
-  dates: LocalDate[],
-  timeZone: string,
-): Promise<ResultGroup[]> {
-  const dayStarts = dates.map((date) => getStartOfDay(date, timeZone));
+  dayStarts: Instant[],
+): Compilable<ResultGroup> {
   return versions
     .select([
       'versions.connectionId',
@@ -72,18 +54,17 @@ export function sumByConnectionAndDay(
       sumMetric('reactions'),
       sumMetric('clicks'),
     ])
-    .groupBy(['versions.connectionId', 'dayIndex'])
-    .execute();
+    .groupBy(['versions.connectionId', 'dayIndex']);
 }
 
-export function listTopPosts(
+function selectTopPosts(
   versions: PublishedVersions,
   { metric, limit }: Ranking,
-): Promise<TopPost[]> {
+): Compilable<TopPost> {
   return versions
     .select([
       'versions.id',
-      'campaigns.name as campaignName',
+      campaignName,
       'versions.connectionId',
       'versions.publishedAt',
       'versions.metrics',
@@ -92,6 +73,31 @@ export function listTopPosts(
     ])
     .orderBy(selectMetric(metric), (order) => order.desc().nullsLast())
     .orderBy('versions.publishedAt', 'desc')
-    .limit(limit)
-    .execute();
+    .limit(limit);
 }
+
+/** Has no row when the campaign has no published version. */
+export const queryPublicationRange = prepareLookup((database, campaignId) =>
+  selectPublishedInCampaign(database, campaignId)
+    .select([
+      sql<Instant>`min(versions."publishedAt")`.as('firstPublishedAt'),
+      sql<Instant>`max(versions."publishedAt")`.as('lastPublishedAt'),
+    ])
+    .having(sql<boolean>`count(versions."publishedAt") > 0`),
+);
+
+export const queryPeriodSums = compileQuery((database, values: CalendarScope & DayBoundaries) =>
+  selectDailySums(selectPublishedSince(database, values), values.dayStarts),
+);
+
+export const queryPeriodTopPosts = compileQuery((database, values: CalendarScope & Ranking) =>
+  selectTopPosts(selectPublishedSince(database, values), values),
+);
+
+export const queryCampaignSums = prepareQuery((database, values: CampaignScope & DayBoundaries) =>
+  selectDailySums(selectPublishedInCampaign(database, values.campaignId), values.dayStarts),
+);
+
+export const queryCampaignTopPosts = prepareQuery((database, values: CampaignScope & Ranking) =>
+  selectTopPosts(selectPublishedInCampaign(database, values.campaignId), values),
+);

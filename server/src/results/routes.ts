@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 
 import type { Dependencies } from '../dependencies';
 import { addRoute } from '../http/add-route';
-import { listTopPosts, selectPublishedInCampaign } from './repository';
+import { queryCampaignTopPosts } from './repository';
 import {
   getCampaignResults,
   getPeriodResults,
@@ -26,7 +26,7 @@ export function registerResultRoutes(
     getCampaignResults(database, actor.workspaceId, params.id),
   );
   addRoute(app, resultEndpoints.listCampaignTopPosts, async ({ params, query }) => ({
-    items: await listTopPosts(selectPublishedInCampaign(database, params.id), query),
+    items: await queryCampaignTopPosts(database, { ...query, campaignId: params.id }),
     nextCursor: null,
   }));
   addRoute(app, resultEndpoints.setMetrics, ({ params, body, actor }) =>

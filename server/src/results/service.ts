@@ -15,17 +15,17 @@ import {
   summarizeResults,
 } from '@yonkoma/domain/results/summarize';
 import { setTypedMetrics } from '@yonkoma/domain/results/typed-metrics';
+import { getStartOfDay } from '@yonkoma/domain/time/time-zone';
 import type { Metrics, Version } from '@yonkoma/domain/versions/schemas';
 
 import { getTimeZone } from '../calendar/workspace';
 import type { Database, Transaction } from '../database/database';
 import { applyTransition, loadValidationContext } from '../versions/repository';
 import {
-  getPublicationRange,
-  listTopPosts,
-  selectPublishedInCampaign,
-  selectPublishedSince,
-  sumByConnectionAndDay,
+  queryCampaignSums,
+  queryPeriodSums,
+  queryPeriodTopPosts,
+  queryPublicationRange,
 } from './repository';
 
 export async function getPeriodResults(
@@ -37,11 +37,12 @@ export async function getPeriodResults(
   const timeZone = await getTimeZone(database, workspaceId);
   const dates = listPeriodDates(query.dayCount, timeZone, now);
   const previousPeriodStart = getPeriodStart(2 * query.dayCount, timeZone, now);
-  const groups = await sumByConnectionAndDay(
-    selectPublishedSince(database, workspaceId, { ...query, from: previousPeriodStart }),
-    dates,
-    timeZone,
-  );
+  const groups = await queryPeriodSums(database, {
+    ...query,
+    workspaceId,
+    from: previousPeriodStart,
+    dayStarts: dates.map((date) => getStartOfDay(date, timeZone)),
+  });
   return summarizePeriod(groups, dates);
 }
 
@@ -50,12 +51,12 @@ export async function getCampaignResults(
   workspaceId: string,
   campaignId: string,
 ): Promise<DailyResults> {
-  const versions = selectPublishedInCampaign(database, campaignId);
-  const { firstPublishedAt, lastPublishedAt } = await getPublicationRange(versions);
-  if (!firstPublishedAt || !lastPublishedAt) return summarizeResults([], []);
+  const [range] = await queryPublicationRange(database, campaignId);
+  if (!range) return summarizeResults([], []);
   const timeZone = await getTimeZone(database, workspaceId);
-  const dates = listCampaignDates(firstPublishedAt, lastPublishedAt, timeZone);
-  return summarizeResults(await sumByConnectionAndDay(versions, dates, timeZone), dates);
+  const dates = listCampaignDates(range.firstPublishedAt, range.lastPublishedAt, timeZone);
+  const dayStarts = dates.map((date) => getStartOfDay(date, timeZone));
+  return summarizeResults(await queryCampaignSums(database, { campaignId, dayStarts }), dates);
 }
 
 export async function listPeriodTopPosts(
@@ -65,7 +66,7 @@ export async function listPeriodTopPosts(
   now: Instant,
 ): Promise<TopPost[]> {
   const from = getPeriodStart(query.dayCount, await getTimeZone(database, workspaceId), now);
-  return listTopPosts(selectPublishedSince(database, workspaceId, { ...query, from }), query);
+  return queryPeriodTopPosts(database, { ...query, workspaceId, from });
 }
 
 export async function saveTypedMetrics(

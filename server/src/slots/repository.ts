@@ -3,18 +3,19 @@ import { MAX_PAGE_SIZE } from '@yonkoma/domain/common/limits';
 import type { Connection } from '@yonkoma/domain/connections/schemas';
 import type { SlotSchedule } from '@yonkoma/domain/slots/free-slots';
 import type { Slot } from '@yonkoma/domain/slots/schemas';
+import { sql } from 'kysely';
 
 import type { Database, Transaction } from '../database/database';
+import { compileQuery, prepareLookup } from '../database/prepared';
 
-export function listSlots(database: Database, connectionId: string): Promise<Slot[]> {
-  return database
+export const listSlots = prepareLookup<Slot>((database, connectionId) =>
+  database
     .selectFrom('posting_slots')
     .select(['weekday', 'time'])
     .where('connectionId', '=', connectionId)
     .orderBy('weekday')
-    .orderBy('time')
-    .execute();
-}
+    .orderBy('time'),
+);
 
 export async function replaceSlots(
   transaction: Transaction,
@@ -29,36 +30,35 @@ export async function replaceSlots(
     .execute();
 }
 
+const querySchedules = compileQuery(
+  (database, { connectionIds, now }: { connectionIds: string[]; now: Instant }) =>
+    database
+      .selectFrom('connections')
+      .selectAll()
+      .select([
+        sql<Slot[]>`array(
+          select json_build_object('weekday', weekday, 'time', time)
+          from posting_slots where "connectionId" = connections.id)`.as('slots'),
+        sql<Date[]>`array(
+          select "scheduledAt" from versions
+          where "connectionId" = connections.id and status = 'scheduled' and "scheduledAt" > ${now})`.as(
+          'occupiedDates',
+        ),
+      ])
+      .where(sql<boolean>`id = any(${connectionIds})`)
+      .orderBy('createdAt'),
+);
+
 export async function listSchedules(
   database: Database,
   connectionIds: string[],
   now: Instant,
 ): Promise<(SlotSchedule & { connection: Connection })[]> {
-  if (connectionIds.length === 0) return [];
-  const connections = await database
-    .selectFrom('connections')
-    .selectAll()
-    .where('id', 'in', connectionIds)
-    .orderBy('createdAt')
-    .execute();
-  const slots = await database
-    .selectFrom('posting_slots')
-    .selectAll()
-    .where('connectionId', 'in', connectionIds)
-    .execute();
-  const scheduledVersions = await database
-    .selectFrom('versions')
-    .select(['connectionId', 'scheduledAt'])
-    .where('connectionId', 'in', connectionIds)
-    .where('status', '=', 'scheduled')
-    .where('scheduledAt', '>', now)
-    .execute();
-  return connections.map((connection) => ({
+  const rows = await querySchedules(database, { connectionIds, now });
+  return rows.map(({ slots, occupiedDates, ...connection }) => ({
     connection,
-    slots: slots.filter(({ connectionId }) => connectionId === connection.id),
-    occupiedInstants: scheduledVersions
-      .filter(({ connectionId }) => connectionId === connection.id)
-      .flatMap(({ scheduledAt }) => scheduledAt ?? []),
+    slots,
+    occupiedInstants: occupiedDates.map((date) => date.toISOString()),
   }));
 }
 
@@ -72,3 +72,5 @@ export function selectApprovedVersions(database: Database, campaignId: string) {
     .orderBy('id')
     .limit(MAX_PAGE_SIZE);
 }
+
+export const listApprovedVersions = prepareLookup(selectApprovedVersions);

@@ -17,7 +17,12 @@ import { getTimeZone, lockPlanning } from '../calendar/workspace';
 import { lockCampaign } from '../campaigns/repository';
 import type { Database, Transaction } from '../database/database';
 import { scheduleVersion } from '../versions/service';
-import { listSchedules, replaceSlots, selectApprovedVersions } from './repository';
+import {
+  listApprovedVersions,
+  listSchedules,
+  replaceSlots,
+  selectApprovedVersions,
+} from './repository';
 
 export async function saveSlots(
   transaction: Transaction,
@@ -78,7 +83,7 @@ export async function previewScheduleAll(
   actor: Actor,
   now: Instant,
 ): Promise<Assignment[]> {
-  const versions = await selectApprovedVersions(database, campaignId).execute();
+  const versions = await listApprovedVersions(database, campaignId);
   return loadAssignments(database, versions, actor.workspaceId, now);
 }
 

@@ -4,6 +4,7 @@ import { type Actor, hasPermission } from '@yonkoma/domain/common/permissions';
 import type { Member } from '@yonkoma/domain/team/schemas';
 
 import type { Database, Transaction } from '../database/database';
+import { prepareLookup } from '../database/prepared';
 import { revokeMemberGuestLinks } from '../guest-reviews/repository';
 import type { InviteRow } from './tables';
 
@@ -15,12 +16,9 @@ function selectMembers(database: Database, workspaceId: string) {
     .where('workspaceId', '=', workspaceId);
 }
 
-export function listMembers(database: Database, workspaceId: string): Promise<Member[]> {
-  return selectMembers(database, workspaceId)
-    .orderBy('memberships.createdAt')
-    .orderBy('userId')
-    .execute();
-}
+export const listMembers = prepareLookup<Member>((database, workspaceId) =>
+  selectMembers(database, workspaceId).orderBy('memberships.createdAt').orderBy('userId'),
+);
 
 export async function getMember(
   database: Database,
@@ -74,17 +72,16 @@ export async function deleteMembership(
     .execute();
 }
 
-export function listPendingInvites(database: Database, workspaceId: string): Promise<InviteRow[]> {
-  return database
+export const listPendingInvites = prepareLookup<InviteRow>((database, workspaceId) =>
+  database
     .selectFrom('invites')
     .selectAll()
     .where('workspaceId', '=', workspaceId)
     .where('usedAt', 'is', null)
     .where('revokedAt', 'is', null)
     .orderBy('createdAt')
-    .orderBy('id')
-    .execute();
-}
+    .orderBy('id'),
+);
 
 export function findInvite(database: Database, id: string): Promise<InviteRow | undefined> {
   return database.selectFrom('invites').selectAll().where('id', '=', id).executeTakeFirst();

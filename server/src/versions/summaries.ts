@@ -11,8 +11,8 @@ import { sql } from 'kysely';
 
 import { countUpToLimit } from '../activity/count-up-to-limit';
 import type { Database } from '../database/database';
-import { paginate } from '../database/paginate';
-import { compileOnce } from '../database/prepared';
+import { paginate, preparePageQuery } from '../database/paginate';
+import { compileQuery } from '../database/prepared';
 
 export const excerpt = sql<string>`left(versions.text, ${sql.lit(EXCERPT_LENGTH)})`.as('excerpt');
 export const coverAssetId = sql<string | null>`versions."assetIds"[1]`.as('coverAssetId');
@@ -68,23 +68,24 @@ export async function listVersionsByStatus(
   return createPage(rows, query.limit, ({ updatedAt, id }) => ({ instant: updatedAt, id }));
 }
 
+const queryCampaignVersionPage = preparePageQuery(
+  (database, campaignId) =>
+    selectVersionSummaries(database)
+      .select('versions.createdAt')
+      .where('versions.campaignId', '=', campaignId),
+  { instantColumn: 'versions.createdAt', idColumn: 'versions.id', direction: 'asc' },
+);
+
 export async function listVersionsByCampaign(
   database: Database,
   campaignId: string,
   query: PageQuery,
 ): Promise<Page<VersionSummary>> {
-  const selection = selectVersionSummaries(database)
-    .select('versions.createdAt')
-    .where('versions.campaignId', '=', campaignId);
-  const rows = await paginate(
-    selection,
-    { instantColumn: 'versions.createdAt', idColumn: 'versions.id', direction: 'asc' },
-    query,
-  ).execute();
+  const rows = await queryCampaignVersionPage(database, campaignId, query);
   return createPage(rows, query.limit, ({ createdAt, id }) => ({ instant: createdAt, id }));
 }
 
-const getReviewCountsQuery = compileOnce((database, { workspaceId }: { workspaceId: string }) => {
+const queryReviewCounts = compileQuery((database, { workspaceId }: { workspaceId: string }) => {
   const countByStatus = (status: VersionStatus) =>
     countUpToLimit(
       database
@@ -100,6 +101,6 @@ const getReviewCountsQuery = compileOnce((database, { workspaceId }: { workspace
 });
 
 export async function countVersionsInReview(database: Database, workspaceId: string) {
-  const { rows } = await database.executeQuery(getReviewCountsQuery(database, { workspaceId }));
-  return requireFound(rows[0], 'workspace');
+  const [counts] = await queryReviewCounts(database, { workspaceId });
+  return requireFound(counts, 'workspace');
 }

@@ -3,6 +3,7 @@ import { type Actor, requirePermission } from '@yonkoma/domain/common/permission
 import type { Workspace } from '@yonkoma/domain/workspaces/schemas';
 
 import type { Database, Transaction } from '../database/database';
+import { prepareLookup, prepareQuery } from '../database/prepared';
 
 export type MembershipKey = Pick<Actor, 'workspaceId' | 'userId'>;
 
@@ -15,15 +16,20 @@ function selectUserWorkspaces(database: Database, userId: string) {
     .where('memberships.userId', '=', userId);
 }
 
-export function listWorkspaces(database: Database, userId: string): Promise<Workspace[]> {
-  return selectUserWorkspaces(database, userId).orderBy('name').orderBy('id').execute();
-}
+export const listWorkspaces = prepareLookup<Workspace>((database, userId) =>
+  selectUserWorkspaces(database, userId).orderBy('name').orderBy('id'),
+);
 
-export function findWorkspace(
+const queryWorkspace = prepareQuery((database, { workspaceId, userId }: MembershipKey) =>
+  selectUserWorkspaces(database, userId).where('id', '=', workspaceId),
+);
+
+export async function findWorkspace(
   database: Database,
-  { workspaceId, userId }: MembershipKey,
+  key: MembershipKey,
 ): Promise<Workspace | undefined> {
-  return selectUserWorkspaces(database, userId).where('id', '=', workspaceId).executeTakeFirst();
+  const [workspace] = await queryWorkspace(database, key);
+  return workspace;
 }
 
 export async function getWorkspace(database: Database, key: MembershipKey): Promise<Workspace> {
