@@ -169,6 +169,19 @@ describeContract('versions', (backend) => {
     ]);
   });
 
+  test("pages cover each of a version's comments once", async () => {
+    const params = { id: (await createDraftVersion(team)).id };
+    const bodies = ['A', 'B', 'C'];
+    for (const body of bodies) await client.comments.create({ params, body: { body } });
+    const listPage = (cursor) => client.comments.list({ params, query: { limit: 2, cursor } });
+    const firstPage = await listPage();
+    const secondPage = await listPage(firstPage.nextCursor);
+    expect([...firstPage.items, ...secondPage.items].map(({ body }) => body).sort()).toEqual(
+      bodies,
+    );
+    expect(secondPage.nextCursor).toBeNull();
+  });
+
   test('a comment can be resolved', async () => {
     const { id } = await createDraftVersion(team);
     const comment = await client.comments.create({ params: { id }, body: { body: 'Typo' } });
