@@ -10,3 +10,5 @@ export const MAX_URL_LENGTH = 2_000;
 export const MAX_ASSETS_PER_VERSION = 35;
 export const MAX_PAGE_SIZE = 100;
 export const DEFAULT_PAGE_SIZE = 50;
+/** Counts for badges stop here, so that their cost does not grow with the workspace. */
+export const MAX_BADGE_COUNT = 100;

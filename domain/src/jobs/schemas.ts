@@ -80,9 +80,6 @@ export const jobListQuerySchema = pageQuerySchema.extend({
 });
 export type JobListQuery = z.output<typeof jobListQuerySchema>;
 
-/** Counts for badges stop here, so that their cost does not grow with the workspace. */
-export const MAX_BADGE_COUNT = 100;
-
 export const jobCountsSchema = z.object({
   needsUserCount: z.number(),
   /** Queued jobs whose time has passed, as it does during a pause. */

@@ -1,4 +1,4 @@
-import { MAX_BADGE_COUNT } from '@yonkoma/domain/jobs/schemas';
+import { MAX_BADGE_COUNT } from '@yonkoma/domain/common/limits';
 import { type SelectQueryBuilder, sql } from 'kysely';
 
 export function countUpToLimit<Schema, Table extends keyof Schema, Row>(

@@ -1,6 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { MAX_BADGE_COUNT } from '@yonkoma/domain/jobs/schemas';
+import { MAX_BADGE_COUNT } from '@yonkoma/domain/common/limits';
 
 import { Banner, MenuSheet, useSheet } from '@/components/ui';
 import { usePermission } from '@/contexts/workspace';

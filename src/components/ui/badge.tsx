@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { MAX_BADGE_COUNT } from '@yonkoma/domain/common/limits';
 import type { VersionStatus } from '@yonkoma/domain/versions/schemas';
 import { View } from 'react-native';
 
@@ -59,11 +60,10 @@ export function StatusChip({ status, className }: { status: VersionStatus; class
   return <Badge label={label} className={className} {...STATUS_STYLES[status]} />;
 }
 
-const MAX_BADGE_COUNT = 99;
-
 export function CountBadge({ count, isAlert }: { count: number; isAlert?: boolean }) {
   const { i18n } = useLingui();
-  const countText = i18n.number(Math.min(count, MAX_BADGE_COUNT));
+  const countText =
+    count < MAX_BADGE_COUNT ? i18n.number(count) : `${i18n.number(MAX_BADGE_COUNT - 1)}+`;
   return (
     <View
       className={mergeClasses(
@@ -78,7 +78,7 @@ export function CountBadge({ count, isAlert }: { count: number; isAlert?: boolea
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         isTabular
       >
-        {count > MAX_BADGE_COUNT ? `${countText}+` : countText}
+        {countText}
       </Text>
     </View>
   );
