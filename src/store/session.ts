@@ -3,10 +3,11 @@ import type { Role } from '@yonkoma/domain/common/permissions';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { deleteDemoRecords } from '@/lib/demo/database';
-import { DEMO_WORKSPACE_ID } from '@/lib/demo/members';
+import { DEMO_USER_IDS, DEMO_WORKSPACE_ID } from '@/lib/demo/members';
 import { deleteCache, deleteOutbox } from '@/lib/offline/account-storage';
 import { createSerialQueue } from '@/lib/serial-queue';
 import { createRecordStore, ignoreStorageWriteError } from '@/lib/storage/record-store';
+import { openUnsavedInputStore, type UnsavedInputStore } from '@/lib/storage/unsaved-input-store';
 import type { DeviceServices } from '@/platform/device-services';
 
 /** At most one of `user` and `demoRole` is set. */
@@ -20,6 +21,7 @@ export interface SessionState extends Identity {
   token: string | null;
   /** True from when the server refuses the token until the app has opened Sign-in. */
   isExpired: boolean;
+  unsavedInputs: UnsavedInputStore;
   enterDemo: () => Promise<void>;
   setDemoRole: (role: Role) => Promise<void>;
   leaveDemo: (options: { discardData: boolean }) => Promise<void>;
@@ -27,9 +29,9 @@ export interface SessionState extends Identity {
   signIn: (session: Session, workspaceId?: string) => Promise<void>;
   setUser: (user: User) => Promise<void>;
   selectWorkspace: (workspaceId: string | null) => Promise<void>;
-  /** Deletes the account's token, cache and unsent edits from the phone. */
+  /** Deletes the account's token, cache, unsent edits and unsaved inputs from the phone. */
   signOut: () => Promise<void>;
-  /** Ends the session of `token` if it is still current. Unsent edits wait for the next sign-in. */
+  /** Ends the session of `token` if it is still current. Unsent edits and unsaved inputs stay. */
   expireSession: (token: string) => Promise<void>;
 }
 
@@ -37,7 +39,7 @@ export type SessionStore = StoreApi<SessionState>;
 
 type SessionServices = Pick<
   DeviceServices,
-  'storage' | 'tokenStore' | 'mediaFiles' | 'notifications' | 'clearImageCache'
+  'storage' | 'clock' | 'tokenStore' | 'mediaFiles' | 'notifications' | 'clearImageCache'
 >;
 
 const SIGNED_OUT = { user: null, demoRole: null, workspaceId: null, token: null, isExpired: false };
@@ -59,7 +61,10 @@ export async function loadSessionStore(services: SessionServices): Promise<Sessi
     return identity ?? {};
   }
 
-  const restoredState = await restoreSession();
+  const [restoredState, unsavedInputs] = await Promise.all([
+    restoreSession(),
+    openUnsavedInputStore(storage, services.clock),
+  ]);
 
   return createStore<SessionState>((set, get) => {
     /** With full storage the change lasts until a restart, so that the user can still navigate. */
@@ -79,6 +84,7 @@ export async function loadSessionStore(services: SessionServices): Promise<Sessi
     return {
       ...SIGNED_OUT,
       ...restoredState,
+      unsavedInputs,
       enterDemo: () => update({ ...SIGNED_OUT, demoRole: 'owner', workspaceId: DEMO_WORKSPACE_ID }),
       setDemoRole: (demoRole) => update({ demoRole }),
       async leaveDemo({ discardData }) {
@@ -86,6 +92,7 @@ export async function loadSessionStore(services: SessionServices): Promise<Sessi
         await services.notifications.replaceReminders([]);
         if (!discardData) return;
         await deleteDemoRecords(storage);
+        await Promise.all(Object.values(DEMO_USER_IDS).map(unsavedInputs.deleteUserInputs));
         await services.mediaFiles.removeAll();
       },
       async signIn({ token, user }, workspaceId) {
@@ -106,6 +113,7 @@ export async function loadSessionStore(services: SessionServices): Promise<Sessi
         await Promise.all([update(SIGNED_OUT), tokenStore.clear()]);
         if (!user) return;
         await deleteOutbox(storage, user.id);
+        await unsavedInputs.deleteUserInputs(user.id);
         await deleteAccountCopies(user);
       },
       async expireSession(token) {

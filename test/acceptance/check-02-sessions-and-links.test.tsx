@@ -92,6 +92,45 @@ describe('identities', () => {
       expect(version.text).toBe('Typed after the session ended');
     });
   });
+
+  test('an idea that was being typed at a 401 shows again after signing in', async () => {
+    const { workspaceId } = await createWorkspaceDraft('Northlight');
+    const app = await renderApp({ server, user, workspaceId });
+    await pressButton('New idea');
+    await fillField('Idea', 'Half an idea');
+
+    // Reconnecting refetches the open screens, which meets the 401.
+    await app.setConnected(false);
+    await user.client.accounts.logout({});
+    await app.setConnected(true);
+    await signIn();
+    await pressButton(/^Northlight/);
+    await pressButton('New idea');
+
+    expect(await screen.findByDisplayValue('Half an idea')).toBeOnTheScreen();
+  });
+
+  test('an idea whose creation met a 401 is sent after signing in, and leaves the form', async () => {
+    const { workspaceId } = await createWorkspaceDraft('Northlight');
+    const { storage } = (await renderApp({ server, user, workspaceId })).services;
+    await pressButton('New idea');
+    await fillField('Campaign name', 'Spring menu');
+
+    // The outbox stores before it sends, so blocked storage holds the request until the logout.
+    const multiSet = storage.multiSet.bind(storage);
+    let unblockStorage;
+    const unblocked = new Promise((resolve) => (unblockStorage = resolve));
+    storage.multiSet = (entries) => unblocked.then(() => multiSet(entries));
+    await pressButton('Create campaign');
+    await user.client.accounts.logout({});
+    unblockStorage();
+    await signIn();
+    await pressButton(/^Northlight/);
+
+    await screen.findByText('Spring menu');
+    await pressButton('New idea');
+    expect(await screen.findByLabelText('Campaign name')).toHaveDisplayValue('');
+  });
 });
 
 describe('a link', () => {

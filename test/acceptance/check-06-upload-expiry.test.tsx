@@ -1,13 +1,13 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { screen } from '@testing-library/react-native';
-import axios from 'axios';
 
 import { createDemoTeam } from '../support/demo-team';
 import { uploadDemoPhoto } from '../support/picked-media';
 import { renderApp } from '../support/render-app';
 import { startServerProcess } from '../support/server-process';
+import { uploadSamplePhoto } from '../support/upload-sample-photo';
 
 const MINUTES_IN_181_DAYS = 181 * 24 * 60;
 
@@ -17,25 +17,9 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-/** Under Jest, `fetch` and `FormData` are React Native's, which cannot send a file from Node. */
-function uploadSamplePhoto({ workspaceId, editor }) {
-  const body = Buffer.concat([
-    Buffer.from(
-      '--boundary\r\nContent-Disposition: form-data; name="file"; filename="latte.jpg"\r\n\r\n',
-    ),
-    readFileSync(join(__dirname, '../../dev/sample-media/latte.jpg')),
-    Buffer.from('\r\n--boundary--'),
-  ]);
-  const headers = {
-    authorization: `Bearer ${editor.token}`,
-    'content-type': 'multipart/form-data; boundary=boundary',
-  };
-  return axios.post(`${server.url}/assets/upload`, body, { params: { workspaceId }, headers });
-}
-
 test('acceptance check 6: an upload from 181 days ago shows Expired and its file is removed', async () => {
   const team = await server.createTeam();
-  await uploadSamplePhoto(team);
+  await uploadSamplePhoto(server, team);
   const directory = join(await server.invoke('mediaDirectory'), team.workspaceId);
   expect(readdirSync(directory)).toHaveLength(1);
   await server.advanceClock(MINUTES_IN_181_DAYS);

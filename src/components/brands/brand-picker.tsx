@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { Chip, IconCircle, type Option, OptionSheet, useSheet } from '@/components/ui';
@@ -8,17 +9,26 @@ import { BrandLogo } from './brand-logo';
 
 interface BrandPickerProps {
   brandId: string | null;
+  /** True when `brandId` is the user's own choice and not the record's saved value. */
+  isUnsaved: boolean;
   onChange: (brandId: string | null) => void;
 }
 
 /** A chip that chooses one brand or none. It is absent while the workspace has no brands. */
-export function BrandPicker({ brandId, onChange }: BrandPickerProps) {
+export function BrandPicker({ brandId, isUnsaved, onChange }: BrandPickerProps) {
   const { t } = useLingui();
-  const { data: brands = [] } = useBrandsQuery();
+  const { data: brands = [], isSuccess } = useBrandsQuery();
   const sheet = useSheet();
+  const selectedBrand = brands.find(({ id }) => id === brandId);
+
+  // A restored form can name a brand that has since been deleted, and its save would be refused.
+  const isChoiceDeleted = isUnsaved && isSuccess && brandId !== null && !selectedBrand;
+  useEffect(() => {
+    if (isChoiceDeleted) onChange(null);
+  }, [isChoiceDeleted, onChange]);
+
   if (brands.length === 0) return null;
 
-  const selectedBrand = brands.find(({ id }) => id === brandId);
   const brandName = selectedBrand?.name ?? t`No brand`;
   const options: Option<string | null>[] = [
     { value: null, label: t`No brand`, leading: <IconCircle icon="remove" /> },

@@ -5,7 +5,6 @@ import { MAX_ASSETS_PER_VERSION } from '@yonkoma/domain/common/limits';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import type { z } from 'zod';
-import { shallow } from 'zustand/shallow';
 
 import { BrandPicker } from '@/components/brands/brand-picker';
 import { AssetPickerSheet } from '@/components/media/asset-picker-sheet';
@@ -20,36 +19,25 @@ import {
   useSheet,
 } from '@/components/ui';
 import { useRecoverableText } from '@/contexts/recoverable-text';
-import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
+import { type UnsavedForm, useUnsavedForm } from '@/hooks/use-unsaved-form';
 import { playHaptic } from '@/theme/haptics';
 
 const ideaSchema = updateCampaignInputSchema.required();
 export type Idea = z.output<typeof ideaSchema>;
 
-interface IdeaSubmission {
-  idea: Idea;
-  /** Only the fields that the user changed, so that a teammate's edit of another one survives. */
-  changes: Partial<Idea>;
-  /** Must be called after a successful save and before navigating. */
-  allowLeaving: () => void;
-}
-
-function findChanges(idea: Idea, initialValues: Record<string, unknown> = {}): Partial<Idea> {
-  return Object.fromEntries(
-    Object.entries(idea).filter(([field, value]) => !shallow(value, initialValues[field])),
-  );
-}
-
 interface IdeaFormProps {
+  /** Undefined for a new idea. */
+  campaignId?: string;
   initialIdea: Idea;
   submitLabel: string;
   isSaving: boolean;
   /** Why the idea cannot be saved now. */
   disabledReason?: string;
-  onSubmit: (submission: IdeaSubmission) => void;
+  onSubmit: (idea: Idea, unsavedForm: UnsavedForm) => void;
 }
 
 export function IdeaForm({
+  campaignId,
   initialIdea,
   submitLabel,
   isSaving,
@@ -58,18 +46,16 @@ export function IdeaForm({
 }: IdeaFormProps) {
   const { t } = useLingui();
   const assetPicker = useSheet();
-  const { control, handleSubmit, getValues, setValue, setFocus, formState } = useForm({
-    resolver: zodResolver(ideaSchema),
-    defaultValues: initialIdea,
-  });
+  const form = useForm({ resolver: zodResolver(ideaSchema), defaultValues: initialIdea });
+  const { control, handleSubmit, getValues, setValue, setFocus, formState } = form;
   const assetIds = useWatch({ control, name: 'ideaAssetIds' });
-  const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+  const unsavedForm = useUnsavedForm(`idea/${campaignId ?? 'new'}`, form);
   useRecoverableText(() => getValues(['name', 'ideaTitle', 'ideaBody']).join('\n'));
 
   const setAssetIds = (ids: string[]) =>
     setValue('ideaAssetIds', ids, { shouldDirty: true, shouldValidate: true });
   const submit = handleSubmit(
-    (idea) => onSubmit({ idea, changes: findChanges(idea, formState.defaultValues), allowLeaving }),
+    (idea) => onSubmit(idea, unsavedForm),
     () => playHaptic('error'),
   );
   const limit = MAX_ASSETS_PER_VERSION;
@@ -119,7 +105,13 @@ export function IdeaForm({
           <Controller
             control={control}
             name="brandId"
-            render={({ field }) => <BrandPicker brandId={field.value} onChange={field.onChange} />}
+            render={({ field, fieldState }) => (
+              <BrandPicker
+                brandId={field.value}
+                isUnsaved={fieldState.isDirty}
+                onChange={field.onChange}
+              />
+            )}
           />
         </View>
       </ScrollArea>

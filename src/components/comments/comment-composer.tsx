@@ -22,8 +22,7 @@ import { useActor } from '@/contexts/workspace';
 import { useCreateCommentMutation } from '@/hooks/mutation/comments';
 import { useMembersQuery } from '@/hooks/query/team';
 import { useOfflineReason } from '@/hooks/use-offline-reason';
-import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
-import { createId } from '@/lib/create-id';
+import { useUnsentText } from '@/hooks/use-unsent-text';
 import { useTheme } from '@/theme/theme';
 
 const MAX_INPUT_HEIGHT = 120;
@@ -42,30 +41,25 @@ export function CommentComposer({
   const offlineReason = useOfflineReason();
   const members = useMembersQuery().data ?? [];
   const createMutation = useCreateCommentMutation(versionId);
-  // The id changes with the text: sending the same text again is a replay, and other text is not.
-  const [{ id, body }, setComment] = useState({ id: '', body: '' });
-  const [caret, setCaret] = useState(0);
-  const isEmpty = body.trim() === '';
-  useUnsavedChangesGuard(!isEmpty);
+  const { id, text: body, setText, markSent } = useUnsentText(`comment/${versionId}`, isVisible);
+  const [caret, setCaret] = useState(body.length);
   if (!isVisible) return null;
 
+  const isEmpty = body.trim() === '';
   const isTooLong = body.length > MAX_COMMENT_LENGTH;
   const ownName = members.find((member) => member.userId === userId)?.displayName;
   const teammates = members.filter((member) => member.userId !== userId);
   const suggestions = suggestMentions(body.slice(0, caret), teammates);
 
   function changeBody(nextBody: string) {
-    setComment({ id: createId(), body: nextBody });
+    setText(nextBody);
     setCaret(nextBody.length - Math.max(0, body.length - caret));
   }
 
   function sendComment() {
     createMutation.mutate(
       { id, body, mentionedUserIds: findMentionedUserIds(body, teammates) },
-      {
-        onSuccess: () =>
-          setComment((current) => (current.id === id ? { id: '', body: '' } : current)),
-      },
+      { onSuccess: markSent },
     );
   }
 

@@ -11,7 +11,7 @@ import type { EditorSession } from './editor-session';
 
 /** Stays mounted while hidden, so that a note being typed survives. */
 export function DecisionFooter({
-  session: { draft },
+  session: { version, draft },
   isVisible,
 }: {
   session: EditorSession;
@@ -60,6 +60,7 @@ export function DecisionFooter({
       )}
       <RequestChangesSheet
         {...noteSheet.sheetProps}
+        versionId={version.id}
         isSending={decideMutation.isPending}
         onSend={(note) => decide('changes_requested', note)}
       />

@@ -23,7 +23,7 @@ import { usePermission } from '@/contexts/workspace';
 import { useDeleteAssetMutation, useUpdateAssetMutation } from '@/hooks/mutation/assets';
 import { useNow } from '@/hooks/use-now';
 import { useOfflineReason } from '@/hooks/use-offline-reason';
-import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
+import { useUnsavedForm } from '@/hooks/use-unsaved-form';
 import { useTheme } from '@/theme/theme';
 
 import { AssetFacts } from './asset-facts';
@@ -50,16 +50,17 @@ export function AssetDetail({
   const offlineReason = useOfflineReason();
   const updateAsset = useUpdateAssetMutation(asset.id);
   const deleteAsset = useDeleteAssetMutation(asset.id);
-  const { control, handleSubmit, reset, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(assetFormSchema),
-    // The screen opens on a cached copy, and saving that would undo another member's edit.
+    // The screen opens on a cached copy, which another member may have edited since.
     values: getFormValues(asset),
     resetOptions: { keepDirtyValues: true },
   });
-  const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+  const { control, handleSubmit, reset, formState } = form;
+  const { pickChanges, finishEditing } = useUnsavedForm(`asset/${asset.id}`, form);
 
-  const save = handleSubmit((changes) =>
-    updateAsset.mutate(changes, {
+  const save = handleSubmit((fields) =>
+    updateAsset.mutate(pickChanges(fields), {
       onSuccess(savedAsset) {
         reset(getFormValues(savedAsset), { keepDirtyValues: false });
         showToast(t`Saved`, { tone: 'success' });
@@ -77,7 +78,7 @@ export function AssetDetail({
     if (!isConfirmed) return;
     deleteAsset.mutate(undefined, {
       onSuccess() {
-        allowLeaving();
+        finishEditing();
         navigation.goBack();
       },
     });
@@ -104,8 +105,12 @@ export function AssetDetail({
               <Controller
                 control={control}
                 name="brandId"
-                render={({ field }) => (
-                  <BrandPicker brandId={field.value} onChange={field.onChange} />
+                render={({ field, fieldState }) => (
+                  <BrandPicker
+                    brandId={field.value}
+                    isUnsaved={fieldState.isDirty}
+                    onChange={field.onChange}
+                  />
                 )}
               />
             </>

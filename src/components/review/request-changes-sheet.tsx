@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { MAX_COMMENT_LENGTH } from '@yonkoma/domain/common/limits';
-import { useState } from 'react';
 
 import { Button, Footer, Sheet, type SheetProps, TextField } from '@/components/ui';
 import { useOfflineReason } from '@/hooks/use-offline-reason';
-import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
+import { useUnsentText } from '@/hooks/use-unsent-text';
 
 interface RequestChangesSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
+  versionId: string;
   isSending: boolean;
   /** Resolves to whether the request was stored. */
   onSend: (note: string) => Promise<boolean>;
@@ -14,15 +14,15 @@ interface RequestChangesSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'
 
 /** The note outlives a closed sheet and a refused request. */
 export function RequestChangesSheet({
+  versionId,
   isSending,
   onSend,
   ...sheetProps
 }: RequestChangesSheetProps) {
   const { t } = useLingui();
   const offlineReason = useOfflineReason();
-  const [note, setNote] = useState('');
+  const { text: note, setText: setNote } = useUnsentText(`note/${versionId}`, sheetProps.isOpen);
   const isTooLong = note.length > MAX_COMMENT_LENGTH;
-  useUnsavedChangesGuard(note.trim() !== '');
 
   async function sendNote() {
     if (!(await onSend(note))) return;

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLingui } from '@lingui/react/macro';
 import type { Brand } from '@yonkoma/domain/brands/schemas';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import {
@@ -19,8 +18,7 @@ import {
   useUpdateBrandMutation,
 } from '@/hooks/mutation/brands';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
-import { createId } from '@/lib/create-id';
+import { useUnsavedForm } from '@/hooks/use-unsaved-form';
 import type { ScreenProps } from '@/navigation/param-lists';
 
 type Props = ScreenProps<'BrandEditor'>;
@@ -32,25 +30,29 @@ function BrandForm({
   const { t } = useLingui();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
-  const [id] = useState(() => brand?.id ?? createId());
-  const createBrand = useCreateBrandMutation();
-  const updateBrand = useUpdateBrandMutation(id);
-  const deleteBrand = useDeleteBrandMutation(id);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(brandFormSchema),
     defaultValues: getBrandFormValues(brand),
   });
-  const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+  const { control, handleSubmit } = form;
+  const { pickChanges, getNewRecordId, finishEditing } = useUnsavedForm(
+    `brand/${brand?.id ?? 'new'}`,
+    form,
+  );
+  const id = brand?.id ?? getNewRecordId();
+  const createBrand = useCreateBrandMutation();
+  const updateBrand = useUpdateBrandMutation(id);
+  const deleteBrand = useDeleteBrandMutation(id);
 
   const close = (screenCount: number) => {
-    allowLeaving();
+    finishEditing();
     navigation.pop(screenCount);
   };
 
   const save = handleSubmit((fields) => {
     const options = { onSuccess: () => close(1) };
-    if (brand) updateBrand.mutate(fields, options);
-    else createBrand.mutate({ ...fields, id }, options);
+    if (brand) updateBrand.mutate(pickChanges(fields), options);
+    else createBrand.mutate({ ...fields, id: getNewRecordId() }, options);
   });
 
   async function confirmDeletion(): Promise<void> {

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { type Product, productFieldsInputSchema } from '@yonkoma/domain/brands/schemas';
-import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { OwnerFormScreen, SaveFooter } from '@/components/brands/owner-form';
@@ -23,8 +22,7 @@ import {
   useUpdateProductMutation,
 } from '@/hooks/mutation/brands';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
-import { createId } from '@/lib/create-id';
+import { useUnsavedForm } from '@/hooks/use-unsaved-form';
 import type { ScreenProps } from '@/navigation/param-lists';
 
 function ProductForm({ brandId, product }: { brandId: string; product: Product | undefined }) {
@@ -33,11 +31,7 @@ function ProductForm({ brandId, product }: { brandId: string; product: Product |
   const confirm = useConfirm();
   const isOnline = useIsOnline();
   const picker = useSheet();
-  const [id] = useState(() => product?.id ?? createId());
-  const createProduct = useCreateProductMutation(brandId);
-  const updateProduct = useUpdateProductMutation(id);
-  const deleteProduct = useDeleteProductMutation(id);
-  const { control, handleSubmit, getValues, setValue, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(productFieldsInputSchema),
     defaultValues: {
       name: product?.name ?? '',
@@ -45,21 +39,29 @@ function ProductForm({ brandId, product }: { brandId: string; product: Product |
       assetIds: product?.assetIds ?? [],
     },
   });
+  const { control, handleSubmit, getValues, setValue } = form;
   const {
     field: { value: assetIds, onChange: setAssetIds },
   } = useController({ control, name: 'assetIds' });
-  const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+  const { pickChanges, getNewRecordId, finishEditing } = useUnsavedForm(
+    `product/${brandId}/${product?.id ?? 'new'}`,
+    form,
+  );
+  const id = product?.id ?? getNewRecordId();
+  const createProduct = useCreateProductMutation(brandId);
+  const updateProduct = useUpdateProductMutation(id);
+  const deleteProduct = useDeleteProductMutation(id);
 
   const closeOnSuccess = {
     onSuccess() {
-      allowLeaving();
+      finishEditing();
       navigation.goBack();
     },
   };
 
   const save = handleSubmit((fields) => {
-    if (product) updateProduct.mutate(fields, closeOnSuccess);
-    else createProduct.mutate({ ...fields, id }, closeOnSuccess);
+    if (product) updateProduct.mutate(pickChanges(fields), closeOnSuccess);
+    else createProduct.mutate({ ...fields, id: getNewRecordId() }, closeOnSuccess);
   });
 
   function insertAssets({ text, assets }: Insertion): void {

@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Campaign } from '@yonkoma/domain/campaigns/schemas';
-import { useState } from 'react';
 
 import { type Idea, IdeaForm } from '@/components/campaigns/idea-form';
 import { ForbiddenState, Header, QueryBoundary, Screen } from '@/components/ui';
@@ -8,31 +7,33 @@ import { usePermission } from '@/contexts/workspace';
 import { useCreateCampaignMutation, useUpdateCampaignMutation } from '@/hooks/mutation/campaigns';
 import { useCampaignQuery } from '@/hooks/query/campaigns';
 import { useOfflineReason } from '@/hooks/use-offline-reason';
-import { createId } from '@/lib/create-id';
+import type { UnsavedForm } from '@/hooks/use-unsaved-form';
 import type { ScreenProps } from '@/navigation/param-lists';
 
 const EMPTY_IDEA: Idea = { name: '', ideaTitle: '', ideaBody: '', ideaAssetIds: [], brandId: null };
 
 function NewIdea({ onCreated }: { onCreated: (campaign: Campaign) => void }) {
   const { t } = useLingui();
-  const [id] = useState(createId);
-  const { mutate, isPending } = useCreateCampaignMutation();
+  const { mutateAsync, isPending } = useCreateCampaignMutation();
+
+  function createCampaign(idea: Idea, { getNewRecordId, finishEditing }: UnsavedForm): void {
+    const onSuccess = (campaign: Campaign) => {
+      finishEditing();
+      onCreated(campaign);
+    };
+    // After a 401 the outbox has the idea, but the form has unmounted and `onSuccess` is skipped.
+    mutateAsync({ ...idea, id: getNewRecordId() }, { onSuccess }).then(
+      finishEditing,
+      () => undefined,
+    );
+  }
+
   return (
     <IdeaForm
       initialIdea={EMPTY_IDEA}
       submitLabel={t`Create campaign`}
       isSaving={isPending}
-      onSubmit={({ idea, allowLeaving }) =>
-        mutate(
-          { ...idea, id },
-          {
-            onSuccess: (campaign) => {
-              allowLeaving();
-              onCreated(campaign);
-            },
-          },
-        )
-      }
+      onSubmit={createCampaign}
     />
   );
 }
@@ -44,14 +45,15 @@ function ExistingIdea({ campaignId, onSaved }: { campaignId: string; onSaved: ()
   const { mutate, isPending } = useUpdateCampaignMutation(campaignId);
   const renderForm = ({ name, ideaTitle, ideaBody, ideaAssetIds, brandId }: Campaign) => (
     <IdeaForm
+      campaignId={campaignId}
       initialIdea={{ name, ideaTitle, ideaBody, ideaAssetIds, brandId }}
       submitLabel={t`Save`}
       isSaving={isPending}
       disabledReason={offlineReason}
-      onSubmit={({ changes, allowLeaving }) =>
-        mutate(changes, {
+      onSubmit={(idea, { pickChanges, finishEditing }) =>
+        mutate(pickChanges(idea), {
           onSuccess: () => {
-            allowLeaving();
+            finishEditing();
             onSaved();
           },
         })
