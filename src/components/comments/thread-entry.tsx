@@ -3,7 +3,7 @@ import type { Comment } from '@yonkoma/domain/comments/schemas';
 import type { Instant } from '@yonkoma/domain/common/instants';
 import { type Mentionable, splitByMentions } from '@yonkoma/domain/review/mentions';
 import type { Approval } from '@yonkoma/domain/versions/schemas';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -89,7 +89,13 @@ interface CommentEntryProps {
   isReply: boolean;
 }
 
-export function CommentEntry({ comment, members, canResolve, isReply }: CommentEntryProps) {
+/** Memoized, because the editor renders its threads again at each autosave. */
+export const CommentEntry = memo(function CommentEntry({
+  comment,
+  members,
+  canResolve,
+  isReply,
+}: CommentEntryProps) {
   const { t } = useLingui();
   const { isManga } = useTheme();
   const isOnline = useIsOnline();
@@ -137,7 +143,7 @@ export function CommentEntry({ comment, members, canResolve, isReply }: CommentE
       {resolved && !isManga && <IconLabel icon="checkmark" label={t`Resolved`} color="success" />}
     </EntryFrame>
   );
-}
+});
 
 export function DecisionEntry({ approval }: { approval: Approval }) {
   const { t } = useLingui();

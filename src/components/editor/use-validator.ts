@@ -25,11 +25,19 @@ export function useValidator(draft: Draft, connection: Connection): Validator {
   const assets = loadedAssets ?? [];
   const publishAt = scheduledAt !== null && scheduledAt > now ? scheduledAt : now;
 
-  function validate(content: Content): Finding[] {
+  function computeFindings(content: Content): Finding[] {
     const findings = validateVersion({ content, connection, assets, publishAt });
     if (loadedAssets || assetIds.length === 0) return findings;
     // Attachments that have not loaded are unknown, not absent.
     return findings.filter(({ code }) => code !== 'asset_missing' && code !== 'media_required');
+  }
+
+  // Several components validate on each update of the draft, in time linear in the text's length.
+  const findingsByContent = new WeakMap<Content, Finding[]>();
+  function validate(content: Content): Finding[] {
+    const findings = findingsByContent.get(content) ?? computeFindings(content);
+    findingsByContent.set(content, findings);
+    return findings;
   }
 
   return { rules: getPostRules(connection, assets), assets, validate };

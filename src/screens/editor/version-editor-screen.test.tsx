@@ -191,6 +191,23 @@ describe('reviewing', () => {
     expect(await screen.findByText('Resolved')).toBeOnTheScreen();
   });
 
+  test('re-renders no other comment when one is resolved', async () => {
+    const version = await createSubmittedVersion(team);
+    for (const body of ['Why?', 'When?']) {
+      await team.approver.client.comments.create({ params: { id: version.id }, body: { body } });
+      team.clock.advance(1);
+    }
+    await openEditor('approver', version);
+    // Mention suggestions show once the members, which each comment takes, have loaded.
+    await fillField('Add a comment', '@');
+    await screen.findByRole('button', { name: /^Editor/ });
+    const propsBefore = (await screen.findByText('Why?')).props;
+
+    await pressButton('Resolve');
+    await screen.findByText('Resolved');
+    expect(screen.getByText('Why?').props).toBe(propsBefore);
+  });
+
   test('approves only the selected versions from the inbox', async () => {
     const connectionId = (await createConnection(team)).id;
     for (const name of ['Winter', 'Spring', 'Summer']) {
