@@ -31,7 +31,7 @@ export function sendError(
   const { code, message, details } = toDomainError(error, request);
   const status = errorStatuses[code];
   if (status >= 500) request.log.error({ err: error }, 'request failed');
-  // Closing the connection stops the client from sending the rest of an oversized body.
-  if (status === 413) reply.header('connection', 'close');
+  // Fastify would close the connection, and a proxy that is still sending the body answers 502.
+  if (status === 413) reply.removeHeader('connection');
   reply.code(status).type('application/json').send({ code, message, details });
 }
