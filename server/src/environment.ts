@@ -41,10 +41,12 @@ const coreSchema = z.object({
   ANDROID_FINGERPRINTS: listSchema.default([]),
 });
 
+function createOriginSchema(example: string) {
+  return createUrlSchema(/^https?$/, example).transform((url) => new URL(url).origin);
+}
+
 function createServiceUrlSchema(defaultUrl: string) {
-  return createUrlSchema(/^https?$/, defaultUrl)
-    .transform((url) => new URL(url).origin)
-    .default(defaultUrl);
+  return createOriginSchema(defaultUrl).default(defaultUrl);
 }
 
 const serviceUrlsSchema = z
@@ -100,6 +102,7 @@ const apnsSchema = z
     APNS_SIGNING_KEY: privateKeySchema,
     APNS_BUNDLE_ID: textSchema,
     APNS_SANDBOX: z.stringbool().default(false),
+    APNS_API_URL: createOriginSchema('https://relay.example.com').optional(),
   })
   .transform((variables) => ({
     teamId: variables.APNS_TEAM_ID,
@@ -107,6 +110,7 @@ const apnsSchema = z
     signingKey: variables.APNS_SIGNING_KEY,
     bundleId: variables.APNS_BUNDLE_ID,
     isSandbox: variables.APNS_SANDBOX,
+    origin: variables.APNS_API_URL,
   }));
 
 const fcmSchema = z

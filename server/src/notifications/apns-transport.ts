@@ -16,6 +16,8 @@ export interface ApnsSettings {
   bundleId: string;
   /** True for development builds, whose tokens only the sandbox knows. */
   isSandbox: boolean;
+  /** Replaces Apple's origin, as for a relay. */
+  origin?: string;
 }
 
 const PRODUCTION_ORIGIN = 'https://api.push.apple.com';
@@ -44,10 +46,8 @@ function createProviderTokenCache({ teamId, keyId, signingKey }: ApnsSettings): 
   };
 }
 
-export function createApnsTransport(
-  settings: ApnsSettings,
-  origin = settings.isSandbox ? SANDBOX_ORIGIN : PRODUCTION_ORIGIN,
-): PushTransport {
+export function createApnsTransport(settings: ApnsSettings): PushTransport {
+  const origin = settings.origin ?? (settings.isSandbox ? SANDBOX_ORIGIN : PRODUCTION_ORIGIN);
   const getProviderToken = createProviderTokenCache(settings);
   let openSession: ClientHttp2Session | undefined;
 

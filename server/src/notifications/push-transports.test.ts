@@ -52,7 +52,7 @@ describe('APNs', () => {
 
   async function startApns(...reply) {
     const service = await startService(http2, () => reply);
-    const transport = createApnsTransport(settings, service.origin);
+    const transport = createApnsTransport({ ...settings, origin: service.origin });
     return { ...service, deliver: () => transport.deliver('abc123', message) };
   }
 
