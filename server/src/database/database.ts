@@ -17,6 +17,9 @@ export type Transaction = KyselyTransaction<Tables>;
 
 const POOL_SIZE = 16;
 
+/** PostgreSQL then ends the session, so that a frozen process cannot keep its row locks. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 20_000;
+
 /** PostgreSQL's answer to a named `select *` once a migration has changed the table's columns. */
 const STALE_STATEMENT_CODE = '0A000';
 
@@ -45,6 +48,7 @@ export function createDialect(databaseUrl: string, logger: Logger): PostgresDial
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types: createTypeParsers(),
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits this hook, though its type returns void.
     onConnect: (client) => setInstantFormat(client.on('error', logConnectionError)),
