@@ -267,11 +267,36 @@ describe('unsaved input', () => {
     await expectField('Hashtags', '#coffee');
   });
 
+  test('saving a restored brand keeps the name that was changed on another phone', async () => {
+    const { brands } = team.owner.client;
+    const params = { id: (await createBrand()).id };
+    const app = await openScreen('BrandEditor', { brandId: params.id });
+    await fillField('Tone of voice', 'Warm and plain');
+    await brands.update({ params, body: { name: 'Kitefoot' } });
+
+    await app.reopen();
+    await pressButton('Save');
+    await waitFor(() => expect(app.getCurrentRoute().name).toBe('Campaigns'));
+    expect(await brands.get({ params })).toMatchObject({
+      name: 'Kitefoot',
+      toneNotes: 'Warm and plain',
+    });
+  });
+
   test("a new product's description shows again after a restart", async () => {
     const app = await openScreen('ProductEditor', { brandId: (await createBrand()).id });
     await fillField('Description', 'Cocoa and toffee');
     await app.reopen();
     await expectField('Description', 'Cocoa and toffee');
+  });
+
+  test('saving an asset, whose form stays open, deletes its input', async () => {
+    const { id } = (await uploadSamplePhoto(server, team)).data;
+    const app = await openScreen('AssetDetail', { assetId: id });
+    await fillField('Alt text', 'A red cup');
+    await pressButton('Save');
+    await screen.findByText('Saved');
+    expect(await listStoredInputs(app)).toEqual([]);
   });
 
   test("an asset's restored alt text stays when a teammate's new name arrives", async () => {
