@@ -21,6 +21,7 @@ import { requireNotBeingSent } from '@yonkoma/domain/versions/schedule';
 import { recordEvent } from '../activity/record-event';
 import { findAttachableAssets } from '../assets/repository';
 import { requireBrand } from '../brands/repository';
+import { splitIntoBatches } from '../database/batches';
 import type { Transaction } from '../database/database';
 import { requireReplay } from '../database/replay';
 import { insertVersions } from '../versions/repository';
@@ -93,6 +94,29 @@ export async function updateCampaign(
   return getCampaign(transaction, id);
 }
 
+/** Holds one batch of texts at a time, because a campaign's version count has no limit. */
+async function copyVersions(
+  transaction: Transaction,
+  sourceId: string,
+  campaign: CampaignRecord,
+  actor: Actor,
+): Promise<void> {
+  const sizes = await transaction
+    .selectFrom('versions')
+    .select(({ fn }) => ['id', fn<number>('octet_length', ['text']).as('byteCount')])
+    .where('campaignId', '=', sourceId)
+    .execute();
+  for (const batch of splitIntoBatches(sizes, ({ byteCount }) => byteCount)) {
+    const ids = batch.map(({ id }) => id);
+    const versions = await transaction
+      .selectFrom('versions')
+      .selectAll()
+      .where('id', 'in', ids)
+      .execute();
+    await insertVersions(transaction, copyVersionsAsDrafts(versions, campaign, actor, randomUUID));
+  }
+}
+
 export async function duplicateCampaign(
   transaction: Transaction,
   sourceId: string,
@@ -103,12 +127,7 @@ export async function duplicateCampaign(
   const source = await lockCampaign(transaction, sourceId);
   const campaign = createCampaignRecord({ ...source, id, name }, actor, now);
   if (await addCampaign(transaction, campaign, 'campaign_duplicated', actor)) {
-    const versions = await transaction
-      .selectFrom('versions')
-      .selectAll()
-      .where('campaignId', '=', sourceId)
-      .execute();
-    await insertVersions(transaction, copyVersionsAsDrafts(versions, campaign, actor, randomUUID));
+    await copyVersions(transaction, sourceId, campaign, actor);
   }
   return getCampaign(transaction, id);
 }
