@@ -89,7 +89,7 @@ function findHeaderlessLayout(records: CsvRecord[]): Layout | undefined {
 export async function findLayout(records: CsvRecord[]): Promise<Layout | undefined> {
   const headerLayouts: Layout[] = [];
   for (const record of records) {
-    const hasDate = (await mapInSlices(record.cells, isDateTime)).includes(true);
+    const hasDate = (await mapInSlices(record.cells.filter(isFilled), isDateTime)).includes(true);
     if (!hasDate) headerLayouts.push(readHeader(record));
   }
   headerLayouts.sort((a, b) => countFields(b) - countFields(a));

@@ -124,7 +124,7 @@ function listIgnoredColumns({ layout, records }: Table): string[] {
   const filledColumns = new Set<number>();
   for (const { cells } of records) {
     cells.forEach((cell, index) => {
-      if (isFilled(cell)) filledColumns.add(index);
+      if (index < layout.headers.length && isFilled(cell)) filledColumns.add(index);
     });
   }
   return layout.headers.flatMap((header, index) =>
