@@ -1,5 +1,5 @@
 import { DomainError } from '@yonkoma/domain/common/errors';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import type { Dependencies } from '../dependencies';
@@ -14,20 +14,26 @@ const linkParametersSchema = z.object({
   value: z.string().regex(/^[\w-]+$/),
 });
 
+function sendNotFoundPage(request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const locale = getRequestLocale(request);
+  const i18n = getTranslator(locale);
+  return sendPage(reply, {
+    locale,
+    status: 404,
+    title: i18n._('Not found'),
+    body: html`<p>${i18n._('This link is not valid. Open it again from the e-mail.')}</p>`,
+  });
+}
+
 /** The page looks nothing up, so a mail scanner that loads it uses no token and learns nothing. */
-function registerLandingPage(app: FastifyInstance): void {
-  app.get(`${LANDING_PATH}/:kind/:value`, { config: { access: 'public' } }, (request, reply) => {
+async function registerLandingPage(app: FastifyInstance): Promise<void> {
+  // A mail client can cut a long URL short, so that it matches no route.
+  app.setNotFoundHandler(sendNotFoundPage);
+  app.get('/:kind/:value', { config: { access: 'public' } }, (request, reply) => {
+    const parameters = linkParametersSchema.safeParse(request.params).data;
+    if (!parameters) return sendNotFoundPage(request, reply);
     const locale = getRequestLocale(request);
     const i18n = getTranslator(locale);
-    const parameters = linkParametersSchema.safeParse(request.params).data;
-    if (!parameters) {
-      return sendPage(reply, {
-        locale,
-        status: 404,
-        title: i18n._('Not found'),
-        body: html`<p>${i18n._('This link is not valid. Open it again from the e-mail.')}</p>`,
-      });
-    }
     const appLink = createAppLink(parameters.kind, parameters.value);
     return sendPage(reply, {
       locale,
@@ -70,6 +76,6 @@ function registerAssociationFiles(app: FastifyInstance, { config }: Dependencies
 }
 
 export function registerLinkRoutes(app: FastifyInstance, dependencies: Dependencies): void {
-  registerLandingPage(app);
+  app.register(registerLandingPage, { prefix: LANDING_PATH });
   registerAssociationFiles(app, dependencies);
 }

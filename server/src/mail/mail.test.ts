@@ -116,14 +116,17 @@ describe('e-mail', () => {
 });
 
 describe('the links of an e-mail', () => {
-  test.each(['/open/settings/1', '/open/activity/%22%3E%3Cb%3E'])(
-    'shows Not found for %s',
-    async (path) => {
-      const response = await fetch(server.url + path);
-      expect(response.status).toBe(404);
-      expect(await response.text()).toContain('<h1>Not found</h1>');
-    },
-  );
+  test.each([
+    '/open/settings/1',
+    '/open/activity/%22%3E%3Cb%3E',
+    '/open/activity/',
+    '/open/activity',
+    '/open',
+  ])('shows Not found for %s', async (path) => {
+    const response = await fetch(server.url + path);
+    expect(response.status).toBe(404);
+    expect(await response.text()).toContain('<h1>Not found</h1>');
+  });
 
   test('associates the landing pages with the iOS app', async () => {
     const response = await fetch(`${server.url}/.well-known/apple-app-site-association`);
