@@ -1,44 +1,19 @@
-import { randomUUID } from 'node:crypto';
+import { addMilliseconds, MINUTE_MS } from '@yonkoma/domain/common/instants';
 
-import { accountApi, workspaceApi } from '@yonkoma/domain/api';
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '@yonkoma/domain/common/instants';
-import { generateToken, hashToken } from '@yonkoma/server/security/tokens';
-
-import { createApiClient } from '@/lib/api/create-api-client';
-
-const SESSION_LIFETIME_MS = 1_000 * DAY_MS;
+import { insertMember, insertSignedInUser } from '../../dev/accounts';
+import { createClient, createEmail } from './accounts';
 
 /** A signed-in account, inserted directly to skip password hashing. */
-export async function createUser({ url, database, clock }, displayName = 'User') {
-  const id = randomUUID();
-  const email = `${id}@example.com`;
-  const token = generateToken();
-  const createdAt = clock.now();
-  const expiresAt = addMilliseconds(createdAt, SESSION_LIFETIME_MS);
-  await database
-    .insertInto('users')
-    .values({ id, email, displayName, locale: 'en', theme: 'standard', createdAt })
-    .execute();
-  await database
-    .insertInto('sessions')
-    .values({ tokenHash: hashToken(token), userId: id, createdAt, expiresAt })
-    .execute();
-  const options = { baseUrl: url, getToken: () => token, timeoutMs: 60_000 };
-  return {
-    id,
-    email,
-    displayName,
-    token,
-    client: createApiClient({ ...workspaceApi, ...accountApi }, options),
-  };
+export async function createUser(server, displayName = 'User') {
+  const email = createEmail();
+  const profile = { email, displayName, passwordHash: null, emailProvedAt: null };
+  const { user, token } = await insertSignedInUser(server, profile);
+  return { id: user.id, email, displayName, token, client: createClient(server, token) };
 }
 
 export async function addMember(server, workspaceId, role, displayName = role) {
   const user = await createUser(server, displayName);
-  await server.database
-    .insertInto('memberships')
-    .values({ workspaceId, userId: user.id, role, createdAt: server.clock.now() })
-    .execute();
+  await insertMember(server, { workspaceId, userId: user.id, role });
   return user;
 }
 

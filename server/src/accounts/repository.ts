@@ -52,6 +52,15 @@ export async function lockSessionUser(
   return user;
 }
 
+export function insertUser(database: Database, user: UserRow): Promise<UserRow> {
+  return database
+    .insertInto('users')
+    .values(user)
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returningAll()
+    .executeTakeFirstOrThrow(() => new DomainError('email_taken', 'email has an account'));
+}
+
 export async function updateUser(
   database: Database,
   id: string,

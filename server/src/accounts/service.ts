@@ -15,6 +15,7 @@ import { hashPassword, verifyPassword } from './passwords';
 import {
   findUserByEmail,
   insertSession,
+  insertUser,
   lockSessionUser,
   lockUser,
   type RequestSession,
@@ -43,12 +44,13 @@ export async function registerAccount(
   const passwordHash = await hashPassword(password);
   const now = clock.now();
   return database.transaction().execute(async (transaction) => {
-    const user = await transaction
-      .insertInto('users')
-      .values({ ...profile, id: randomUUID(), passwordHash, createdAt: now })
-      .onConflict((conflict) => conflict.column('email').doNothing())
-      .returningAll()
-      .executeTakeFirstOrThrow(() => new DomainError('email_taken', 'email has an account'));
+    const user = await insertUser(transaction, {
+      ...profile,
+      id: randomUUID(),
+      passwordHash,
+      emailProvedAt: null,
+      createdAt: now,
+    });
     return { token: await insertSession(transaction, user.id, now), user: toAccount(user) };
   });
 }

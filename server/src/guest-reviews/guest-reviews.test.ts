@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { startTemporaryServer } from '../../../dev/temporary-server';
@@ -10,6 +9,7 @@ import {
   createTeam,
   createUser,
 } from '../../../test/support/fixtures';
+import { uploadPhoto } from '../../../test/support/media';
 
 let server;
 beforeAll(async () => {
@@ -45,18 +45,6 @@ async function readPage(url, init) {
 function postForm(pageUrl, { id, revision }, fields) {
   const form = { versionId: id, revision, commentId: randomUUID(), text: '', ...fields };
   return readPage(pageUrl, { method: 'POST', body: new URLSearchParams(form) });
-}
-
-async function uploadImage({ workspaceId, editor }) {
-  const create = { width: 8, height: 8, channels: 3, background: 'red' };
-  const body = new FormData();
-  body.append('file', new Blob([await sharp({ create }).jpeg().toBuffer()]), 'red.jpg');
-  const response = await fetch(`${server.url}/assets/upload?workspaceId=${workspaceId}`, {
-    method: 'POST',
-    headers: { authorization: `Bearer ${editor.token}` },
-    body,
-  });
-  return response.json();
 }
 
 describe('inviting a guest', () => {
@@ -130,7 +118,10 @@ describe('the guest page', () => {
 
   test('serves only media that is attached to a version in review', async () => {
     const team = await createTeam(server);
-    const [attached, unattached] = [await uploadImage(team), await uploadImage(team)];
+    const [attached, unattached] = [
+      await uploadPhoto(server, team),
+      await uploadPhoto(server, team),
+    ];
     const version = await createSubmittedVersion(team, { assetIds: [attached.id] });
     const { pageUrl } = await invite(team, version.campaignId);
     const getStatus = async ({ id }) => (await readPage(`${pageUrl}/media/${id}/content`)).status;
