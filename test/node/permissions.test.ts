@@ -46,7 +46,7 @@ beforeAll(async () => {
  */
 async function getOutcome(routeName, token) {
   const [method, pattern] = routeName.split(' ');
-  const path = createRoutePath(pattern, idsByResource, memberId);
+  const path = createRoutePath(pattern, idsByResource, { userId: memberId });
   const response = await fetch(`${server.url}${path}?workspaceId=${idsByResource.workspaces}`, {
     method,
     headers: {

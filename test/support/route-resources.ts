@@ -1,7 +1,6 @@
-import { openAsBlob } from 'node:fs';
-
 import { createEmail } from './accounts';
 import { createScheduledVersion } from './fixtures';
+import { uploadPhoto } from './media';
 
 /** One record in the team's workspace for each first path segment; returns their ids by segment. */
 export async function createResources(server, team) {
@@ -39,21 +38,11 @@ export async function createResources(server, team) {
   return Object.fromEntries(Object.entries(resources).map(([name, { id }]) => [name, id]));
 }
 
-async function uploadPhoto(server, { owner, workspaceId }) {
-  const body = new FormData();
-  body.set('file', await openAsBlob('dev/sample-media/latte.jpg'), 'latte.jpg');
-  const response = await fetch(`${server.url}/assets/upload?workspaceId=${workspaceId}`, {
-    method: 'POST',
-    headers: { authorization: `Bearer ${owner.token}` },
-    body,
-  });
-  return response.json();
-}
-
-/** Fills a route's pattern with existing ids. A token or other parameter gets an unknown value. */
-export function createRoutePath(pattern, idsByResource, memberId) {
-  return pattern
-    .replace(':id', idsByResource[pattern.split('/')[1]])
-    .replace(':userId', memberId)
-    .replace(/:\w+/g, 'unknown');
+/**
+ * Fills a route's pattern with `parameters`. `:id` defaults to the id of the route's resource, and
+ * any other parameter to an unknown value.
+ */
+export function createRoutePath(pattern, idsByResource, parameters) {
+  const values = { id: idsByResource[pattern.split('/')[1]], ...parameters };
+  return pattern.replace(/:(\w+)/g, (_match, name) => values[name] ?? 'unknown');
 }
