@@ -17,7 +17,7 @@ const transformedPackages = [
 ];
 
 module.exports = {
-  globalSetup: '<rootDir>/test/support/jest/compile-styles.js',
+  globalSetup: '<rootDir>/test/support/jest/global-setup.js',
   // The first test of a run also pays for transforming React Native.
   testTimeout: 180_000,
   // Each file's server holds connections, and PostgreSQL allows 100 by default.

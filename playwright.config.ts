@@ -4,7 +4,7 @@ import { findChromium } from './test/e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'test/e2e',
-  globalSetup: './test/e2e/support/global-setup.ts',
+  globalSetup: ['./test/support/bundle-server.js', './test/e2e/support/global-setup.ts'],
   tsconfig: './tsconfig.json',
   timeout: 180_000,
   expect: { timeout: 30_000 },

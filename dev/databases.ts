@@ -46,6 +46,14 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   });
 }
 
+/** A commit then does not wait for the disk. Only a crash of PostgreSQL itself can lose it. */
+export function disableSynchronousCommit(databaseUrl: string): Promise<void> {
+  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+  return runAsAdministrator(databaseUrl, (client) =>
+    client.query(`alter database ${name} set synchronous_commit = off`),
+  );
+}
+
 /** Creates an empty database on the server that `DATABASE_URL` names. */
 export async function createTemporaryDatabase(): Promise<{ url: string; drop(): Promise<void> }> {
   const name = `yonkoma_test_${randomBytes(6).toString('hex')}`;

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { createTemporaryDatabase } from './databases';
+import { createTemporaryDatabase, disableSynchronousCommit } from './databases';
 import { type DevServerOptions, startDevServer } from './dev-server';
 
 export type TemporaryServerOptions = Omit<DevServerOptions, 'databaseUrl' | 'mediaDirectory'>;
@@ -10,6 +10,7 @@ export type TemporaryServerOptions = Omit<DevServerOptions, 'databaseUrl' | 'med
 /** A dev server on a database and media directory of its own, which `close` removes. */
 export async function startTemporaryServer(options: TemporaryServerOptions = {}) {
   const temporaryDatabase = await createTemporaryDatabase();
+  await disableSynchronousCommit(temporaryDatabase.url);
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'yonkoma-media-'));
   const server = await startDevServer({
     ...options,

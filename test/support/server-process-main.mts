@@ -1,7 +1,7 @@
 // The child process of `startServerProcess`: a temporary server that answers calls over IPC.
 import { startConsole } from '../../dev/console/start-console';
 import { startTemporaryServer } from '../../dev/temporary-server';
-import fixtures from './fixtures';
+import { addMember, createTeam, createUser } from './fixtures';
 
 const server = await startTemporaryServer();
 
@@ -9,10 +9,9 @@ const devConsole = await startConsole(server);
 
 const target = {
   ...server,
-  createUser: (displayName) => fixtures.createUser(server, displayName),
-  createTeam: (options) => fixtures.createTeam(server, options),
-  addMember: (workspaceId, role, displayName) =>
-    fixtures.addMember(server, workspaceId, role, displayName),
+  createUser: (displayName) => createUser(server, displayName),
+  createTeam: (options) => createTeam(server, options),
+  addMember: (workspaceId, role, displayName) => addMember(server, workspaceId, role, displayName),
 };
 
 async function invoke(path, args) {

@@ -2,19 +2,15 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
-import { accountApi, workspaceApi } from '@yonkoma/domain/api';
-
-import { createApiClient } from '@/lib/api/create-api-client';
+import { createClient } from './accounts';
 
 /**
  * A temporary server in a child process, for Jest and Playwright: the server is made of ES modules
- * and replaces `Date`, so it cannot share their processes.
+ * and replaces `Date`, so it cannot share their processes. Their global setup, `bundle-server.js`,
+ * builds it.
  */
 export async function startServerProcess() {
-  const child = fork(join(__dirname, 'server-process-main.mts'), {
-    execArgv: ['--import', 'tsx'],
-    env: { ...process.env, TSX_TSCONFIG_PATH: join(__dirname, '../../tsconfig.json') },
-  });
+  const child = fork(join(__dirname, '../dist/server-process.mjs'));
   const calls = new Map();
   let lastCallId = 0;
   let clockOffsetMs = 0;
@@ -40,10 +36,7 @@ export async function startServerProcess() {
   const { url, consoleUrl } = await waitForReply(0);
   const clock = { now: () => new Date(Date.now() + clockOffsetMs).toISOString() };
 
-  function attachClient(user) {
-    const options = { baseUrl: url, getToken: () => user.token, timeoutMs: 60_000 };
-    return { ...user, client: createApiClient({ ...workspaceApi, ...accountApi }, options) };
-  }
+  const attachClient = (user) => ({ ...user, client: createClient({ url }, user.token) });
 
   return {
     url,

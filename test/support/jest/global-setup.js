@@ -1,0 +1,4 @@
+const bundleServer = require('../bundle-server');
+const compileStyles = require('./compile-styles');
+
+module.exports = () => Promise.all([bundleServer(), compileStyles()]);
