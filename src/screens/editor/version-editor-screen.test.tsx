@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { MAX_PAGE_SIZE } from '@yonkoma/domain/common/limits';
 
 import { createDemoTeam } from '../../../test/support/demo-team';
 import {
@@ -178,6 +179,17 @@ describe('reviewing', () => {
     await pressButton(/^Editor/);
     await pressButton('Send comment');
     expect(await screen.findByText(/^@Editor[^@]*$/)).toBeOnTheScreen();
+  });
+
+  test('shows the newest comment of a thread that is longer than a page', async () => {
+    const version = await createSubmittedVersion(team);
+    for (let index = 0; index <= MAX_PAGE_SIZE; index += 1) {
+      const body = { body: `Comment ${index}` };
+      await team.approver.client.comments.create({ params: { id: version.id }, body });
+      team.clock.advance(1);
+    }
+    await openEditor('approver', version);
+    expect(await screen.findByText(`Comment ${MAX_PAGE_SIZE}`)).toBeOnTheScreen();
   });
 
   test('resolves a comment', async () => {
