@@ -17,6 +17,9 @@ export type Transaction = KyselyTransaction<Tables>;
 
 const POOL_SIZE = 16;
 
+/** Without these probes, a query waits for ever for a server that has gone without closing. */
+export const KEEP_ALIVE_OPTIONS = { keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
+
 /** PostgreSQL then ends the session, so that a frozen process cannot keep its row locks. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 20_000;
 
@@ -48,6 +51,7 @@ export function createDialect(databaseUrl: string, logger: Logger): PostgresDial
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
+    ...KEEP_ALIVE_OPTIONS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types: createTypeParsers(),
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits this hook, though its type returns void.

@@ -5,6 +5,7 @@ import { SECOND_MS } from '@yonkoma/domain/common/instants';
 import { Logger, runTaskList, type TaskList, type WorkerEvents } from 'graphile-worker';
 import pg from 'pg';
 
+import { KEEP_ALIVE_OPTIONS } from '../database/database';
 import type { Dependencies } from '../dependencies';
 
 export interface PoolSettings {
@@ -85,7 +86,11 @@ export function createQueueConnections({
   config,
   logger,
 }: Pick<Dependencies, 'config' | 'logger'>): pg.Pool {
-  const connections = new pg.Pool({ connectionString: config.databaseUrl, max: CONNECTION_COUNT });
+  const connections = new pg.Pool({
+    connectionString: config.databaseUrl,
+    max: CONNECTION_COUNT,
+    ...KEEP_ALIVE_OPTIONS,
+  });
   function reportError(error: Error): void {
     logger.error({ err: error }, 'queue connection failed');
     connections.emit('connectionLost');
