@@ -1,3 +1,7 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
+
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { startTemporaryServer } from '../../dev/temporary-server';
@@ -46,6 +50,17 @@ describe('bad input', () => {
       status: 413,
       body: { details: { limit: 1_048_576 } },
     });
+  });
+
+  test('a client that sends all of an oversized body before it reads still gets the 413', async () => {
+    const body = Buffer.alloc(20_000_000, ' ');
+    const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+    socket.write(
+      `POST /auth/login HTTP/1.1\r\nhost: localhost\r\ncontent-type: application/json\r\ncontent-length: ${body.length}\r\n\r\n`,
+    );
+    socket.write(body);
+    await once(socket, 'drain');
+    expect(await text(socket)).toMatch(/^HTTP\/1.1 413 .*payload_too_large/s);
   });
 
   test('a body that is not JSON is 415', async () => {

@@ -1,6 +1,8 @@
 import { DomainError, type ErrorCode, errorStatuses } from '@yonkoma/domain/common/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+import { sendAndClose } from './lingering-close';
+
 const CODE_BY_FRAMEWORK_STATUS: Record<number, ErrorCode> = {
   404: 'not_found',
   413: 'payload_too_large',
@@ -31,7 +33,13 @@ export function sendError(
   const { code, message, details } = toDomainError(error, request);
   const status = errorStatuses[code];
   if (status >= 500) request.log.error({ err: error }, 'request failed');
-  // Fastify would close the connection, and a proxy that is still sending the body answers 502.
-  if (status === 413) reply.removeHeader('connection');
-  reply.code(status).type('application/json').send({ code, message, details });
+  reply.code(status).type('application/json; charset=utf-8');
+  const body = JSON.stringify({ code, message, details });
+  if (status === 413) {
+    // The request's own log line is missing when the client closes the connection first.
+    request.log.info({ route: request.routeOptions.url, details }, 'request body was refused');
+    sendAndClose(reply, body);
+  } else {
+    reply.send(body);
+  }
 }
