@@ -21,9 +21,12 @@ export async function findMatchingVersions(
 ): Promise<ExistingVersion[]> {
   const connectionIds = [...new Set(candidates.map(({ connection }) => connection.id))];
   const textByHash = new Map<string, string>();
-  await forEachInSlices(new Set(candidates.map(({ post }) => post)), ({ text }) =>
-    textByHash.set(createHash('sha256').update(text).digest('hex'), text),
-  );
+  // The index on `versions` holds MD5, which finds the rows. SHA-256 then identifies their texts.
+  const indexKeys = new Set<string>();
+  await forEachInSlices(new Set(candidates.map(({ post }) => post)), ({ text }) => {
+    textByHash.set(createHash('sha256').update(text).digest('hex'), text);
+    indexKeys.add(createHash('md5').update(text).digest('hex'));
+  });
   const selection = database
     .selectFrom('versions')
     .select(['id', 'connectionId', 'scheduledAt', textHash.as('textHash')]);
@@ -34,7 +37,7 @@ export async function findMatchingVersions(
     .union(
       selection
         .where(sql<boolean>`"connectionId" = any(${connectionIds})`)
-        .where(sql<boolean>`${textHash} in (select unnest(${[...textByHash.keys()]}::text[]))`),
+        .where(sql<boolean>`md5(text) in (select unnest(${[...indexKeys]}::text[]))`),
     )
     .execute();
   return mapInSlices(rows, (row) => ({ text: textByHash.get(row.textHash) ?? '', ...row }));
