@@ -17,9 +17,13 @@ const CONTENT_TYPES: Record<string, string> = {
 };
 
 /** The preview at `PREVIEW_URL`, or else a new static export of it on a free port. */
-export async function startPreview(): Promise<{ url: string; close: () => void }> {
+export async function startPreview({ isMinified = true } = {}): Promise<{
+  url: string;
+  close: () => void;
+}> {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, close: () => undefined };
-  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web'], {
+  const flags = isMinified ? [] : ['--no-minify'];
+  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web', ...flags], {
     cwd: PREVIEW_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
