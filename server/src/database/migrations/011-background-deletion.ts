@@ -28,4 +28,10 @@ export const backgroundDeletionMigration = `
   create index on connection_authorizations ("workspaceId");
   create index on connection_authorizations ("userId");
   create index on connection_authorizations ("connectionId");
+
+  -- A search reads a GIN index's whole pending list. Near the default 4 MB, the planner scans the table instead.
+  alter index "campaigns_name_ideaTitle_idx" set (gin_pending_list_limit = 64);
+  alter index "campaigns_ideaAssetIds_idx" set (gin_pending_list_limit = 64);
+  alter index "assets_name_altText_sourceUrl_idx" set (gin_pending_list_limit = 64);
+  alter index "versions_assetIds_idx" set (gin_pending_list_limit = 64);
 `;
