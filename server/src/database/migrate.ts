@@ -11,7 +11,7 @@ import { activityMigration } from './migrations/006-activity';
 import { planningMigration } from './migrations/007-planning';
 import { guestReviewsMigration } from './migrations/008-guest-reviews';
 import { filterIndexesMigration } from './migrations/009-filter-indexes';
-import { backgroundDeletionMigration } from './migrations/011-background-deletion';
+import { backgroundDeletionMigration } from './migrations/010-background-deletion';
 
 function createMigration(statements: string): Migration {
   return {
@@ -32,7 +32,7 @@ const migrations = {
   '007-planning': createMigration(planningMigration),
   '008-guest-reviews': createMigration(guestReviewsMigration),
   '009-filter-indexes': createMigration(filterIndexesMigration),
-  '011-background-deletion': createMigration(backgroundDeletionMigration),
+  '010-background-deletion': createMigration(backgroundDeletionMigration),
 };
 
 export function createMigrator(database: Database): Migrator {
