@@ -1,7 +1,9 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { systemClock } from '@yonkoma/domain/common/instants';
 import { describe, expect, test, vi } from 'vitest';
 
-import { openDemoStore } from '@/lib/demo/database';
+import { deleteDemoRecords, openDemoStore } from '@/lib/demo/database';
 import {
   MAX_CACHE_ENTRY_COUNT,
   MAX_CACHE_ENTRY_LENGTH,
@@ -105,6 +107,27 @@ describe('the demo database', () => {
     const store = await openDemoStore(storage);
     expect(store.unreadableRecordCount).toBe(1);
     expect(await listNames(store)).toEqual(['Emberlark']);
+  });
+
+  describe('during a transaction that yields, as an import does', () => {
+    const putBrandAfterYield = (store) =>
+      store.runTransaction(async (database) => {
+        await setTimeout(0);
+        database.put('brands', { id: 'a', name: 'Emberlark' });
+      });
+
+    test('is deleted with the records of that transaction', async () => {
+      const storage = new FakeStorage();
+      const store = await openDemoStore(storage);
+      await Promise.all([putBrandAfterYield(store), deleteDemoRecords(storage)]);
+      expect(await listNames(await openDemoStore(storage))).toEqual([]);
+    });
+
+    test('reopens with the records of that transaction', async () => {
+      const storage = new FakeStorage();
+      void putBrandAfterYield(await openDemoStore(storage));
+      expect(await listNames(await openDemoStore(storage))).toEqual(['Emberlark']);
+    });
   });
 });
 
