@@ -61,16 +61,22 @@ export function useUnsavedForm<Values extends FieldValues, Output>(
     for (const [field, value] of Object.entries(input.get()?.changes ?? {})) {
       setValue(field as FieldPath<Values>, value as Values[string], { shouldDirty: true });
     }
+  }, [input, setValue]);
+
+  useEffect(() => {
+    function storeChanges(values: FieldValues, defaultValues?: FieldValues): void {
+      if (isFinished.current) return;
+      const changes = findChanges(values, defaultValues);
+      if (Object.keys(changes).length === 0) input.delete();
+      else input.set({ changes, newRecordId: getRecordId(changes) });
+    }
+    // Drops a restored value that the record already has, so that it cannot undo a later edit.
+    storeChanges(getValues(), formState.defaultValues);
     return subscribe({
       formState: { values: true },
-      callback({ values, defaultValues }) {
-        if (isFinished.current) return;
-        const changes = findChanges(values, defaultValues);
-        if (Object.keys(changes).length === 0) input.delete();
-        else input.set({ changes, newRecordId: getRecordId(changes) });
-      },
+      callback: ({ values, defaultValues }) => storeChanges(values, defaultValues),
     });
-  }, [input, setValue, subscribe, getRecordId]);
+  }, [input, getValues, subscribe, getRecordId, formState.defaultValues]);
 
   function deleteInput(): void {
     isFinished.current = true;

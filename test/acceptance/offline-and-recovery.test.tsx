@@ -123,8 +123,8 @@ describe('unsaved input', () => {
   }
 
   /** `reopen` ends the app in the background, starts it and opens the same screen again. */
-  async function openScreen(name, params) {
-    const app = await renderApp({ server, user: team.owner, workspaceId: team.workspaceId });
+  async function openScreen(name, params, user = team.owner) {
+    const app = await renderApp({ server, user, workspaceId: team.workspaceId });
     await app.navigate(name, params);
     async function reopen() {
       await moveToBackground();
@@ -175,11 +175,16 @@ describe('unsaved input', () => {
     await expectField('What should change?', 'Name the price');
   });
 
-  test('sending deletes a comment and a note', async () => {
+  test('sending a comment deletes its input', async () => {
     const app = await openReview();
     await fillField('Add a comment', 'A comment');
     await pressButton('Send comment');
     await expectField('Add a comment', '');
+    expect(await listStoredInputs(app)).toEqual([]);
+  });
+
+  test('sending a note deletes its input', async () => {
+    const app = await openReview();
     await pressButton('Request changes');
     await fillField('What should change?', 'A note');
     await pressButton('Send request');
@@ -283,6 +288,21 @@ describe('unsaved input', () => {
     });
   });
 
+  test('opening a form deletes an input whose save arrived just before a kill', async () => {
+    const params = { id: (await createBrand()).id };
+    const app = await openScreen('BrandEditor', { brandId: params.id });
+    await fillField('Name', 'Kitefoot');
+    await team.owner.client.brands.update({ params, body: { name: 'Kitefoot' } });
+
+    await moveToBackground();
+    await app.restart();
+    await app.navigate('BrandDetail', { brandId: params.id });
+    await screen.findAllByText('Kitefoot');
+    await pressButton('Edit brand');
+    await expectField('Name', 'Kitefoot');
+    expect(await listStoredInputs(app)).toEqual([]);
+  });
+
   test("a new product's description shows again after a restart", async () => {
     const app = await openScreen('ProductEditor', { brandId: (await createBrand()).id });
     await fillField('Description', 'Cocoa and toffee');
@@ -297,6 +317,32 @@ describe('unsaved input', () => {
     await pressButton('Save');
     await screen.findByText('Saved');
     expect(await listStoredInputs(app)).toEqual([]);
+  });
+
+  test("an asset's alt text does not move to another asset that opens in its screen", async () => {
+    const firstId = (await uploadSamplePhoto(server, team)).data.id;
+    const secondId = (await uploadSamplePhoto(server, team)).data.id;
+    const app = await openScreen('AssetDetail', { assetId: firstId });
+    await screen.findByLabelText('Alt text');
+    await app.navigate('AssetDetail', { assetId: secondId });
+    await fillField('Alt text', 'A red cup');
+
+    await app.navigate('AssetDetail', { assetId: firstId });
+    expect(screen.getByLabelText('Alt text')).toHaveDisplayValue('');
+  });
+
+  test('a restored asset offers no Save to a member who has become a viewer', async () => {
+    const { id } = (await uploadSamplePhoto(server, team)).data;
+    const app = await openScreen('AssetDetail', { assetId: id }, team.editor);
+    await fillField('Alt text', 'A red cup');
+    await team.owner.client.team.changeRole({
+      params: { id: team.workspaceId, userId: team.editor.id },
+      body: { role: 'viewer' },
+    });
+
+    await app.reopen();
+    await screen.findByText('Details');
+    expect(screen.queryByLabelText('Save')).not.toBeOnTheScreen();
   });
 
   test("an asset's restored alt text stays when a teammate's new name arrives", async () => {

@@ -137,7 +137,7 @@ export function AssetDetail({
           </Section>
         )}
       </ScrollArea>
-      {formState.isDirty && (
+      {canEdit && formState.isDirty && (
         <Footer note={offlineReason}>
           <Button
             label={t`Save`}

@@ -131,7 +131,7 @@ export function ProductEditorScreen({ route }: ScreenProps<'ProductEditor'>) {
         return productId && !product ? (
           <NotFoundState />
         ) : (
-          <ProductForm brandId={brandId} product={product} />
+          <ProductForm key={productId} brandId={brandId} product={product} />
         );
       }}
     </OwnerFormScreen>

@@ -59,6 +59,7 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
       <QueryBoundary query={query} skeleton={<AssetSkeleton />}>
         {(loadedAsset) => (
           <AssetDetail
+            key={loadedAsset.id}
             asset={loadedAsset}
             onRefresh={() => queryClient.invalidateQueries({ queryKey: ['assets'] })}
           />
