@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { decodeCsvFile } from '@yonkoma/domain/csv/encoding';
+import { listCandidates } from '@yonkoma/domain/csv/plan-import';
 import { readPosts } from '@yonkoma/domain/csv/read-posts';
 import { createExportPage } from '@yonkoma/domain/csv/write-csv';
 import { parse } from 'csv-parse/sync';
@@ -144,6 +145,23 @@ test.each([
   const posts = await read(`Text,Image URL,Posting Time\n"Two\nlines",,\n\n${row}`);
 
   expect(posts).toMatchObject([{ problem: null }, { rowNumber: 4, problem: { code } }]);
+});
+
+// Stored drafts have these ids, so another derivation would import their rows a second time.
+test("the id of a row's draft is stable across releases", async () => {
+  const posts = await read(
+    'Text,Title,Image URL,Date\nCafé ☕ 😀,Menu,https://media.example/latte.jpg,2027-03-15 09:30',
+  );
+  const connection = {
+    id: '11111111-1111-4111-8111-111111111111',
+    network: 'viber',
+    serverLimits: {},
+  };
+  const workspaceId = '22222222-2222-4222-8222-222222222222';
+
+  expect(await listCandidates(posts, [connection], workspaceId)).toMatchObject([
+    { id: '298051f1-2f29-5254-bd61-efdc9aafde34' },
+  ]);
 });
 
 describe('a file is refused', () => {

@@ -32,14 +32,18 @@ async function openBusyQueue(context: SceneContext) {
   const now = server.clock.now();
   const states: Partial<JobSummary>[] = [
     { state: 'failed', error: 'outcome_unknown', mayBeLive: true },
+    { state: 'failed', error: 'network_timeout', mayBeLive: true },
     { state: 'posting', progress: 90, runAt: now },
     { state: 'uploading', progress: 64, runAt: now },
     { attempts: 2, error: 'rate_limited', runAt: addMilliseconds(now, 252 * SECOND_MS) },
   ];
   const params = { id: workspaceId };
   const { items } = await client.jobs.list({ params, query: { group: 'upcoming' } });
-  const [failedJob, ...upcomingJobs] = items.map((job, index) => ({ ...job, ...states[index] }));
-  const jobsByGroup = { needs_user: [failedJob], upcoming: upcomingJobs };
+  const busyJobs = items.map((job, index) => ({ ...job, ...states[index] }));
+  const jobsByGroup = {
+    needs_user: busyJobs.filter(({ state }) => state === 'failed'),
+    upcoming: busyJobs.filter(({ state }) => state !== 'failed'),
+  };
   for (const [group, jobs] of Object.entries(jobsByGroup)) {
     await page.route(
       (url) => JOB_LIST.test(url.pathname) && url.searchParams.get('group') === group,

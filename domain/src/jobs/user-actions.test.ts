@@ -2,7 +2,13 @@ import { describe, expect, test } from 'vitest';
 
 import { actors, createState, NOW, validationContext } from '../../../test/support/domain-records';
 import { getSendWindowEnd } from './send-window';
-import { completeJob, getJobActions, repostJob, retryJob } from './user-actions';
+import {
+  completeJob,
+  getJobActions,
+  mayBeLiveDespiteError,
+  repostJob,
+  retryJob,
+} from './user-actions';
 
 const failedJob = { state: 'failed', attempts: 4, error: 'network_error', mayBeLive: false };
 const unsettledJob = { ...failedJob, unsettledSince: NOW, mayBeLive: true };
@@ -84,4 +90,12 @@ test.each([
   ['approver', 'active', failedJob, []],
 ])('getJobActions for an %s on an %s connection and %o', (role, status, job, expected) => {
   expect(getJobActions(job, status, role)).toEqual(expected);
+});
+
+test.each([
+  ['an unsettled failure', true, unsettledJob],
+  ['a failure that posted nothing', false, failedJob],
+  ['an unknown outcome, whose error says so', false, unknownJob],
+])('mayBeLiveDespiteError of %s is %s', (_name, expected, job) => {
+  expect(mayBeLiveDespiteError(job)).toBe(expected);
 });
