@@ -1,5 +1,5 @@
 import { DomainError } from '@yonkoma/domain/common/errors';
-import type { Instant } from '@yonkoma/domain/common/instants';
+import { addMilliseconds, DAY_MS, type Instant } from '@yonkoma/domain/common/instants';
 
 import { deleteInviteEvents, deleteMemberEvents } from '../activity/delete-member-events';
 import type { Database, Transaction } from '../database/database';
@@ -65,6 +65,8 @@ async function deleteUser(
   await deleteMemberEvents(transaction, id);
   await transaction.deleteFrom('users').where('id', '=', id).execute();
   await purgeAuthorshipTask.enqueue(transaction, id, now);
+  // A request that is already authenticated, such as an import, can store the id after that purge.
+  await purgeAuthorshipTask.enqueue(transaction, id, addMilliseconds(now, DAY_MS));
 }
 
 export function deleteAccount(

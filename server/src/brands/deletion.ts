@@ -20,9 +20,20 @@ async function deleteBrandRow(database: Database, id: string): Promise<void> {
   await database.deleteFrom('brands').where('id', '=', id).execute();
 }
 
-export const purgeBrandTask = createPurgeTask('purge_brand', BRAND_REFERENCES, ({ database }, id) =>
-  deleteBrandRow(database, id),
-);
+async function isBrandDetached(database: Database, id: string): Promise<boolean> {
+  const brand = await database
+    .selectFrom('brands')
+    .select('id')
+    .where('id', '=', id)
+    .where('workspaceId', 'is', null)
+    .executeTakeFirst();
+  return brand !== undefined;
+}
+
+export const purgeBrandTask = createPurgeTask('purge_brand', BRAND_REFERENCES, {
+  exists: isBrandDetached,
+  remove: ({ database }, id) => deleteBrandRow(database, id),
+});
 
 /** No request finds a brand that has no workspace. Its row stays until nothing refers to it. */
 async function detachBrand(transaction: Transaction, id: string, now: Instant): Promise<void> {
@@ -45,8 +56,8 @@ export async function deleteBrand(
   const brand = await lockBrand(transaction, id);
   await recordEvent(transaction, createBrandEvent('brand_deleted', brand, actor, now));
   for (const reference of BRAND_REFERENCES) {
-    const isCleared = await clearReferences(transaction, reference, id, IMMEDIATE_UNLINK_COUNT);
-    if (!isCleared) return detachBrand(transaction, id, now);
+    const result = await clearReferences(transaction, reference, id, IMMEDIATE_UNLINK_COUNT);
+    if (result !== 'cleared') return detachBrand(transaction, id, now);
   }
   await deleteBrandRow(transaction, id);
 }

@@ -12,23 +12,29 @@ export type Reference = {
   };
 }[keyof Tables];
 
+/** `blocked` means that rows are left and the batch could change none of them. */
+type BatchResult = 'cleared' | 'partial' | 'blocked';
+
 /**
- * Applies `action` to at most `limit` rows that refer to `id`, and returns true when none is left.
- * Locked rows are left for a later batch, so that a batch cannot deadlock with an edit.
+ * Applies `action` to at most `limit` rows that refer to `id`. Locked rows are left for a later
+ * batch, so that a batch cannot deadlock with an edit.
  */
 export async function clearReferences(
   database: Database,
   { table, column, action }: Reference,
   id: string,
   limit: number,
-): Promise<boolean> {
+): Promise<BatchResult> {
   const referringRows = sql`select ctid from ${sql.table(table)} where ${sql.ref(column)} = ${id}`;
   const change =
     action === 'delete'
       ? sql`delete from ${sql.table(table)}`
       : sql`update ${sql.table(table)} set ${sql.ref(column)} = null`;
   const batch = sql`${referringRows} limit ${limit} for update skip locked`;
-  await sql`${change} where ctid = any(array(${batch}))`.execute(database);
+  const { numAffectedRows } = await sql`${change} where ctid = any(array(${batch}))`.execute(
+    database,
+  );
   const { rows } = await sql`${referringRows} limit 1`.execute(database);
-  return rows.length === 0;
+  if (rows.length === 0) return 'cleared';
+  return numAffectedRows === 0n ? 'blocked' : 'partial';
 }

@@ -1,3 +1,4 @@
+import { createCampaignInputSchema } from '@yonkoma/domain/campaigns/schemas';
 import { errorStatuses } from '@yonkoma/domain/common/errors';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
@@ -16,7 +17,12 @@ import { connectAccount } from '../../../test/support/publishing';
 import { createResources } from '../../../test/support/route-resources';
 import { findTablesContaining } from '../../../test/support/stored-rows';
 import { getAsset } from '../assets/repository';
+import { purgeBrandTask } from '../brands/deletion';
+import { createCampaign } from '../campaigns/service';
+import { clearReferences } from '../database/references';
 import { findNextDueJob } from '../jobs/claims';
+import { lockVersion } from '../versions/repository';
+import { purgeWorkspaceTask } from '../workspaces/deletion';
 import { PURGE_BATCH_SIZE } from './purge-task';
 import { startWorker } from './start-worker';
 
@@ -36,9 +42,9 @@ async function copyRow(table, id) {
     where original.id = ${id}`.execute(server.database);
 }
 
-async function runWorker() {
+async function runWorker(waitUntilDone = server.waitUntilIdle) {
   const worker = await startWorker(server.dependencies);
-  await server.waitUntilIdle();
+  await waitUntilDone();
   await worker.stop();
 }
 
@@ -131,6 +137,15 @@ describe('a deleted workspace', () => {
     await runWorker();
     expect(await findTablesContaining(server, otherTeam.workspaceId)).toEqual(expectedTables);
   });
+
+  test('leaves a new workspace with its id when the purge is repeated', async () => {
+    await deleteWorkspace();
+    await runWorker();
+    const body = { ...params, name: 'Second', defaultLocale: 'en', timeZone: 'UTC' };
+    await team.owner.client.workspaces.create({ body });
+    await purgeWorkspaceTask.run(server.dependencies, { ...params, referenceIndex: 0 });
+    expect((await team.owner.client.workspaces.list({})).items).toMatchObject([body]);
+  });
 });
 
 describe('a deleted account', () => {
@@ -160,6 +175,19 @@ describe('a deleted account', () => {
     await owner.client.accounts.delete({ body: {} });
     await runWorker();
     expect(await findTablesContaining(server, owner.id)).toEqual([]);
+  });
+
+  test('has its id in no row a day after a request that outlasted the purge', async () => {
+    const { workspaceId, editor } = await createTeam(server);
+    const actor = { workspaceId, userId: editor.id, role: 'editor' } as const;
+    const input = createCampaignInputSchema.parse({ name: 'Launch' });
+    await editor.client.accounts.delete({ body: {} });
+    await runWorker();
+    await server.database
+      .transaction()
+      .execute((transaction) => createCampaign(transaction, input, actor, server.clock.now()));
+    await runWorker(() => server.advanceClock(24 * 60));
+    expect(await findTablesContaining(server, editor.id)).toEqual([]);
   });
 });
 
@@ -215,4 +243,23 @@ describe('a deleted brand of many campaigns', () => {
     await runWorker();
     expect(await findTablesContaining(server, brandId)).not.toContain('brands');
   });
+
+  test('leaves a new brand with its id when the purge is repeated', async () => {
+    await runWorker();
+    const body = { id: brandId, name: 'Second' };
+    await client.brands.create({ params, body });
+    await purgeBrandTask.run(server.dependencies, { id: brandId, referenceIndex: 0 });
+    expect((await client.brands.list({ params })).items).toMatchObject([body]);
+  });
+});
+
+test('a batch reports that only locked rows are left', async () => {
+  const team = await createTeam(server);
+  const { id } = await createDraftVersion(team);
+  const reference = { table: 'versions', column: 'authorId', action: 'set_null' } as const;
+  const result = await server.database.transaction().execute(async (transaction) => {
+    await lockVersion(transaction, id);
+    return clearReferences(server.database, reference, team.editor.id, PURGE_BATCH_SIZE);
+  });
+  expect(result).toBe('blocked');
 });

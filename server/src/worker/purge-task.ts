@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import type { Instant } from '@yonkoma/domain/common/instants';
 
 import type { Database } from '../database/database';
@@ -10,10 +12,19 @@ export const PURGE_BATCH_SIZE = 500;
 /** Behind alerts. */
 const PURGE_PRIORITY = 100;
 
+const LOCK_RETRY_INTERVAL_MS = 500;
+
 interface Purge {
   id: string;
   /** The references before this index are cleared. */
   referenceIndex: number;
+}
+
+/** For a record whose row stays, marked as deleted, until nothing refers to it. */
+interface Tombstone {
+  /** A task can run twice, and by then a client may have created a record with the same id. */
+  exists: (database: Database, id: string) => Promise<boolean>;
+  remove: (dependencies: Dependencies, id: string) => Promise<void>;
 }
 
 interface PurgeTask extends Task<Purge> {
@@ -22,13 +33,13 @@ interface PurgeTask extends Task<Purge> {
 }
 
 /**
- * A task that clears the references to a deleted record, in order, and then calls `finish`. It
- * enqueues itself again after a full batch, so that neither a lock nor a shutdown waits for long.
+ * A task that clears the references to a deleted record, in order, and then removes `tombstone`. It
+ * enqueues itself again after each batch, so that neither a lock nor a shutdown waits for long.
  */
 export function createPurgeTask(
   name: string,
   references: Reference[],
-  finish?: (dependencies: Dependencies, id: string) => Promise<unknown>,
+  tombstone?: Tombstone,
 ): PurgeTask {
   function enqueuePurge(database: Database, purge: Purge, runAt: Instant): Promise<void> {
     return enqueueTask(database, name, purge, { runAt, priority: PURGE_PRIORITY });
@@ -39,12 +50,15 @@ export function createPurgeTask(
     enqueue: (database, id, now) => enqueuePurge(database, { id, referenceIndex: 0 }, now),
     async run(dependencies, { id, referenceIndex }) {
       const { database, clock } = dependencies;
+      if (tombstone && !(await tombstone.exists(database, id))) return;
       for (const [index, reference] of references.entries()) {
         if (index < referenceIndex) continue;
-        const isCleared = await clearReferences(database, reference, id, PURGE_BATCH_SIZE);
-        if (!isCleared) return enqueuePurge(database, { id, referenceIndex: index }, clock.now());
+        const result = await clearReferences(database, reference, id, PURGE_BATCH_SIZE);
+        if (result === 'cleared') continue;
+        if (result === 'blocked') await setTimeout(LOCK_RETRY_INTERVAL_MS);
+        return enqueuePurge(database, { id, referenceIndex: index }, clock.now());
       }
-      await finish?.(dependencies, id);
+      await tombstone?.remove(dependencies, id);
     },
   };
 }

@@ -2,9 +2,26 @@ import type { Instant } from '@yonkoma/domain/common/instants';
 
 import { removeFiles } from '../assets/service';
 import { disconnectWorkspace } from '../connections/revocation';
-import type { Transaction } from '../database/database';
+import type { Database, Transaction } from '../database/database';
+import type { Dependencies } from '../dependencies';
 import { createPurgeTask } from '../worker/purge-task';
 import { lockOwnedWorkspace, type MembershipKey } from './repository';
+
+async function isWorkspaceDeleted(database: Database, id: string): Promise<boolean> {
+  const workspace = await database
+    .selectFrom('workspaces')
+    .select('id')
+    .where('id', '=', id)
+    .where('deletedAt', 'is not', null)
+    .executeTakeFirst();
+  return workspace !== undefined;
+}
+
+async function removeWorkspace(dependencies: Dependencies, id: string): Promise<void> {
+  // Each of the workspace's storage keys starts with its id.
+  await removeFiles(dependencies, id);
+  await dependencies.database.deleteFrom('workspaces').where('id', '=', id).execute();
+}
 
 /** The tables that are not listed cascade from a listed one or from the workspace's row. */
 export const purgeWorkspaceTask = createPurgeTask(
@@ -17,11 +34,7 @@ export const purgeWorkspaceTask = createPurgeTask(
     { table: 'deleted_assets', column: 'workspaceId', action: 'delete' },
     { table: 'activity_events', column: 'workspaceId', action: 'delete' },
   ],
-  async (dependencies, id) => {
-    // Each of the workspace's storage keys starts with its id.
-    await removeFiles(dependencies, id);
-    await dependencies.database.deleteFrom('workspaces').where('id', '=', id).execute();
-  },
+  { exists: isWorkspaceDeleted, remove: removeWorkspace },
 );
 
 /**
