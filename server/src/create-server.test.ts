@@ -52,16 +52,22 @@ describe('bad input', () => {
     });
   });
 
-  test('a client that sends all of an oversized body before it reads still gets the 413', async () => {
-    const body = Buffer.alloc(20_000_000, ' ');
-    const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
-    socket.write(
-      `POST /auth/login HTTP/1.1\r\nhost: localhost\r\ncontent-type: application/json\r\ncontent-length: ${body.length}\r\n\r\n`,
-    );
-    socket.write(body);
-    await once(socket, 'drain');
-    expect(await text(socket)).toMatch(/^HTTP\/1.1 413 .*payload_too_large/s);
-  });
+  test.each([
+    ['/auth/login', /^HTTP\/1.1 413 .*payload_too_large/s],
+    ['/review/token', /^HTTP\/1.1 413 .*<\/html>$/s],
+  ])(
+    'a client that sends all of an oversized body to %s before it reads still gets the 413',
+    async (path, expectedReply) => {
+      const body = Buffer.alloc(20_000_000, ' ');
+      const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+      socket.write(
+        `POST ${path} HTTP/1.1\r\nhost: localhost\r\ncontent-type: application/json\r\ncontent-length: ${body.length}\r\n\r\n`,
+      );
+      socket.write(body);
+      await once(socket, 'drain');
+      expect(await text(socket)).toMatch(expectedReply);
+    },
+  );
 
   test('a body that is not JSON is 415', async () => {
     expect((await postCampaign('<name/>', 'application/xml')).status).toBe(415);

@@ -1,7 +1,7 @@
 import { DomainError, type ErrorCode, errorStatuses } from '@yonkoma/domain/common/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { sendAndClose } from './lingering-close';
+import { sendBody } from './lingering-close';
 
 const CODE_BY_FRAMEWORK_STATUS: Record<number, ErrorCode> = {
   404: 'not_found',
@@ -33,13 +33,10 @@ export function sendError(
   const { code, message, details } = toDomainError(error, request);
   const status = errorStatuses[code];
   if (status >= 500) request.log.error({ err: error }, 'request failed');
-  reply.code(status).type('application/json; charset=utf-8');
-  const body = JSON.stringify({ code, message, details });
   if (status === 413) {
     // The request's own log line is missing when the client closes the connection first.
     request.log.info({ route: request.routeOptions.url, details }, 'request body was refused');
-    sendAndClose(reply, body);
-  } else {
-    reply.send(body);
   }
+  reply.code(status).type('application/json; charset=utf-8');
+  sendBody(reply, JSON.stringify({ code, message, details }));
 }

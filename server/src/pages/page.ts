@@ -1,6 +1,7 @@
 import { isRightToLeftLocale, type Locale } from '@yonkoma/domain/common/locales';
 import type { FastifyReply } from 'fastify';
 
+import { sendBody } from '../http/lingering-close';
 import { type Html, html } from './html';
 import { pageStyles } from './page-styles';
 
@@ -56,10 +57,10 @@ function renderPage({ locale, title, body, head }: PageContent): Html {
 
 /** A page's URL can hold a token, so no page is cached. */
 export function sendPage(reply: FastifyReply, page: PageContent): FastifyReply {
-  return reply
+  reply
     .code(page.status ?? 200)
     .type('text/html; charset=utf-8')
     .header('cache-control', 'no-store')
-    .header('content-security-policy', CONTENT_SECURITY_POLICY)
-    .send(renderPage(page).markup);
+    .header('content-security-policy', CONTENT_SECURITY_POLICY);
+  return sendBody(reply, renderPage(page).markup);
 }
