@@ -6,8 +6,10 @@ import {
   isPublicAddress,
   WriteRefusedError,
 } from '@yonkoma/server/http/outbound-fetch';
+import { createNetworkApi } from '@yonkoma/server/publishers/network-api';
 import { createTransport } from '@yonkoma/server/publishers/transport';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { z } from 'zod';
 
 import { startLoopbackServer } from '../support/loopback-server';
 
@@ -132,5 +134,15 @@ describe('network transport', () => {
       status: 307,
     });
     expect(target.getConnectionCount()).toBe(0);
+  });
+});
+
+test('a send whose permits all expire fails as not sent', async () => {
+  const { host, url } = await startGreeter();
+  const api = createNetworkApi(createTransport(createOutboundFetch([host])), () => null);
+  const sendFor = { beginSend: () => Promise.resolve({ isValid: () => false }) };
+  await expect(api({ url, json: {}, sendFor }, z.unknown())).rejects.toMatchObject({
+    code: 'network_timeout',
+    isOutcomeUnknown: false,
   });
 });

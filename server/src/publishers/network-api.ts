@@ -46,6 +46,7 @@ export type NetworkApi = <Body>(
   schema: z.ZodType<Body>,
 ) => Promise<Reply<Body>>;
 
+const MAX_PERMIT_COUNT = 3;
 const MAX_MESSAGE_LENGTH = 300;
 const MAX_RETRY_DELAY_MS = DAY_MS;
 
@@ -109,14 +110,23 @@ export function createNetworkApi(transport: Transport, readFailure: FailureReade
     request: NetworkRequest,
     attempt: Pick<Attempt, 'beginSend'>,
   ): Promise<Reply> {
-    const permit = await attempt.beginSend();
-    try {
-      return await transport({ timeoutMs: SEND_TIMEOUT_MS, ...request, canWrite: permit.isValid });
-    } catch (error) {
-      if (!(error instanceof WriteRefusedError)) throw error;
-      // Nothing was written. `beginSend` throws if another worker has taken over meanwhile.
-      return sendWithPermit(request, attempt);
+    for (let permitCount = 1; permitCount <= MAX_PERMIT_COUNT; permitCount += 1) {
+      // After an expired permit, this throws if another worker has taken over meanwhile.
+      const permit = await attempt.beginSend();
+      try {
+        return await transport({
+          timeoutMs: SEND_TIMEOUT_MS,
+          ...request,
+          canWrite: permit.isValid,
+        });
+      } catch (error) {
+        if (!(error instanceof WriteRefusedError)) throw error;
+      }
     }
+    throw new PublishError(
+      'network_timeout',
+      `each permit expired before the write (host=${new URL(request.url).host}, permitCount=${MAX_PERMIT_COUNT})`,
+    );
   }
 
   async function sendRequest(request: NetworkRequest): Promise<Reply> {
