@@ -17,7 +17,7 @@ import { recordEvent } from '../activity/record-event';
 import { insertLinkAssets } from '../assets/repository';
 import { getTimeZone, lockPlanning } from '../calendar/workspace';
 import { insertCampaigns } from '../campaigns/repository';
-import type { Database } from '../database/database';
+import { type Database, extendIdleTimeout } from '../database/database';
 import { insertVersions } from '../versions/repository';
 import { findMatchingVersions, getExportPageSize, listExportRows } from './repository';
 
@@ -52,6 +52,7 @@ export async function importPosts(
   const preparedImport = await prepareImport(input, connections, { id: workspaceId, timeZone });
 
   return database.transaction().execute(async (transaction) => {
+    await extendIdleTimeout(transaction);
     await lockPlanning(transaction, workspaceId);
     const existingVersions = await findMatchingVersions(transaction, preparedImport.candidates);
     const { report, records } = await completeImport(preparedImport, existingVersions, {

@@ -2,6 +2,7 @@ import {
   Kysely,
   PostgresDialect,
   type PostgresPoolClient,
+  sql,
   type Transaction as KyselyTransaction,
 } from 'kysely';
 import pg from 'pg';
@@ -22,6 +23,7 @@ export const KEEP_ALIVE_OPTIONS = { keepAlive: true, keepAliveInitialDelayMillis
 
 /** PostgreSQL then ends the session, so that a frozen process cannot keep its row locks. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 20_000;
+const EXTENDED_IDLE_TRANSACTION_TIMEOUT_MS = 300_000;
 
 /** PostgreSQL's answer to a named `select *` once a migration has changed the table's columns. */
 const STALE_STATEMENT_CODE = '0A000';
@@ -72,4 +74,10 @@ export function createDialect(databaseUrl: string, logger: Logger): PostgresDial
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   return new Kysely<Tables>({ dialect: createDialect(databaseUrl, logger) });
+}
+
+/** For a transaction that computes for seconds between statements, and longer on a busy process. */
+export async function extendIdleTimeout(transaction: Transaction): Promise<void> {
+  const timeoutMs = sql.lit(EXTENDED_IDLE_TRANSACTION_TIMEOUT_MS);
+  await sql`set local idle_in_transaction_session_timeout = ${timeoutMs}`.execute(transaction);
 }
