@@ -8,7 +8,7 @@ import { splitIntoBatches } from '../database/batches';
 import type { Database, Transaction } from '../database/database';
 import { createContainsPattern } from '../database/like-pattern';
 import { paginate } from '../database/paginate';
-import { compileQuery, prepareQuery } from '../database/prepared';
+import { compileQuery, prepareLookup } from '../database/prepared';
 import type { AssetRow } from './tables';
 
 interface AssetKeys {
@@ -45,13 +45,8 @@ export async function findAssets(
   return ids.flatMap((id) => rowsById.get(id) ?? []);
 }
 
-const queryAsset = prepareQuery(
-  (database, { workspaceId, id }: Pick<Asset, 'workspaceId' | 'id'>) =>
-    database
-      .selectFrom('assets')
-      .selectAll()
-      .where('workspaceId', '=', workspaceId)
-      .where('id', '=', id),
+const queryAsset = prepareLookup((database, id) =>
+  database.selectFrom('assets').selectAll().where('id', '=', id),
 );
 
 export async function getAsset(
@@ -59,8 +54,8 @@ export async function getAsset(
   workspaceId: string,
   id: string,
 ): Promise<AssetRow> {
-  const [asset] = await queryAsset(database, { workspaceId, id });
-  return requireFound(asset, 'asset');
+  const [asset] = await queryAsset(database, id);
+  return requireFound(asset?.workspaceId === workspaceId ? asset : undefined, 'asset');
 }
 
 /**
