@@ -6,6 +6,7 @@ import { insertSession, insertUser, renewSession } from '@yonkoma/server/account
 import type { UserRow } from '@yonkoma/server/accounts/tables';
 import type { Dependencies } from '@yonkoma/server/dependencies';
 import { hashToken } from '@yonkoma/server/security/tokens';
+import { insertMembership } from '@yonkoma/server/team/repository';
 
 type AccountDependencies = Pick<Dependencies, 'database' | 'clock'>;
 type Profile = Pick<UserRow, 'email' | 'displayName' | 'passwordHash' | 'emailProvedAt'>;
@@ -38,7 +39,6 @@ export async function insertMember(
   member: Actor,
 ): Promise<void> {
   await database
-    .insertInto('memberships')
-    .values({ ...member, createdAt: clock.now() })
-    .execute();
+    .transaction()
+    .execute((transaction) => insertMembership(transaction, member, clock.now()));
 }

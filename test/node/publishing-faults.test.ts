@@ -12,6 +12,7 @@ import { startTemporaryServer } from '../../dev/temporary-server';
 import { createDraftVersion, createTeam } from '../support/fixtures';
 import { listMail } from '../support/mail';
 import { postFile, readMediaFixture, uploadPhoto } from '../support/media';
+import { NETWORKS } from '../support/network-posts';
 import {
   connectAccount,
   getJob,
@@ -20,7 +21,6 @@ import {
   MINUTES_UNTIL_LAST_ATTEMPT,
 } from '../support/publishing';
 
-const NETWORKS = ['feed_a', 'feed_b', 'video', 'viber', 'line', 'twitch_chat'];
 const UNCHECKABLE_NETWORKS = ['viber', 'twitch_chat'];
 const TEXT = 'Open Friday (10-18), bring <friends> & "family"';
 const WAIT_TIMEOUT_MS = 30 * SECOND_MS;
